@@ -1,0 +1,33 @@
+const UNTRANSPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@rnmapbox",
+  "standard-navigation",
+  "d3-",
+  "geolib",
+  "suncalc",
+  "coordinate-format",
+  "robust-predicates",
+  "point-in-polygon-hao",
+  "fast-png",
+  "iobuffer",
+];
+
+/** Phone code. The grid library and the server run under Vitest, which loads their ES modules. */
+export default {
+  preset: "jest-expo",
+  resolver: "react-native-worklets/jest/resolver.js",
+  roots: ["<rootDir>/tests", "<rootDir>/src"],
+  testMatch: ["**/*.test.ts?(x)"],
+  testPathIgnorePatterns: ["<rootDir>/tests/(ocean|server|e2e)/"],
+  setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.ts"],
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join("|")})`],
+  moduleNameMapper: {
+    "\\.grid$": "<rootDir>/tests/support/bundledAsset.ts",
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@(assets|tests)/(.*)$": "<rootDir>/$1/$2",
+  },
+  testTimeout: 60_000,
+};

@@ -1,0 +1,5 @@
+import { CONTENT_TABLES } from "@server/content/tables";
+import { GRID_TABLES } from "@server/grids/tables";
+
+/** Entry n takes a database from version n to n + 1. A released entry never changes. */
+export const MIGRATIONS: string[] = [GRID_TABLES + CONTENT_TABLES];

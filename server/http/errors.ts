@@ -1,0 +1,30 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+
+/** An error that is the caller's to mend. `fields` maps a dotted path to what is wrong there. */
+export class Refusal extends Error {
+  constructor(
+    readonly statusCode: number,
+    message: string,
+    readonly fields?: Record<string, string>,
+  ) {
+    super(message);
+  }
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const faults = error.validation.map(({ instancePath, message }) => [
+      instancePath.slice(1).replaceAll("/", "."),
+      message,
+    ]);
+    const summary = faults.map((fault) => fault.filter(Boolean).join(": ")).join("; ");
+    reply.code(400).send({ error: summary, fields: Object.fromEntries(faults) });
+  } else if (error.statusCode && error.statusCode < 500) {
+    const fields = error instanceof Refusal ? error.fields : undefined;
+    reply.code(error.statusCode).send({ error: error.message, fields });
+  } else {
+    request.log.error(error);
+    reply.code(500).send({ error: "The server failed. Its log has the cause." });
+  }
+}

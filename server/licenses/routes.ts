@@ -1,0 +1,3 @@
+import type { Routes } from "@server/http/routes";
+
+export const licenseRoutes: Routes = async () => {};

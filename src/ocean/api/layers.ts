@@ -1,0 +1,51 @@
+import { z } from "zod";
+
+export const LAYER_IDS = ["sst", "chl", "currents", "sla", "thermocline", "bathy"] as const;
+export const VARIANTS = ["standard", "high"] as const;
+
+export const layerIdSchema = z.enum(LAYER_IDS);
+export const variantSchema = z.enum(VARIANTS);
+
+export const MAX_GRID_BYTES = 128 * 1024 * 1024;
+
+const gridFileSchema = z.object({
+  bytes: z.int().positive().max(MAX_GRID_BYTES),
+  checksum: z.string().regex(/^[0-9a-f]{64}$/),
+  /** A path on the same server. It holds the checksum, so it never serves two contents. */
+  url: z.string().startsWith("/layers/"),
+});
+
+const publishedGridSchema = gridFileSchema.extend({
+  variant: variantSchema,
+  /** Null for bathymetry. */
+  dataDate: z.iso.date().nullable(),
+  resolutionDeg: z.number().positive(),
+  updateHours: z.number().nonnegative(),
+  source: z.string(),
+  simulated: z.boolean(),
+});
+
+const earlierGridSchema = gridFileSchema.extend({ dataDate: z.iso.date() });
+
+const layerProductSchema = z.object({
+  id: layerIdSchema,
+  name: z.string(),
+  unit: z.string(),
+  min: z.number(),
+  max: z.number(),
+  palette: z.string(),
+  updateHours: z.int().nonnegative(),
+});
+
+export const catalogSchema = z.array(
+  layerProductSchema.extend({
+    grids: z.array(publishedGridSchema),
+    history: z.array(earlierGridSchema).optional(),
+  }),
+);
+
+export type LayerId = z.infer<typeof layerIdSchema>;
+export type Variant = z.infer<typeof variantSchema>;
+export type LayerProduct = z.infer<typeof layerProductSchema>;
+export type PublishedGrid = z.infer<typeof publishedGridSchema>;
+export type Catalog = z.infer<typeof catalogSchema>;
