@@ -1,0 +1,25 @@
+import { readContainer, type Container } from "./container";
+import { corrupt } from "./errors";
+import type { Header } from "./header";
+import { levelsOf, type Level } from "./levels";
+
+export { GridFormatError } from "./errors";
+
+/** An opened grid file. It holds the compressed bytes; tiles are decoded when they are read. */
+export type Grid = Header &
+  Omit<Container, "header"> & {
+    /** Tells this opening's tiles from others' in the shared cache. */
+    id: number;
+    levels: Level[];
+  };
+
+let opened = 0;
+
+/** Throws `GridFormatError`, as does any later read that meets a damaged tile. */
+export function openGrid(bytes: Uint8Array): Grid {
+  const { header, chunk, chunkCount } = readContainer(bytes);
+  const levels = levelsOf(header.geometry);
+  const tileCount = levels.reduce((sum, level) => sum + level.tileCount, 0);
+  if (chunkCount < tileCount) throw corrupt("tiles are missing");
+  return { ...header, id: opened++, levels, chunk, chunkCount };
+}

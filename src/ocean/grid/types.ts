@@ -1,0 +1,46 @@
+import type { LayerId, Variant } from "../api/layers";
+import type { CalendarDate } from "../calendar";
+
+/** `west` and `north` are outer cell edges, in degrees. Row 0 is the northernmost. */
+export type Geometry = {
+  west: number;
+  north: number;
+  cellWidth: number;
+  cellHeight: number;
+  width: number;
+  height: number;
+};
+
+export type Field = {
+  geometry: Geometry;
+  /** Row by row in the layer's unit, NaN where missing. Currents have two: u, then v. */
+  bands: Float32Array[];
+  /** How many days before the grid's date each cell was seen. Absent when all are 0. */
+  ages?: Uint8Array;
+};
+
+export type GridInfo = {
+  layerId: LayerId;
+  variant: Variant;
+  dataDate: CalendarDate | null;
+  source: string;
+  updateHours: number;
+  simulated: boolean;
+};
+
+export type LonLat = [lon: number, lat: number];
+
+/** Weak, clear, strong. */
+export type BreakStrength = 1 | 2 | 3;
+
+export type BreakLine = {
+  points: LonLat[];
+  strength: BreakStrength;
+  /** The change across the line: °C, or log10 for chlorophyll. */
+  step: number;
+  widthKm: number;
+};
+
+export type DepthLine = { points: LonLat[]; depthM: number };
+
+export type GridLines = { breaks?: BreakLine[]; depthLines?: DepthLine[] };
