@@ -1,0 +1,35 @@
+import { Directory, File, Paths } from "expo-file-system";
+import type { Bytes, FolderEntry } from "./types";
+
+/** Callers keep only names: iOS moves the documents folder when the app is updated. */
+export function gridFolder(): Directory {
+  const folder = new Directory(Paths.document, "grids");
+  folder.create({ idempotent: true });
+  return folder;
+}
+
+export async function listFiles(): Promise<FolderEntry[]> {
+  return gridFolder()
+    .list()
+    .map(({ name, size }) => ({ name, size: size ?? 0 }));
+}
+
+export async function readFile(name: string): Promise<Bytes> {
+  return new File(gridFolder(), name).bytes();
+}
+
+export async function writeFile(name: string, bytes: Bytes): Promise<void> {
+  const file = new File(gridFolder(), name);
+  file.write(bytes);
+  // Android makes one write call, which a filling disk can cut short without an error.
+  if (file.size !== bytes.length) throw new Error(`${name} was written only in part`);
+}
+
+export async function removeFile(name: string): Promise<void> {
+  const file = new File(gridFolder(), name);
+  if (file.exists) file.delete();
+}
+
+export async function freeBytes(): Promise<number> {
+  return Paths.availableDiskSpace;
+}

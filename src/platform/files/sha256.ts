@@ -1,0 +1,8 @@
+import { CryptoDigestAlgorithm, digest } from "expo-crypto";
+import type { Bytes } from "./types";
+
+/** In lower-case hex, as the server states checksums. */
+export async function sha256(bytes: Bytes): Promise<string> {
+  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+  return Array.from(hash, (byte) => byte.toString(16).padStart(2, "0")).join("");
+}
