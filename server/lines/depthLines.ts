@@ -1,0 +1,40 @@
+import { contours } from "d3-contour";
+import type { DepthLine, Field } from "@/ocean/grid/types";
+import { toCoordinates, type GridPoint } from "./path";
+
+const METRES_PER_FATHOM = 1.8288;
+const DEPTHS_M = [100, 1000].map((fathoms) => fathoms * METRES_PER_FATHOM);
+/** A ring around a single cell has five. */
+const MIN_POINTS = 6;
+const TOLERANCE_CELLS = 0.25;
+
+export function findDepthLines(field: Field): DepthLine[] {
+  const { geometry, bands } = field;
+  const tracer = contours().size([geometry.width, geometry.height]);
+  return DEPTHS_M.flatMap((depthM) =>
+    tracer
+      // The library only indexes its input, though its types ask for an array.
+      .contour(bands[0] as unknown as number[], depthM)
+      .coordinates.flat()
+      .map((ring) => ring.map(([x, y]) => ({ x: x - 0.5, y: y - 0.5 })))
+      .flatMap((ring) => soundedStretches(ring, field, depthM))
+      .filter((path) => path.length >= MIN_POINTS)
+      .map((path) => ({ points: toCoordinates(path, geometry, TOLERANCE_CELLS), depthM })),
+  );
+}
+
+/** Rings are closed along the grid's rim and the coast, where the bottom is not at their depth. */
+function soundedStretches(ring: GridPoint[], field: Field, depthM: number): GridPoint[][] {
+  const { width } = field.geometry;
+  const excess = (x: number, y: number): number =>
+    x < 0 || x >= width ? NaN : field.bands[0][y * width + x] - depthM;
+
+  const stretches: GridPoint[][] = [[]];
+  for (const point of ring) {
+    const before = excess(Math.floor(point.x), Math.floor(point.y));
+    const after = excess(Math.ceil(point.x), Math.ceil(point.y));
+    if (before * after <= 0) stretches[stretches.length - 1].push(point);
+    else stretches.push([]);
+  }
+  return stretches;
+}
