@@ -7,8 +7,9 @@ export type Coding = { step: number; offset: number; log: boolean };
 export const MISSING = 0;
 export const CODE_COUNT = 65_536;
 
-export function codingOf(layerId: LayerId): Coding {
-  const { step, log, possible } = LAYERS[layerId];
+export function codingOf(layerId: LayerId, codesPerStep = 1): Coding {
+  const { log, possible } = LAYERS[layerId];
+  const step = LAYERS[layerId].step / codesPerStep;
   return { step, log, offset: Math.round(toCode({ step, log, offset: 0 }, possible.min)) - 1 };
 }
 

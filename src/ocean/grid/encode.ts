@@ -5,12 +5,13 @@ import { bandCount, codingOf, MISSING, toCode } from "./codes";
 import { writeContainer } from "./container";
 import { describeFault, headerSchema } from "./header";
 import { levelsOf, tilesUnder, wholeOf } from "./levels";
+import { encodeLines } from "./lineGroups";
 import { overviewOf } from "./overview";
 import { encodeTile } from "./tileCodec";
 import type { Field, GridInfo, GridLines } from "./types";
 
 /** The same values always give the same bytes. Impossible values are stored as missing. */
-export function encodeGrid(info: GridInfo, field: Field, _lines: GridLines = {}): Uint8Array {
+export function encodeGrid(info: GridInfo, field: Field, lines: GridLines = {}): Uint8Array {
   const { geometry } = field;
   const coding = codingOf(info.layerId);
   const { data: header, error } = headerSchema.safeParse({
@@ -31,7 +32,7 @@ export function encodeGrid(info: GridInfo, field: Field, _lines: GridLines = {})
       return tile;
     });
   });
-  return writeContainer(header, tiles.map(encodeTile));
+  return writeContainer(header, [...tiles.map(encodeTile), ...encodeLines(header, lines)]);
 }
 
 function quantize(layerId: LayerId, { geometry: { width, height }, bands, ages }: Field): Cells {

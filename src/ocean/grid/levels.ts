@@ -58,3 +58,10 @@ export function tilesUnder(level: Level, rect: CellRect): TilePlace[] {
   }
   return tiles;
 }
+
+/** The finest level that holds this many source cells in no more than `budget` of its own. */
+export function finestLevelWithin(levels: Level[], sourceCells: number, budget: number): Level {
+  return (
+    levels.find(({ factor }) => sourceCells / factor ** 2 <= budget) ?? levels[levels.length - 1]
+  );
+}

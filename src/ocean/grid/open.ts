@@ -11,6 +11,7 @@ export type Grid = Header &
     /** Tells this opening's tiles from others' in the shared cache. */
     id: number;
     levels: Level[];
+    tileCount: number;
   };
 
 let opened = 0;
@@ -20,6 +21,6 @@ export function openGrid(bytes: Uint8Array): Grid {
   const { header, chunk, chunkCount } = readContainer(bytes);
   const levels = levelsOf(header.geometry);
   const tileCount = levels.reduce((sum, level) => sum + level.tileCount, 0);
-  if (chunkCount < tileCount) throw corrupt("tiles are missing");
-  return { ...header, id: opened++, levels, chunk, chunkCount };
+  if (chunkCount <= tileCount) throw corrupt("tiles are missing");
+  return { ...header, id: opened++, levels, tileCount, chunk, chunkCount };
 }

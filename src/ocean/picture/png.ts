@@ -1,0 +1,82 @@
+import { strToU8 } from "fflate";
+import type { Work } from "../work";
+import { adler32, crc32 } from "./checksums";
+
+export type Rgba = readonly [red: number, green: number, blue: number, alpha: number];
+
+/** Up to 256 colours, as the two PNG chunks that hold them. */
+export type PngPalette = Uint8Array;
+
+const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
+const EIGHT_BIT_INDEXED = [8, 3, 0, 0, 0];
+const ZLIB_HEADER = [0x78, 0x01];
+const BLOCK_HEADER_BYTES = 5;
+/** Half of what a stored block may hold, and a few milliseconds of work. */
+const BLOCK_BYTES = 32_768;
+
+function bigEndian(word: number): number[] {
+  return [word >>> 24, (word >>> 16) & 255, (word >>> 8) & 255, word & 255];
+}
+
+function chunkOf(type: string, data: number[]): number[] {
+  const checked = [...strToU8(type), ...data];
+  return [...bigEndian(data.length), ...checked, ...bigEndian(crc32(new Uint8Array(checked)))];
+}
+
+export function pngPalette(colours: Rgba[]): PngPalette {
+  const opaque = colours.flatMap((colour) => colour.slice(0, 3));
+  const alphas = colours.map((colour) => colour[3]);
+  return new Uint8Array([...chunkOf("PLTE", opaque), ...chunkOf("tRNS", alphas)]);
+}
+
+/**
+ * `drawRow` writes palette indices straight into the file, over zeros. Nothing is compressed:
+ * the picture only travels to the map, and deflate would cost a phone more than all the rest.
+ */
+export function* drawPng(
+  { width, height }: { width: number; height: number },
+  palette: PngPalette,
+  drawRow: (pixels: Uint8Array, row: number) => void,
+): Work<Uint8Array> {
+  const stride = width + 1;
+  const rowsPerBlock = Math.ceil(BLOCK_BYTES / stride);
+  const dataBytes =
+    ZLIB_HEADER.length +
+    Math.ceil(height / rowsPerBlock) * BLOCK_HEADER_BYTES +
+    height * stride +
+    4;
+  const opening = [
+    ...SIGNATURE,
+    ...chunkOf("IHDR", [...bigEndian(width), ...bigEndian(height), ...EIGHT_BIT_INDEXED]),
+  ];
+  const ending = chunkOf("IEND", []);
+
+  // The data's chunk is framed by as many bytes as the empty last one.
+  const png = new Uint8Array(opening.length + palette.length + dataBytes + 2 * ending.length);
+  let end = 0;
+  const take = (length: number): Uint8Array => png.subarray(end, (end += length));
+  const append = (bytes: ArrayLike<number>): Uint8Array => {
+    png.set(bytes, end);
+    return take(bytes.length);
+  };
+
+  [opening, palette, bigEndian(dataBytes)].forEach(append);
+  let crc = crc32(append([...strToU8("IDAT"), ...ZLIB_HEADER]));
+  let adler = 1;
+  for (let top = 0; top < height; top += rowsPerBlock) {
+    const rows = Math.min(rowsPerBlock, height - top);
+    const length = rows * stride;
+    const isLast = Number(top + rows === height);
+    crc = crc32(append([isLast, length, length >> 8, ~length, ~length >> 8]), crc);
+    const block = take(length);
+    for (let row = 0; row < rows; row++) {
+      drawRow(block.subarray(row * stride + 1, (row + 1) * stride), top + row);
+    }
+    crc = crc32(block, crc);
+    adler = adler32(block, adler);
+    yield;
+  }
+  crc = crc32(append(bigEndian(adler)), crc);
+  [bigEndian(crc), ending].forEach(append);
+  return png;
+}

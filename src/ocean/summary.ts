@@ -1,0 +1,114 @@
+import { areaOf } from "./grid/box";
+import { MISSING } from "./grid/codes";
+import { boundsOf } from "./grid/geometry";
+import { finestLevelWithin } from "./grid/levels";
+import type { Grid } from "./grid/open";
+import { countCodes, emptyHistogram, statisticsOf, type Statistics } from "./histogram";
+import { waterRuns } from "./land";
+import {
+  frameOf,
+  onLattice,
+  pixelSize,
+  rowLatitudes,
+  snapOutward,
+  type Frame,
+} from "./picture/lattice";
+import { rasterize } from "./picture/raster";
+import { intersect, REGION, type Bounds } from "./region";
+import { eachRow, type Work } from "./work";
+
+export type Summary = {
+  /** Of the visible water inside the region. Water beyond the grid counts as unseen. */
+  shareWithData: number;
+  /** Of the same water, the share seen on the grid's own date. */
+  shareLatest: number;
+  /** Speeds, for currents. Null when no visible water has data. */
+  values: Statistics | null;
+};
+
+const NOTHING: Summary = { shareWithData: 0, shareLatest: 0, values: null };
+const MAX_CELLS = 300_000;
+/** A view of few cells is probed at this many points a side, so parts of cells count rightly. */
+const PROBES_A_SIDE = 96;
+
+/** With `latestOnly`, older cells count as unseen. */
+export function* summarize(
+  grid: Grid,
+  bounds: Bounds,
+  { latestOnly = false }: { latestOnly?: boolean } = {},
+): Work<Summary> {
+  const visible = intersect(bounds, REGION);
+  const covered = visible && intersect(visible, boundsOf(grid.geometry));
+  if (!visible || !covered) return NOTHING;
+
+  const frame = countingFrame(grid, covered);
+  const shown = yield* tally(grid, frame, latestOnly);
+  if (!shown.values) return NOTHING;
+  const latest = grid.hasAges && !latestOnly ? yield* tally(grid, frame, true) : shown;
+  const reach = yield* shareOfWater(covered, visible);
+  return {
+    shareWithData: shown.share * reach,
+    shareLatest: latest.share * reach,
+    values: shown.values,
+  };
+}
+
+function probeFrame(bounds: Bounds): Frame {
+  return { bounds, width: PROBES_A_SIDE, height: PROBES_A_SIDE };
+}
+
+function countingFrame({ geometry, levels }: Grid, bounds: Bounds): Frame {
+  const box = onLattice(geometry, bounds);
+  if (areaOf(box) <= (PROBES_A_SIDE / 2) ** 2) return probeFrame(bounds);
+  const { factor } = finestLevelWithin(levels, areaOf(box), MAX_CELLS);
+  const pixel = { x: factor, y: factor };
+  const half = factor / 2;
+  const centres = {
+    left: box.left + half,
+    top: box.top + half,
+    right: box.right - half,
+    bottom: box.bottom - half,
+  };
+  return frameOf(geometry, snapOutward(centres, pixel), pixel);
+}
+
+function* tally(
+  grid: Grid,
+  frame: Frame,
+  latestOnly: boolean,
+): Work<{ share: number; values: Statistics | null }> {
+  const { codes, coding } = yield* rasterize(grid, frame, { latestOnly });
+  const histogram = emptyHistogram();
+  const water = yield* eachWaterRun(frame, (start, end) =>
+    countCodes(histogram, codes.subarray(start, end)),
+  );
+  return { share: 1 - histogram.counts[MISSING] / water, values: statisticsOf(histogram, coding) };
+}
+
+/** Visits the frame's runs of water, as pixel numbers, and returns how many pixels they hold. */
+function* eachWaterRun(frame: Frame, visit?: (start: number, end: number) => void): Work<number> {
+  const { width } = frame;
+  const columns = { west: frame.bounds.west, cellWidth: pixelSize(frame).x, width };
+  const latitudes = rowLatitudes(frame);
+  let water = 0;
+  yield* eachRow(frame, (row) => {
+    for (const { start, end } of waterRuns(columns, latitudes[row])) {
+      visit?.(row * width + start, row * width + end);
+      water += end - start;
+    }
+  });
+  return water;
+}
+
+function* shareOfWater(part: Bounds, whole: Bounds): Work<number> {
+  const sides = ["west", "south", "east", "north"] as const;
+  if (sides.every((side) => part[side] === whole[side])) return 1;
+  const wholeArea = yield* waterArea(whole);
+  return wholeArea > 0 ? Math.min(1, (yield* waterArea(part)) / wholeArea) : 1;
+}
+
+function* waterArea(bounds: Bounds): Work<number> {
+  const frame = probeFrame(bounds);
+  const { x, y } = pixelSize(frame);
+  return x * y * (yield* eachWaterRun(frame));
+}
