@@ -1,0 +1,40 @@
+import type { SqlDatabase } from "@/platform/repository/sql";
+
+const createTables = (names: string[]): string =>
+  names
+    .map((name) => `CREATE TABLE ${name} (id TEXT PRIMARY KEY NOT NULL, body TEXT NOT NULL);`)
+    .join("");
+
+/** Entry n takes a database from version n to n + 1. A released entry never changes. */
+const MIGRATIONS = [
+  createTables([
+    "grids",
+    "points",
+    "readings",
+    "tide_stations",
+    "tide_forecasts",
+    "species",
+    "regulations",
+    "alerts",
+    "licenses",
+    "sync_state",
+  ]),
+];
+
+export class NewerDatabaseError extends Error {}
+
+export async function migrate(database: SqlDatabase): Promise<void> {
+  const [{ user_version: version }] = await database.getAllAsync<{ user_version: number }>(
+    "PRAGMA user_version",
+    [],
+  );
+  if (version > MIGRATIONS.length) {
+    throw new NewerDatabaseError(`The database has version ${version}: update the app`);
+  }
+  if (version === MIGRATIONS.length) return;
+  await database.execAsync("PRAGMA journal_mode = WAL");
+  await database.withTransactionAsync(async () => {
+    for (const sql of MIGRATIONS.slice(version)) await database.execAsync(sql);
+    await database.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}

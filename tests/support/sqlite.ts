@@ -1,0 +1,22 @@
+import Sqlite from "better-sqlite3";
+
+/** Real SQLite behind the calls that the app makes on expo-sqlite, which does not run in Jest. */
+export function openTestDatabase(path = ":memory:") {
+  const sqlite = new Sqlite(path);
+  return {
+    execAsync: async (sql) => void sqlite.exec(sql),
+    runAsync: async (sql, params) => sqlite.prepare(sql).run(...params),
+    getAllAsync: async (sql, params) => sqlite.prepare(sql).all(...params),
+    async withTransactionAsync(task) {
+      try {
+        sqlite.exec("BEGIN");
+        await task();
+        sqlite.exec("COMMIT");
+      } catch (error) {
+        sqlite.exec("ROLLBACK");
+        throw error;
+      }
+    },
+    close: () => sqlite.close(),
+  };
+}
