@@ -1,0 +1,54 @@
+import type { ZodType } from "zod";
+import { serverAddress } from "@/platform/serverAddress";
+import { setOffline } from "./offline";
+
+export const TIME_LIMIT_MS = 15_000;
+
+/** "unreadable" is a reply that is not ours, such as a Wi-Fi login page. */
+type Failure = "unreachable" | "refused" | "unreadable";
+
+export class ApiError extends Error {
+  constructor(
+    readonly failure: Failure,
+    path: string,
+    readonly status?: number,
+  ) {
+    super(`${path}: ${failure}${status ? ` (${status})` : ""}`);
+  }
+}
+
+export function serverUrl(path: string): string {
+  return serverAddress() + path;
+}
+
+async function request<T>(path: string, schema: ZodType<T>, signal: AbortSignal): Promise<T> {
+  const response = await fetch(serverUrl(path), { signal });
+  if (!response.ok) throw new ApiError("refused", path, response.status);
+  const body = await response.text();
+  try {
+    return schema.parse(JSON.parse(body));
+  } catch {
+    throw new ApiError("unreadable", path);
+  }
+}
+
+/** Resolves only with a whole, valid reply. Anything else is an `ApiError` and shows the badge. */
+export async function getJson<T>(path: string, schema: ZodType<T>): Promise<T> {
+  const limit = new AbortController();
+  const timer = setTimeout(() => limit.abort(), TIME_LIMIT_MS);
+  try {
+    const reply = await request(path, schema, limit.signal);
+    setOffline(false);
+    return reply;
+  } catch (error) {
+    setOffline(true);
+    throw error instanceof ApiError ? error : new ApiError("unreachable", path);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** For refreshes, which keep their cache and try again later: null instead of an `ApiError`. */
+export function tryGetJson<T>(path: string, schema: ZodType<T>): Promise<T | null> {
+  return getJson(path, schema).catch(() => null);
+}

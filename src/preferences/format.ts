@@ -1,0 +1,74 @@
+import i18next from "i18next";
+import { useTranslation } from "react-i18next";
+import { utcDate, type CalendarDate } from "@/ocean/calendar";
+import { languageOf } from "./language";
+import { usePreferences, type Preferences } from "./preferences";
+import type { Language } from "./translations/define";
+import { unitsOf, type Quantity } from "./units";
+
+export type Measure = { number: string; unit: string; text: string };
+
+export type Format = {
+  language: Language;
+  locale: string;
+  number(value: number, digits?: number): string;
+  percent(share: number): string;
+  /** Converts from the stored unit to the user's. */
+  measure(quantity: Quantity, value: number): Measure;
+  /** A calendar day, the same in every time zone. By default the year shows unless it is this one. */
+  date(date: CalendarDate, options?: Intl.DateTimeFormatOptions): string;
+  /** An instant, in the phone's zone unless the options name another. */
+  instant(time: number | string, options?: Intl.DateTimeFormatOptions): string;
+};
+
+// Building an Intl formatter takes milliseconds on a cheap phone, and lists need hundreds.
+const built = new Map<string, unknown>();
+
+function once<T>(key: unknown[], build: () => T): T {
+  const name = JSON.stringify(key);
+  if (!built.has(name)) built.set(name, build());
+  return built.get(name) as T;
+}
+
+const DAY: Intl.DateTimeFormatOptions = { day: "numeric", month: "short" };
+
+function createFormat(locale: string, system: Preferences["units"]): Format {
+  const units = unitsOf(system, i18next.getFixedT(locale));
+
+  const number: Format["number"] = (value, digits = 0) => {
+    const options = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+    const formatter = once([locale, digits], () => new Intl.NumberFormat(locale, options));
+    // Without this a small negative value would read "-0".
+    return formatter.format(Number(value.toFixed(digits)) === 0 ? 0 : value);
+  };
+
+  const instant: Format["instant"] = (
+    time,
+    options = { ...DAY, hour: "numeric", minute: "2-digit" },
+  ) =>
+    once([locale, options], () => new Intl.DateTimeFormat(locale, options)).format(new Date(time));
+
+  return {
+    language: languageOf(locale),
+    locale,
+    number,
+    instant,
+    percent: (share) => `${number(share * 100)}%`,
+    measure(quantity, value) {
+      const { symbol, digits, factor, offset } = units[quantity];
+      const shown = number(value * factor + offset, digits);
+      return { number: shown, unit: symbol, text: `${shown} ${symbol}` };
+    },
+    date(date, options) {
+      const year = date.startsWith(utcDate(Date.now()).slice(0, 4)) ? undefined : "numeric";
+      return instant(date, { ...(options ?? { ...DAY, year }), timeZone: "UTC" });
+    },
+  };
+}
+
+/** Numbers, units and dates as this user reads them. */
+export function useFormat(): Format {
+  const locale = useTranslation().i18n.language;
+  const { units } = usePreferences();
+  return once([locale, units], () => createFormat(locale, units));
+}

@@ -1,0 +1,25 @@
+import { alerts } from "./alerts";
+import { common } from "./common";
+import type { Language } from "./define";
+import { downloads } from "./downloads";
+import { grids } from "./grids";
+import { licenses } from "./licenses";
+import { points } from "./points";
+import { regulations } from "./regulations";
+import { species } from "./species";
+import { tides } from "./tides";
+
+const GROUPS = { common, grids, downloads, points, tides, species, regulations, alerts, licenses };
+
+type Strings = { [Group in keyof typeof GROUPS]: (typeof GROUPS)[Group][Language] };
+
+export function stringsIn(language: Language): Strings {
+  const entries = Object.entries(GROUPS).map(([name, group]) => [name, group[language]]);
+  return Object.fromEntries(entries);
+}
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: Strings };
+  }
+}

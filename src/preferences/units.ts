@@ -1,0 +1,56 @@
+import type { TFunction } from "i18next";
+import type { LayerId } from "@/ocean/api/layers";
+import type { Preferences } from "./preferences";
+
+/**
+ * What can be measured. Values are stored in the layer's own unit; a temperature step in °C, a
+ * tide height in m, a fish length in cm, a span or a distance at sea in km.
+ */
+export type Quantity =
+  LayerId | "temperatureStep" | "tideHeight" | "fishLength" | "span" | "seaDistance";
+
+export type Unit = { symbol: string; digits: number; factor: number; offset: number };
+
+const METRES_PER_FATHOM = 1.8288;
+const METRES_PER_FOOT = 0.3048;
+const CM_PER_INCH = 2.54;
+const KM_PER_NAUTICAL_MILE = 1.852;
+const KNOTS_PER_METRE_A_SECOND = 1.944;
+
+const unit = (symbol: string, digits: number, factor = 1, offset = 0): Unit => ({
+  symbol,
+  digits,
+  factor,
+  offset,
+});
+
+export function unitsOf(system: Preferences["units"], t: TFunction): Record<Quantity, Unit> {
+  const nauticalMiles = unit(t("common.nauticalMiles"), 1, 1 / KM_PER_NAUTICAL_MILE);
+  const shared = { chl: unit("mg/m³", 2), seaDistance: nauticalMiles };
+  if (system === "metric") {
+    return {
+      ...shared,
+      sst: unit("°C", 1),
+      temperatureStep: unit("°C", 1),
+      currents: unit("m/s", 2),
+      sla: unit("m", 2),
+      thermocline: unit("m", 0),
+      bathy: unit("m", 0),
+      tideHeight: unit("m", 2),
+      fishLength: unit("cm", 0),
+      span: unit("km", 0),
+    };
+  }
+  return {
+    ...shared,
+    sst: unit("°F", 1, 1.8, 32),
+    temperatureStep: unit("°F", 1, 1.8),
+    currents: unit(t("common.knots"), 1, KNOTS_PER_METRE_A_SECOND),
+    sla: unit(t("common.inches"), 1, 100 / CM_PER_INCH),
+    thermocline: unit(t("common.feet"), 0, 1 / METRES_PER_FOOT),
+    bathy: unit(t("common.fathoms"), 0, 1 / METRES_PER_FATHOM),
+    tideHeight: unit(t("common.feet"), 1, 1 / METRES_PER_FOOT),
+    fishLength: unit(t("common.inches"), 1, 1 / CM_PER_INCH),
+    span: nauticalMiles,
+  };
+}
