@@ -1,0 +1,21 @@
+import { openDatabaseAsync } from "expo-sqlite";
+import { createSqlRepository } from "@/platform/repository/sql";
+import { setRepository } from "@/platform/repository/tables";
+import { storesRestored } from "@/platform/stores";
+import { startTranslations } from "@/preferences/language";
+import { migrate } from "./migrations";
+
+let prepared: Promise<void> | undefined;
+
+async function openStorage(): Promise<void> {
+  await storesRestored();
+  startTranslations();
+  const database = await openDatabaseAsync("ocean-fishing.db");
+  await migrate(database);
+  setRepository(createSqlRepository(database));
+}
+
+/** Opens what the phone has stored, with no network. The screen and the background task share it. */
+export function prepare(): Promise<void> {
+  return (prepared ??= openStorage());
+}

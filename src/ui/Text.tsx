@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
+import { useTheme, type ColourRole } from "@/preferences/theme";
+import { REGULAR, STRONG } from "./fonts";
+
+const variants = StyleSheet.create({
+  value: { fontFamily: STRONG, fontSize: 24, lineHeight: 30, fontVariant: ["tabular-nums"] },
+  title: { fontFamily: STRONG, fontSize: 20, lineHeight: 25 },
+  heading: { fontFamily: STRONG, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: REGULAR, fontSize: 17, lineHeight: 24 },
+  label: { fontFamily: STRONG, fontSize: 15, lineHeight: 20 },
+  detail: { fontFamily: REGULAR, fontSize: 15, lineHeight: 20 },
+});
+
+type Props = TextProps & { variant?: keyof typeof variants; colour?: ColourRole };
+
+export function Text({ variant = "body", colour, style, ...props }: Props): ReactNode {
+  const color = useTheme()[colour ?? (variant === "detail" ? "textMuted" : "text")];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      {...props}
+      style={[variants[variant], { color }, style]}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { router, useNavigation } from "expo-router";
+import { use, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { withTiming } from "react-native-reanimated";
+import { IconButton } from "../IconButton";
+import { themedStyles, TOUCH_TARGET } from "../styles";
+import { Text } from "../Text";
+import { resizeSheet, useSheetLayout } from "./layout";
+import { closeSheets } from "./navigation";
+import { SETTLE, SheetHeightContext } from "./SheetFrame";
+
+export type SheetHeaderProps = {
+  title: string;
+  subtitle?: string;
+  /** An IconButton for the sheet's second action. */
+  action?: ReactNode;
+};
+
+const FLING_SECONDS = 0.15;
+
+function useSheetDrag(): ReturnType<typeof Gesture.Pan> {
+  const height = use(SheetHeightContext);
+  const { size, beside, heights } = useSheetLayout();
+  return Gesture.Pan()
+    .enabled(!beside)
+    .runOnJS(true)
+    .activeOffsetY([-8, 8])
+    .onUpdate(({ translationY }) =>
+      height?.set(Math.min(heights.full, heights[size] - translationY)),
+    )
+    .onEnd(({ translationY, velocityY }) => {
+      const thrownTo = heights[size] - translationY - velocityY * FLING_SECONDS;
+      const next = thrownTo > (heights.half + heights.full) / 2 ? "full" : "half";
+      height?.set(withTiming(heights[next], SETTLE));
+      resizeSheet(next);
+      if (thrownTo < heights.half / 2) closeSheets();
+    });
+}
+
+export function SheetHeader({ title, subtitle, action }: SheetHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { beside } = useSheetLayout();
+  const navigation = useNavigation();
+  // The first route is the map, so a third has a sheet to go back to.
+  const [nested] = useState(() => (navigation.getState()?.routes.length ?? 0) > 2);
+  return (
+    <GestureDetector gesture={useSheetDrag()}>
+      <View collapsable={false} style={styles.header}>
+        {!beside && <View style={styles.grabber} />}
+        <View style={styles.bar}>
+          <View style={styles.side}>
+            {nested ? (
+              <IconButton icon="chevron-back" label={t("common.back")} onPress={router.back} />
+            ) : (
+              action
+            )}
+          </View>
+          <View style={styles.words}>
+            <Text role="heading" variant="title" numberOfLines={2} style={styles.centred}>
+              {title}
+            </Text>
+            {subtitle && (
+              <Text variant="detail" style={styles.centred}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {nested && action}
+          <IconButton icon="close" label={t("common.close")} onPress={closeSheets} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  header: { padding: 6, gap: 2 },
+  grabber: {
+    alignSelf: "center",
+    width: 36,
+    height: 5,
+    borderRadius: 3,
+    backgroundColor: theme.track,
+  },
+  bar: { flexDirection: "row", alignItems: "center" },
+  side: { minWidth: TOUCH_TARGET },
+  words: { flex: 1 },
+  centred: { textAlign: "center" },
+}));

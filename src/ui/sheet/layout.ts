@@ -1,0 +1,37 @@
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { proxy } from "valtio/vanilla";
+import { useStore } from "@/platform/stores";
+
+export type SheetSize = "closed" | "half" | "full";
+
+const sheet = proxy<{ size: SheetSize }>({ size: "closed" });
+
+export function resizeSheet(size: SheetSize): void {
+  sheet.size = size;
+}
+
+const SIDE_PANEL_FROM = 700;
+const SIDE_PANEL_WIDTH = 380;
+const GAP_ABOVE = 12;
+
+export type SheetLayout = {
+  size: SheetSize;
+  /** On a tablet the sheet is a panel down the left side. */
+  beside: boolean;
+  heights: Record<SheetSize, number>;
+  /** How much of the map the sheet hides, in points from each edge. */
+  covers: { left: number; bottom: number };
+};
+
+export function useSheetLayout(): SheetLayout {
+  const { size } = useStore(sheet);
+  const { width, height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  if (width >= SIDE_PANEL_FROM) {
+    const covers = { left: size === "closed" ? 0 : SIDE_PANEL_WIDTH, bottom: 0 };
+    return { size, beside: true, heights: { closed: 0, half: height, full: height }, covers };
+  }
+  const heights = { closed: 0, half: Math.round(height / 2), full: height - top - GAP_ABOVE };
+  return { size, beside: false, heights, covers: { left: 0, bottom: heights[size] } };
+}
