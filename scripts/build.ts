@@ -11,6 +11,12 @@ const TARGETS: Target[] = [
     inputs: ["server", "src/ocean", "assets", "scripts", "package.json"],
     build: async () => (await import("./buildServer")).buildServer(),
   },
+  {
+    name: "web",
+    title: "the browser app (up to two minutes)",
+    inputs: ["src", "assets", "public", "scripts", "index.ts", "app.json", "package-lock.json"],
+    build: async () => (await import("./buildWeb")).buildWeb(),
+  },
 ];
 
 function fingerprint(inputs: string[]): string {
