@@ -1,3 +1,75 @@
+import etag from "@fastify/etag";
+import staticFiles from "@fastify/static";
+import type { FastifyReply } from "fastify";
+import { basename, dirname } from "node:path";
+import { z } from "zod";
+import { catalogSchema } from "@/ocean/api/layers";
+import { Refusal } from "@server/http/errors";
 import type { Routes } from "@server/http/routes";
+import { pathOf, readCatalog } from "./catalog";
+import { isServed } from "./published";
+import { bundledRelief } from "./relief";
 
-export const gridRoutes: Routes = async () => {};
+const FOR_EVER = { maxAge: "1y", immutable: true };
+
+export const gridRoutes: Routes = async (app, { data }) => {
+  // Weak, because the catalog is sent both compressed and plain.
+  await app.register(etag, { weak: true });
+  await app.register(staticFiles, { serve: false, etag: false, lastModified: false });
+
+  /** The checksum is the ETag. sendFile's own is weak, and a weak one may not guard a resume. */
+  function sendGrid(reply: FastifyReply, checksum: string, caching = {}): FastifyReply {
+    const tag = `"${checksum}"`;
+    const { headers } = reply.request.raw;
+    reply.header("etag", tag);
+    if (headers["if-none-match"]?.includes(tag)) return reply.code(304).send();
+    // sendFile takes any condition that is left as failed.
+    if (headers["if-range"] === tag) delete headers["if-range"];
+    if (headers["if-match"]?.includes(tag)) delete headers["if-match"];
+    const path = pathOf(data, checksum);
+    return reply.sendFile(basename(path), dirname(path), caching);
+  }
+
+  app.get(
+    "/layers",
+    { schema: { summary: "The layers and their latest grids", response: { 200: catalogSchema } } },
+    (_request, reply) => {
+      reply.header("cache-control", "no-cache");
+      return readCatalog(data);
+    },
+  );
+
+  app.get(
+    "/layers/:id/grid",
+    {
+      schema: {
+        summary: "A layer's latest standard grid file, whole or by byte range",
+        params: z.object({ id: z.string() }),
+      },
+    },
+    ({ params }, reply) => {
+      const layer = readCatalog(data).find(({ id }) => id === params.id);
+      if (!layer) throw new Refusal(404, "There is no such layer.");
+      const grid = layer.grids.find(({ variant }) => variant === "standard");
+      if (!grid) throw new Refusal(404, "This layer has no standard grid yet.");
+      return sendGrid(reply, grid.checksum);
+    },
+  );
+
+  app.get(
+    "/layers/:id/grids/:checksum",
+    {
+      schema: {
+        summary: "The grid file with this SHA-256, whole or by byte range",
+        params: z.object({ id: z.string(), checksum: z.string() }),
+      },
+    },
+    ({ params: { id, checksum } }, reply) => {
+      const isBundled = id === "bathy" && checksum === bundledRelief().checksum;
+      if (!isBundled && !isServed(data, id, checksum)) {
+        throw new Refusal(404, "This grid is not here. /layers lists the current ones.");
+      }
+      return sendGrid(reply, checksum, FOR_EVER);
+    },
+  );
+};

@@ -1,0 +1,88 @@
+import type { CalendarDate } from "@/ocean/calendar";
+import { encodeGrid } from "@/ocean/grid/encode";
+import type { Field, GridInfo } from "@/ocean/grid/types";
+import type { DataFolder } from "@server/dataFolder";
+import { buildGrid } from "./build";
+import {
+  DATES_KEPT,
+  daysToKeep,
+  drawsOn,
+  hasHistory,
+  replaceStoredDays,
+  storedDays,
+  type ObservedDay,
+} from "./days";
+import { checksumOf, removeUnusedFiles, storeFile } from "./files";
+import { withPublishingLock } from "./lock";
+import { currentGrids, forgetSupersededGrids, replaceCurrentGrids } from "./published";
+import { seaShareOf } from "./seaShare";
+import { dropSimulated, hasRealData } from "./simulated";
+
+export type Publication = {
+  /**
+   * "unchanged": these values were there already. "outdated": an earlier day that changes no
+   * listed grid. "refused": simulated values, in a folder that holds real ones.
+   */
+  outcome: "published" | "unchanged" | "outdated" | "refused";
+  dataDate: CalendarDate | null;
+  /** The size of that day's grid, or 0 if it has none of its own. */
+  bytes: number;
+  /** The share of the region's sea seen on that day, from 0 to 1, before clouds are filled. */
+  seaShare: number;
+};
+
+/** A day ready to publish, compressed so that a week of them takes little memory. */
+export type Arrival = { day: ObservedDay; file: Uint8Array; seaShare: number };
+
+/** Publishes what was seen on one day, with NaN where nothing was. */
+export function publishField(data: DataFolder, info: GridInfo, field: Field): Publication {
+  return publishArrivals(data, [toArrival(info, field)]);
+}
+
+export function toArrival(info: GridInfo, field: Field): Arrival {
+  const file = encodeGrid({ ...info, source: "", updateHours: 0 }, field);
+  return { day: { ...info, checksum: checksumOf(file) }, file, seaShare: seaShareOf(field) };
+}
+
+/** Publishes days of one layer and variant, all or none, and reports on the first. */
+export function publishArrivals(data: DataFolder, arrivals: Arrival[]): Publication {
+  const [{ day, seaShare }] = arrivals;
+  return withPublishingLock(data, () => {
+    const { dataDate } = day;
+    if (day.simulated && hasRealData(data))
+      return { outcome: "refused", dataDate, bytes: 0, seaShare };
+    const outcome = takeIn(data, arrivals);
+    forgetSupersededGrids(data);
+    removeUnusedFiles(data);
+    const bytes = currentGrids(data, day).find((grid) => grid.dataDate === dataDate)?.bytes ?? 0;
+    return { outcome, dataDate, bytes, seaShare };
+  });
+}
+
+// Files are written first and one transaction then names them, so a kill leaves the old state.
+function takeIn(data: DataFolder, arrivals: Arrival[]): Publication["outcome"] {
+  const [{ day: series }] = arrivals;
+  const isSameKind = ({ simulated }: GridInfo): boolean => simulated === series.simulated;
+  const stored = storedDays(data, series).filter(isSameKind);
+  const fresh = arrivals.filter(({ day }) => !stored.some((old) => old.checksum === day.checksum));
+  if (fresh.length === 0) return "unchanged";
+
+  for (const { file } of fresh) storeFile(data, file);
+  const freshDays = fresh.map(({ day }) => day);
+  const days = daysToKeep(stored, freshDays);
+  const before = currentGrids(data, series).filter(isSameKind);
+  const after = days.slice(0, DATES_KEPT).flatMap((day, index) => {
+    const previous = before.find(({ dataDate }) => dataDate === day.dataDate);
+    const isListed = index === 0 || hasHistory(series);
+    const isAffected = freshDays.some((other) => drawsOn(day, other));
+    return isListed && isAffected ? buildGrid(data, day, days, previous) : (previous ?? []);
+  });
+
+  const commit = data.database.transaction(() => {
+    if (!series.simulated) dropSimulated(data);
+    replaceStoredDays(data, days);
+    replaceCurrentGrids(data, after);
+  });
+  commit.immediate();
+  return after.every((grid) => before.includes(grid)) ? "outdated" : "published";
+}
