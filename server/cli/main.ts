@@ -1,20 +1,40 @@
 #!/usr/bin/env node
 import { Command } from "commander";
-import { homedir } from "node:os";
-import { join } from "node:path";
-import { openDataFolder } from "@server/dataFolder";
-import { createApp } from "@server/http/app";
+import { LAYER_IDS, VARIANTS } from "@/ocean/api/layers";
+import { messageOf } from "@server/messageOf";
+import { addNames, addPosition, dataOption, oneOf, toDate, toPort } from "./options";
 
-const program = new Command("ocean-fishing");
+// Each command loads its own code, so that none pays for another's libraries.
+const program = new Command("ocean-fishing")
+  .description("The server of Ocean Conditions Fishing")
+  .configureOutput({ outputError: (text) => console.error(messageOf(text)) });
 
 program
   .command("serve")
-  .option("--port <port>", "port to listen on", "8787")
-  .option("--host <host>", "address to listen on", "127.0.0.1")
-  .option("--data <dir>", "data folder", join(homedir(), ".ocean-fishing"))
-  .action(async ({ port, host, data }: { port: string; host: string; data: string }) => {
-    const app = await createApp({ data: openDataFolder(data), env: process.env });
-    console.log(`The app is at ${await app.listen({ port: Number(port), host })}`);
-  });
+  .description("serve the app, its API and the admin page")
+  .option("--port <port>", "the port to listen on, or 0 for any free one", toPort, 8787)
+  .option("--host <host>", "the address to listen on", "127.0.0.1")
+  .addOption(dataOption())
+  .option("--feeds <file>", "a list of feeds that keep the layers fresh")
+  .action(async (flags) => (await import("./serve")).serve(flags));
 
-await program.parseAsync();
+program
+  .command("ingest")
+  .description("publish NetCDF files as a layer's grids")
+  .argument("<file...>", "NetCDF-3 or NetCDF-4 files, gzipped or not")
+  .requiredOption("--layer <id>", LAYER_IDS.join(", "), oneOf(LAYER_IDS))
+  .option("--variant <variant>", "standard or, for sst and chl, high", oneOf(VARIANTS), "standard")
+  .option("--variable <names>", "the variable to read, or U,V for currents", addNames)
+  .option("--date <date>", "YYYY-MM-DD, for a file that has no date of its own", toDate)
+  .addOption(dataOption())
+  .action(async (files, flags) => (await import("./ingest")).ingest(files, flags));
+
+program
+  .command("probe")
+  .description("print each layer's latest value at a position")
+  .requiredOption("--at <lat,lon>", "a position, such as 9.5,-85; may be repeated", addPosition)
+  .option("--json", "print JSON")
+  .addOption(dataOption())
+  .action(async (flags) => (await import("./probe")).probe(flags));
+
+await program.parseAsync().catch((error) => program.error(`error: ${messageOf(error)}`));

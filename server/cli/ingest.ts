@@ -1,0 +1,42 @@
+import type { LayerId, Variant } from "@/ocean/api/layers";
+import type { CalendarDate } from "@/ocean/calendar";
+import { openDataFolder } from "@server/dataFolder";
+import type { Publication } from "@server/grids/publish";
+import { ingestFile } from "@server/ingest/ingestFile";
+import { messageOf } from "@server/messageOf";
+
+type IngestFlags = {
+  layer: LayerId;
+  variant: Variant;
+  variable?: string[];
+  date?: CalendarDate;
+  data: string;
+};
+
+/** A bad file is reported, and does not hold back the others. */
+export async function ingest(files: string[], flags: IngestFlags): Promise<void> {
+  const { layer: layerId, variant, variable: variables, date } = flags;
+  const data = openDataFolder(flags.data);
+  for (const file of files) {
+    try {
+      const publication = await ingestFile(data, file, { layerId, variant, variables, date });
+      console.log(`${file}: ${describe(publication, flags)}`);
+    } catch (error) {
+      console.error(`error: ${file}: ${messageOf(error)}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
+function describe({ outcome, dataDate, bytes, seaShare }: Publication, flags: IngestFlags): string {
+  const grid = [flags.layer, flags.variant, dataDate].filter(Boolean).join(" ");
+  const percent = Number((seaShare * 100).toPrecision(2));
+  const result =
+    outcome === "published"
+      ? `published ${grid}, ${Math.ceil(bytes / 1000)} kB, ${percent}% of the sea`
+      : outcome === "unchanged"
+        ? `${grid} is unchanged`
+        : `${grid} is older than the published grids, which stay`;
+  const isDateUnused = flags.date && dataDate && dataDate !== flags.date;
+  return isDateUnused ? `${result} (the file has its own date, so --date was not used)` : result;
+}

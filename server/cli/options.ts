@@ -1,0 +1,43 @@
+import { InvalidArgumentError, Option } from "commander";
+import { homedir } from "node:os";
+import { join } from "node:path";
+import { z } from "zod";
+import type { CalendarDate } from "@/ocean/calendar";
+import type { Position } from "@/ocean/region";
+
+export function dataOption(): Option {
+  return new Option("--data <dir>", "the folder where the server keeps everything").default(
+    join(homedir(), ".ocean-fishing"),
+    "~/.ocean-fishing",
+  );
+}
+
+export function oneOf<Choice extends string>(choices: readonly Choice[]): (text: string) => Choice {
+  return (text) => {
+    const choice = choices.find((name) => name === text.trim().toLowerCase());
+    if (!choice) throw new InvalidArgumentError(`Choose from ${choices.join(", ")}.`);
+    return choice;
+  };
+}
+
+export function toPort(text: string): number {
+  if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text);
+  throw new InvalidArgumentError("A port is a whole number from 0 to 65535.");
+}
+
+export function addNames(text: string, earlier: string[] = []): string[] {
+  return [...earlier, ...text.split(",").map((name) => name.trim())];
+}
+
+export function toDate(text: string): CalendarDate {
+  if (z.iso.date().safeParse(text).success) return text;
+  throw new InvalidArgumentError("Write a real date as YYYY-MM-DD.");
+}
+
+export function addPosition(text: string, earlier: Position[] = []): Position[] {
+  const [lat, lon] = text.split(",").map(Number);
+  if (!Number.isFinite(lat + lon)) {
+    throw new InvalidArgumentError("Write a latitude and a longitude, such as 9.5,-85.");
+  }
+  return [...earlier, { lat, lon }];
+}

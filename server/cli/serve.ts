@@ -1,0 +1,43 @@
+import type { FastifyInstance } from "fastify";
+import { setTimeout as sleep } from "node:timers/promises";
+import { openDataFolder } from "@server/dataFolder";
+import { createApp } from "@server/http/app";
+
+/** How long requests under way may take to finish. Phones resume a download that is cut. */
+const CLOSING_MS = 2000;
+
+type ServeFlags = { port: number; host: string; data: string; feeds?: string };
+
+export async function serve(flags: ServeFlags): Promise<void> {
+  const data = openDataFolder(flags.data);
+  const app = await createApp({ data, env: process.env });
+  const url = await listen(app, flags);
+
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.on(signal, async () => {
+      await Promise.race([app.close(), sleep(CLOSING_MS)]);
+      data.database.close();
+      process.exit();
+    });
+  }
+  console.log(`The app is at ${url}`);
+}
+
+async function listen(app: FastifyInstance, { port, host }: ServeFlags): Promise<string> {
+  try {
+    return await app.listen({ port, host });
+  } catch (error) {
+    const { code, syscall } = error as NodeJS.ErrnoException;
+    if (code === "EADDRINUSE") {
+      throw new Error(
+        `port ${port} is already in use: stop what is on it, or choose another with --port`,
+      );
+    }
+    if (code === "EACCES")
+      throw new Error(`this user may not listen on port ${port}: choose another with --port`);
+    if (code === "EADDRNOTAVAIL" || syscall === "getaddrinfo") {
+      throw new Error(`--host ${host} is not an address of this computer`);
+    }
+    throw error;
+  }
+}

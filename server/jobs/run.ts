@@ -1,0 +1,37 @@
+import { fork, type ChildProcess } from "node:child_process";
+import { once } from "node:events";
+import type { DataFolder } from "@server/dataFolder";
+import { packagePath } from "@server/paths";
+import type { JobInput, JobName, JobReply, JobRequest, JobResult } from "./messages";
+
+const running = new Set<ChildProcess>();
+
+// Publishing survives a kill at any point, so no job is waited for.
+process.on("exit", () => running.forEach((child) => child.kill("SIGKILL")));
+
+/** Runs heavy work in a process of its own, so that HTTP never stalls and its memory is given back. */
+export async function runJob<Name extends JobName>(
+  data: DataFolder,
+  name: Name,
+  input: JobInput<Name>,
+  signal?: AbortSignal,
+): Promise<JobResult<Name>> {
+  signal?.throwIfAborted();
+  const child = fork(packagePath("dist/job.js"), {
+    execArgv: [],
+    serialization: "advanced",
+    signal,
+  });
+  const replies: JobReply[] = [];
+  running.add(child);
+  child.on("close", () => running.delete(child));
+  child.on("message", (reply: JobReply) => replies.push(reply));
+  // A process that dies before it has read this is reported below.
+  child.send({ dataDir: data.path, name, input } satisfies JobRequest, () => {});
+
+  const [code, killedBy] = await once(child, "close");
+  const [reply] = replies;
+  if (!reply) throw new Error(`the ${name} job was stopped (${killedBy ?? `exit code ${code}`})`);
+  if ("error" in reply) throw new Error(reply.error);
+  return reply.result as JobResult<Name>;
+}
