@@ -6,10 +6,11 @@ import { grids } from "./grids";
 import { licenses } from "./licenses";
 import { points } from "./points";
 import { regulations } from "./regulations";
+import { settings } from "./settings";
 import { species } from "./species";
 import { tides } from "./tides";
 
-const GROUPS = { common, grids, downloads, points, tides, species, regulations, alerts, licenses };
+const GROUPS = { common, grids, downloads, points, tides, species, regulations, alerts, licenses, settings };
 
 type Strings = { [Group in keyof typeof GROUPS]: (typeof GROUPS)[Group][Language] };
 
