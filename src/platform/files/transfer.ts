@@ -26,7 +26,7 @@ export async function transfer(request: Transfer): Promise<void> {
   const { url, from, size, signal } = request;
   const onIos = Platform.OS === "ios";
   const shouldHandOver = (): boolean =>
-    onIos && request.unattended && AppState.currentState !== "active";
+    onIos && request.mayRunUnattended() && AppState.currentState !== "active";
 
   for (let start = from; start < size;) {
     // A suspended app cannot ask for the next piece, so the system is given all that is left.
@@ -34,21 +34,21 @@ export async function transfer(request: Transfer): Promise<void> {
     const end = onIos && !handedOver ? Math.min(size, start + IOS_PIECE_BYTES) : size;
     const piece = new File(gridFolder(), request.pieceName(start));
     const before = start - from;
-    const leaving = new AbortController();
+    const changingHands = new AbortController();
     const appState = AppState.addEventListener("change", () => {
-      if (!handedOver && shouldHandOver()) leaving.abort();
+      if (handedOver ? !request.mayRunUnattended() : shouldHandOver()) changingHands.abort();
     });
     try {
       await downloadPiece(url, piece, {
         headers: end - start < size ? { Range: `bytes=${start}-${end - 1}` } : {},
         sessionType: handedOver ? "background" : "foreground",
-        signal: AbortSignal.any([signal, leaving.signal]),
+        signal: AbortSignal.any([signal, changingHands.signal]),
         onProgress: ({ bytesWritten }) => request.onProgress(before + bytesWritten),
       });
       if (piece.size !== end - start) return;
       start = end;
     } catch (error) {
-      if (signal.aborted || !leaving.signal.aborted) throw error;
+      if (signal.aborted || !changingHands.signal.aborted) throw error;
     } finally {
       appState.remove();
     }

@@ -14,8 +14,8 @@ export type Transfer = {
   /** The whole file's length. */
   size: number;
   pieceName(offset: number): string;
-  /** Lets iOS finish it while the app is suspended, over whatever network it then has. */
-  unattended: boolean;
+  /** Whether iOS may finish it while the app is suspended, over whatever network it then has. */
+  mayRunUnattended(): boolean;
   signal: AbortSignal;
   /** Counts the bytes of this transfer alone. */
   onProgress(received: number): void;
