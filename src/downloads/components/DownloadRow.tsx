@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "@/ui/Button";
+import { confirm } from "@/ui/confirm";
+import { IconButton } from "@/ui/IconButton";
+import { Row } from "@/ui/Row";
+import { cancelDownload, deleteDownload, requestDownloads } from "../actions";
+import { formatSize } from "../sizes";
+import type { Download } from "../status";
+import { DownloadNote } from "./DownloadNote";
+import { DownloadStatus, STATE_LOOKS } from "./DownloadStatus";
+import { ProgressBar } from "./ProgressBar";
+
+function mainAction(download: Download): "cancel" | "delete" | "download" | null {
+  const { state, usable } = download;
+  if (state === "downloading") return "cancel";
+  if (usable && download.storedBytes > 0) return "delete";
+  if (state === "failed") return "cancel";
+  return download.hasNewer || !(usable || download.unavailable) ? "download" : null;
+}
+
+export function DownloadRow({ download }: { download: Download }): ReactNode {
+  const { t } = useTranslation();
+  const { key, state } = download;
+  const name = t(`grids.${key}`);
+  const request = (): void => void requestDownloads([key]);
+
+  async function askAndDelete(): Promise<void> {
+    const size = formatSize(download.storedBytes, t);
+    const agreed = await confirm({
+      title: t("downloads.deleteTitle", { name }),
+      message: t(key === "bathy" ? "downloads.deleteDepthsBody" : "downloads.deleteBody", { size }),
+      confirmLabel: t("common.delete"),
+      destructive: true,
+    });
+    if (agreed) await deleteDownload(key);
+  }
+
+  const buttons = {
+    download: { icon: "download-outline", colour: "accent", onPress: request },
+    cancel: { icon: "close", colour: "textMuted", onPress: () => cancelDownload(key) },
+    delete: { icon: "trash-outline", colour: "textMuted", onPress: askAndDelete },
+  } as const;
+  const action = mainAction(download);
+  const canUpdate = action === "delete" && download.hasNewer;
+
+  const details = (
+    <>
+      <DownloadStatus download={download} />
+      {state === "downloading" ? (
+        <ProgressBar label={name} share={download.progress} />
+      ) : (
+        <DownloadNote download={download} />
+      )}
+      {(state === "failed" || canUpdate) && (
+        <Button
+          kind="secondary"
+          icon="refresh"
+          label={t(state === "failed" ? "common.retry" : "downloads.update")}
+          onPress={request}
+          style={styles.again}
+        />
+      )}
+    </>
+  );
+  return (
+    <Row
+      testID={`download-${key}`}
+      title={name}
+      {...STATE_LOOKS[state]}
+      subtitle={details}
+      trailing={
+        action && (
+          <IconButton {...buttons[action]} label={t(`downloads.action.${action}`, { name })} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  again: { alignSelf: "flex-start", marginTop: 6, paddingVertical: 10, paddingHorizontal: 16 },
+});
