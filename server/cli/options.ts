@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { z } from "zod";
 import type { CalendarDate } from "@/ocean/calendar";
 import type { Position } from "@/ocean/region";
+import { parsePosition } from "@/ocean/typedPosition";
 
 export function dataOption(): Option {
   return new Option("--data <dir>", "the folder where the server keeps everything").default(
@@ -30,14 +31,19 @@ export function addNames(text: string, earlier: string[] = []): string[] {
 }
 
 export function toDate(text: string): CalendarDate {
-  if (z.iso.date().safeParse(text).success) return text;
-  throw new InvalidArgumentError("Write a real date as YYYY-MM-DD.");
+  const parts = /^(\d{4})(?:(\d\d)(\d\d)|[-/.](\d\d?)[-/.](\d\d?))$/.exec(text.trim()) ?? [];
+  const date = parts
+    .slice(1)
+    .flatMap((part) => part?.padStart(2, "0") ?? [])
+    .join("-");
+  if (z.iso.date().safeParse(date).success) return date;
+  throw new InvalidArgumentError(
+    date
+      ? "There is no such day."
+      : "Write it as YYYY-MM-DD, so that day and month cannot be mistaken for each other.",
+  );
 }
 
 export function addPosition(text: string, earlier: Position[] = []): Position[] {
-  const [lat, lon] = text.split(",").map(Number);
-  if (!Number.isFinite(lat + lon)) {
-    throw new InvalidArgumentError("Write a latitude and a longitude, such as 9.5,-85.");
-  }
-  return [...earlier, { lat, lon }];
+  return [...earlier, parsePosition(text)];
 }

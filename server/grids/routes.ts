@@ -16,6 +16,10 @@ export const gridRoutes: Routes = async (app, { data }) => {
   // Weak, because the catalog is sent both compressed and plain.
   await app.register(etag, { weak: true });
   await app.register(staticFiles, { serve: false, etag: false, lastModified: false });
+  // A 416 carries the file's length in Content-Range.
+  app.addHook("onError", async (_request, reply, error: Error & { headers?: object }) => {
+    reply.removeHeader("etag").headers({ ...error.headers });
+  });
 
   /** The checksum is the ETag. sendFile's own is weak, and a weak one may not guard a resume. */
   function sendGrid(reply: FastifyReply, checksum: string, caching = {}): FastifyReply {

@@ -18,6 +18,8 @@ export type IngestOptions = LayerChoice & {
   /** The credit that the app shows. By default, the file's institution and title. */
   source?: string;
   updateHours?: number;
+  /** A file whose day is earlier than this is "outdated", and nothing of it is stored. */
+  notBefore?: CalendarDate;
 };
 
 /** Publishes a NetCDF file. A refused one throws an error that says why, and changes nothing. */
@@ -29,10 +31,12 @@ export async function ingestFile(
   if (options.variant === "high" && !isSatelliteLayer(options.layerId)) {
     throw new Error(`${options.layerId} has no high variant: only sst and chl do`);
   }
-  return publishArrivals(
-    data,
-    await withDataset(path, (dataset) => readArrivals(dataset, options)),
-  );
+  const arrivals = await withDataset(path, (dataset) => readArrivals(dataset, options));
+  const [{ day, seaShare }] = arrivals;
+  if (day.dataDate && options.notBefore && day.dataDate < options.notBefore) {
+    return { outcome: "outdated", dataDate: day.dataDate, bytes: 0, seaShare };
+  }
+  return publishArrivals(data, arrivals);
 }
 
 function readArrivals(dataset: Dataset, options: IngestOptions): Arrival[] {

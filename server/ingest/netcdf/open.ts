@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { createReadStream, createWriteStream, statSync } from "node:fs";
-import { mkdtemp, rm } from "node:fs/promises";
+import { rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
@@ -15,24 +16,23 @@ export async function withDataset<T>(path: string, work: (dataset: Dataset) => T
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats) throw new Error("there is no such file");
   if (!stats.isFile()) throw new Error("this is a folder or a pipe, not a file");
-  if (!(await firstBytes(path)).startsWith("\x1f\x8b")) return withPlainFile(path, work);
-
-  const folder = await mkdtemp(join(tmpdir(), "ocean-gunzip-"));
-  try {
-    const plain = join(folder, "plain.nc");
-    await gunzip(path, plain);
-    return await withPlainFile(plain, work);
-  } finally {
-    await rm(folder, { recursive: true });
-  }
-}
-
-async function withPlainFile<T>(path: string, work: (dataset: Dataset) => T): Promise<T> {
-  const dataset = await openPlainFile(path);
+  const isGzipped = (await firstBytes(path)).startsWith("\x1f\x8b");
+  const dataset = await (isGzipped ? openGzippedFile(path) : openPlainFile(path));
   try {
     return work(dataset);
   } finally {
     dataset.close();
+  }
+}
+
+/** The gunzipped copy is removed as soon as it is open, so that a later kill leaves nothing. */
+async function openGzippedFile(path: string): Promise<Dataset> {
+  const copy = join(tmpdir(), `ocean-${randomUUID()}.nc`);
+  try {
+    await gunzip(path, copy);
+    return await openPlainFile(copy);
+  } finally {
+    await rm(copy, { force: true });
   }
 }
 
