@@ -1,0 +1,22 @@
+import type { MultiPolygon, Polygon, Position } from "geojson";
+import type { Bounds } from "../region";
+
+export type Area = Polygon | MultiPolygon;
+
+export function boundsOfPositions(positions: Position[]): Bounds {
+  const lons = positions.map(([lon]) => lon);
+  const lats = positions.map(([, lat]) => lat);
+  return {
+    west: Math.min(...lons),
+    south: Math.min(...lats),
+    east: Math.max(...lons),
+    north: Math.max(...lats),
+  };
+}
+
+/** Opens a published alert's `areaGeoJson`. */
+export function openArea(areaGeoJson: string): { geometry: Area; bounds: Bounds } {
+  const geometry: Area = JSON.parse(areaGeoJson);
+  const rings = geometry.type === "Polygon" ? geometry.coordinates : geometry.coordinates.flat();
+  return { geometry, bounds: boundsOfPositions(rings.flat()) };
+}
