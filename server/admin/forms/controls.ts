@@ -1,0 +1,61 @@
+import { tz } from "@date-fns/tz";
+import { format, isValid, parseISO } from "date-fns";
+
+/** Editors type and read times in Costa Rica's zone, wherever they or the server are. */
+export const IN_EDITOR_ZONE = { in: tz("America/Costa_Rica") };
+
+/**
+ * Turns what a control posts into a record's value, and back. Text that cannot be read is passed
+ * on as it is, for the input's rules to refuse.
+ */
+type Codec = { read(typed: string[]): unknown; show(value: unknown): string[] };
+
+function single(read: (text: string) => unknown, show: (value: unknown) => string = String): Codec {
+  return {
+    read: ([typed = ""]) => (typed.trim() ? read(typed.trim().replaceAll("\r\n", "\n")) : null),
+    show: (value) => [show(value)],
+  };
+}
+
+function readNumber(text: string): number | string {
+  const plain = text.replace(",", ".").replace(/^[−–]/, "-");
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : text;
+}
+
+function readDegrees(text: string): number | string {
+  const degrees = readNumber(text.replace(/[°º]|[NSEWO]$/gi, "").trim());
+  return typeof degrees === "number" && /[SWO]$/i.test(text) ? -Math.abs(degrees) : degrees;
+}
+
+function readDateTime(text: string): string {
+  const instant = parseISO(text, IN_EDITOR_ZONE);
+  return isValid(instant) ? new Date(+instant).toISOString() : text;
+}
+
+export function showDateTime(instant: unknown): string {
+  return format(instant as string | Date, "yyyy-MM-dd'T'HH:mm", IN_EDITOR_ZONE);
+}
+
+const text = single((typed) => typed);
+const showEach = (values: unknown): string[] => (values as unknown[]).map(String);
+
+export const CONTROLS = {
+  text,
+  prose: text,
+  code: text,
+  address: text,
+  choice: text,
+  date: text,
+  number: single(readNumber),
+  degrees: single(readDegrees),
+  dateTime: single(readDateTime, showDateTime),
+  lines: single(
+    (typed) => typed.split("\n").filter((line) => line.trim()),
+    (lines) => showEach(lines).join("\n"),
+  ),
+  tick: { read: (typed) => typed.length > 0, show: (ticked) => (ticked ? ["on"] : []) },
+  choices: { read: (typed) => typed, show: showEach },
+  months: { read: (typed) => typed.map(readNumber), show: showEach },
+} satisfies Record<string, Codec>;
+
+export type Control = keyof typeof CONTROLS;

@@ -1,0 +1,91 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { createHash, timingSafeEqual } from "node:crypto";
+import { Refusal } from "@server/http/errors";
+import { SESSION_IDLE_MS, type EditorSessions } from "./sessions";
+
+declare module "fastify" {
+  interface FastifyRequest {
+    /** Set once a browser's session is recognised; empty for a script with the secret. */
+    formToken: string;
+  }
+}
+
+const SESSION_COOKIE = "editor-session";
+const COOKIE_OPTIONS = {
+  path: "/admin",
+  httpOnly: true,
+  sameSite: "lax",
+  secure: "auto",
+  maxAge: SESSION_IDLE_MS / 1000,
+} as const;
+const WRONG_SECRETS = { max: 10, timeWindow: "5 minutes" };
+
+function isSameSecret(given: string, expected: string): boolean {
+  const digest = (text: string): Buffer => createHash("sha256").update(text).digest();
+  return timingSafeEqual(digest(given), digest(expected));
+}
+
+/** Decides who is an editor: a script with the secret, or a browser that signed in with it. */
+export class EditorGate {
+  private readonly countGuess: ReturnType<FastifyInstance["createRateLimit"]>;
+
+  constructor(
+    app: FastifyInstance,
+    private readonly secret: string,
+    private readonly sessions: EditorSessions,
+  ) {
+    app.decorateRequest("formToken", "");
+    this.countGuess = app.createRateLimit(WRONG_SECRETS);
+  }
+
+  /** Closes every route of `scope` to everyone else, before any body is read. */
+  guard(scope: FastifyInstance): void {
+    scope.addHook("onRequest", async (request, reply) => {
+      const bearer = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? "");
+      if (bearer) return this.checkSecret(request, reply, bearer[1]);
+      if (!this.recognise(request, reply)) {
+        throw new Refusal(401, "Send the editor's secret as Authorization: Bearer");
+      }
+    });
+    scope.addHook("preValidation", async ({ method, formToken, body }) => {
+      if (method !== "POST" || !formToken) return;
+      const posted = (body as { formToken?: unknown } | null | undefined)?.formToken;
+      if (typeof posted !== "string" || !isSameSecret(posted, formToken)) {
+        throw new Refusal(403, "This form did not come from the editor's page");
+      }
+    });
+  }
+
+  recognise(request: FastifyRequest, reply: FastifyReply): boolean {
+    const session = request.cookies[SESSION_COOKIE];
+    if (!session || !this.sessions.renew(session)) return false;
+    reply.setCookie(SESSION_COOKIE, session, COOKIE_OPTIONS);
+    request.formToken = this.sessions.formToken(session);
+    return true;
+  }
+
+  async signIn(request: FastifyRequest, reply: FastifyReply, secret: string): Promise<void> {
+    await this.checkSecret(request, reply, secret);
+    reply.setCookie(SESSION_COOKIE, this.sessions.start(), COOKIE_OPTIONS);
+  }
+
+  signOut(request: FastifyRequest, reply: FastifyReply): void {
+    this.sessions.end(request.cookies[SESSION_COOKIE] ?? "");
+    reply.clearCookie(SESSION_COOKIE, COOKIE_OPTIONS);
+  }
+
+  private async checkSecret(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    given: string,
+  ): Promise<void> {
+    const guesses = await this.countGuess(request, { increment: false });
+    if (!guesses.isAllowed && guesses.isExceeded) {
+      reply.header("retry-after", guesses.ttlInSeconds);
+      throw new Refusal(429, `Too many wrong secrets. Try again in ${guesses.ttlInSeconds} s`);
+    }
+    if (isSameSecret(given.trim(), this.secret)) return;
+    await this.countGuess(request);
+    throw new Refusal(401, "That is not the editor's secret");
+  }
+}

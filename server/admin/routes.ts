@@ -1,0 +1,29 @@
+import cookie from "@fastify/cookie";
+import formBody from "@fastify/formbody";
+import type { Database } from "better-sqlite3";
+import type { FastifyPluginAsync } from "fastify";
+import type { Publisher } from "@server/content/publisher";
+import { EditorGate } from "./gate";
+import { pageRoutes } from "./pages/routes";
+import { scriptRoutes } from "./scriptRoutes";
+import { EditorSessions } from "./sessions";
+
+// The pages run no script at all, so nothing that an editor types can ever run as one.
+const CONTENT_POLICY =
+  "default-src 'none'; style-src 'self'; img-src 'self'; form-action 'self'; " +
+  "base-uri 'none'; frame-ancestors 'none'";
+
+type AdminOptions = { publisher: Publisher; secret: string; database: Database };
+
+export const adminRoutes: FastifyPluginAsync<AdminOptions> = async (app, options) => {
+  const { publisher, secret, database } = options;
+  await app.register(cookie);
+  await app.register(formBody);
+  app.addHook("onRequest", async (_, reply) => {
+    reply.headers({ "content-security-policy": CONTENT_POLICY, "cache-control": "no-store" });
+  });
+
+  const gate = new EditorGate(app, secret, new EditorSessions(database, secret));
+  await app.register(scriptRoutes, { publisher, gate });
+  await app.register(pageRoutes, { publisher, gate });
+};

@@ -1,0 +1,44 @@
+import type { Database } from "better-sqlite3";
+import { createHmac, randomBytes } from "node:crypto";
+import { DAY_MS } from "@/ocean/calendar";
+
+export const SESSION_IDLE_MS = 7 * DAY_MS;
+
+/** Sessions are stored under a digest keyed by the secret, so a new secret ends them all. */
+export class EditorSessions {
+  constructor(
+    private readonly database: Database,
+    private readonly secret: string,
+  ) {}
+
+  start(): string {
+    const session = randomBytes(32).toString("base64url");
+    this.database.prepare("DELETE FROM editor_sessions WHERE expires_at < ?").run(Date.now());
+    this.database
+      .prepare("INSERT INTO editor_sessions (digest, expires_at) VALUES (?, ?)")
+      .run(this.digest("session", session), Date.now() + SESSION_IDLE_MS);
+    return session;
+  }
+
+  /** False when the session is unknown or has lapsed. */
+  renew(session: string): boolean {
+    const { changes } = this.database
+      .prepare("UPDATE editor_sessions SET expires_at = ? WHERE digest = ? AND expires_at >= ?")
+      .run(Date.now() + SESSION_IDLE_MS, this.digest("session", session), Date.now());
+    return changes > 0;
+  }
+
+  end(session: string): void {
+    const digest = this.digest("session", session);
+    this.database.prepare("DELETE FROM editor_sessions WHERE digest = ?").run(digest);
+  }
+
+  /** Every form carries this, and a page on another site cannot know it. */
+  formToken(session: string): string {
+    return this.digest("form", session);
+  }
+
+  private digest(purpose: string, session: string): string {
+    return createHmac("sha256", this.secret).update(`${purpose}:${session}`).digest("base64url");
+  }
+}

@@ -1,0 +1,72 @@
+import type { Database } from "better-sqlite3";
+import type { Alert } from "@/ocean/api/alerts";
+import type { Regulation, Species } from "@/ocean/api/content";
+
+export const KINDS = ["alerts", "regulations", "species"] as const;
+export type Kind = (typeof KINDS)[number];
+export type Records = { alerts: Alert; regulations: Regulation; species: Species };
+
+type Row = { id: string; document: string | null };
+
+/** Published records, and the order in which they changed. */
+export class ContentStore {
+  constructor(private readonly database: Database) {}
+
+  /** Runs `work` with other writers held off; all of it is stored or none. */
+  writing<T>(work: () => T): T {
+    return this.database.transaction(work).immediate();
+  }
+
+  /** Runs `work` against one unchanging state of the database. */
+  reading<T>(work: () => T): T {
+    return this.database.transaction(work).deferred();
+  }
+
+  /** Null for a deleted record, undefined for one that never was. */
+  find<K extends Kind>(kind: K, id: string): Records[K] | null | undefined {
+    const row = this.database
+      .prepare<string[], Row>("SELECT id, document FROM content_records WHERE kind = ? AND id = ?")
+      .get(kind, id);
+    return row?.document && JSON.parse(row.document);
+  }
+
+  list<K extends Kind>(kind: K): Records[K][] {
+    return this.changesAfter(kind, 0).changed;
+  }
+
+  /** Null deletes the record. */
+  put<K extends Kind>(kind: K, id: string, record: Records[K] | null): void {
+    const revision = this.database.prepare("INSERT INTO content_revisions DEFAULT VALUES").run();
+    this.database
+      .prepare("REPLACE INTO content_records (kind, id, revision, document) VALUES (?, ?, ?, ?)")
+      .run(kind, id, revision.lastInsertRowid, record && JSON.stringify(record));
+  }
+
+  /** Empty until something is stored. */
+  latestCursor(): string {
+    const latest = "SELECT cursor FROM content_revisions ORDER BY revision DESC LIMIT 1";
+    return this.database.prepare<[], string>(latest).pluck().get() ?? "";
+  }
+
+  /** Zero, which comes before everything, for a cursor that this database did not issue. */
+  revisionAt(cursor = ""): number {
+    const issued = "SELECT revision FROM content_revisions WHERE cursor = ?";
+    return this.database.prepare<[string], number>(issued).pluck().get(cursor) ?? 0;
+  }
+
+  changesAfter<K extends Kind>(
+    kind: K,
+    revision: number,
+  ): { changed: Records[K][]; deleted: string[] } {
+    const rows = this.database
+      .prepare<[string, number], Row>(
+        `SELECT id, document FROM content_records
+         WHERE kind = ? AND revision > ? ORDER BY revision DESC`,
+      )
+      .all(kind, revision);
+    return {
+      changed: rows.flatMap(({ document }) => (document ? [JSON.parse(document)] : [])),
+      deleted: revision === 0 ? [] : rows.flatMap(({ id, document }) => (document ? [] : [id])),
+    };
+  }
+}

@@ -1,0 +1,61 @@
+import { expect, it, onTestFinished, vi } from "vitest";
+import { EditorSessions, SESSION_IDLE_MS } from "@server/admin/sessions";
+import { KINDS } from "@server/content/store";
+import { openContentServer, SECRET } from "@tests/support/contentServer";
+import { DRAFTS } from "@tests/support/drafts";
+
+it("refuses every change without the secret, or with a session but not its form", async () => {
+  const server = await openContentServer();
+  const [editor, otherEditor] = [await server.signIn(), await server.signIn()];
+  for (const kind of KINDS) {
+    const payload = (await server.post(kind, DRAFTS[kind])).json();
+    const { cursor } = await server.get("/alerts");
+    const ofRecord = ["", "/delete", "/edit", "/remove"].map((action) => `/${payload.id}${action}`);
+    for (const path of ["", "/new", ...ofRecord]) {
+      const url = `/admin/${kind}${path}`;
+      const foreign = { ...payload, formToken: otherEditor.formToken };
+      expect((await server.app.inject({ method: "POST", url, payload })).statusCode).toBe(401);
+      expect((await server.submit(url, payload, editor.headers)).statusCode).toBe(403);
+      expect((await server.submit(url, foreign, editor.headers)).statusCode).toBe(403);
+    }
+    expect((await server.get("/alerts")).cursor).toBe(cursor);
+  }
+});
+
+it("stops answering guesses after ten, by form and header together", async () => {
+  const server = await openContentServer();
+  const editor = await server.signIn();
+  const byForm = async (secret) => (await server.submit("/admin/sign-in", { secret })).statusCode;
+  const byHeader = async (secret) =>
+    (await server.post("alerts", DRAFTS.alerts, { authorization: `Bearer ${secret}` })).statusCode;
+
+  for (let call = 0; call < 20; call++) expect(await byHeader(SECRET)).toBe(201);
+  for (let guess = 0; guess < 5; guess++) {
+    expect([await byForm("wrong"), await byHeader("wrong")]).toEqual([401, 401]);
+  }
+  expect([await byForm(SECRET), await byHeader(SECRET)]).toEqual([429, 429]);
+  expect((await editor.open("/admin/alerts")).statusCode).toBe(200);
+});
+
+it("keeps the session from scripts and other sites, and ends it at sign-out", async () => {
+  const server = await openContentServer();
+  const [cookie] = (await server.submit("/admin/sign-in", { secret: ` ${SECRET}\n` })).cookies;
+  expect(cookie).toMatchObject({ httpOnly: true, sameSite: "Lax", path: "/admin" });
+
+  const editor = await server.signIn();
+  await editor.submit("/admin/sign-out");
+  expect((await editor.open("/admin/species")).headers.location).toBe("/admin");
+});
+
+it("ends a session when the secret changes or it lies idle", async () => {
+  const { database } = (await openContentServer()).data;
+  const sessions = new EditorSessions(database, "old");
+  const session = sessions.start();
+  expect(sessions.renew(session)).toBe(true);
+  expect(new EditorSessions(database, "new").renew(session)).toBe(false);
+
+  const later = Date.now() + SESSION_IDLE_MS + 1;
+  const clock = vi.spyOn(Date, "now").mockReturnValue(later);
+  onTestFinished(() => clock.mockRestore());
+  expect(sessions.renew(session)).toBe(false);
+});
