@@ -63,7 +63,13 @@ it.each(KINDS)("keeps markup typed in any field of %s as text", async (kind) => 
 
 it("words each fault in the browser's language", async () => {
   const editor = await (await openContentServer()).signIn();
-  const typed = { commonName: "x".repeat(121), typicalCm: "mucho", maxCm: "1,5", minLegalCm: "0" };
+  const typed = {
+    bodyShape: "tuna",
+    commonName: "x".repeat(121),
+    typicalCm: "mucho",
+    maxCm: "1,5",
+    minLegalCm: "0",
+  };
   const spanish = { "accept-language": "es-CR,en;q=0.5" };
   const { body } = await editor.submit("/admin/species/new", typed, spanish);
   const errors = [...body.matchAll(/id="(\w+)-error">(.+?)</g)].map((match) => match.slice(1));
