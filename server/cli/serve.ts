@@ -1,6 +1,8 @@
 import type { FastifyInstance } from "fastify";
 import { setTimeout as sleep } from "node:timers/promises";
 import { openDataFolder } from "@server/dataFolder";
+import { startDemo } from "@server/demo/start";
+import { hasRealData } from "@server/grids/simulated";
 import { createApp } from "@server/http/app";
 
 /** How long requests under way may take to finish. Phones resume a download that is cut. */
@@ -11,16 +13,21 @@ type ServeFlags = { port: number; host: string; data: string; feeds?: string };
 export async function serve(flags: ServeFlags): Promise<void> {
   const data = openDataFolder(flags.data);
   const app = await createApp({ data, env: process.env });
-  const url = await listen(app, flags);
-
+  const closing = new AbortController();
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, async () => {
+      closing.abort();
       await Promise.race([app.close(), sleep(CLOSING_MS)]);
       data.database.close();
       process.exit();
     });
   }
-  console.log(`The app is at ${url}`);
+
+  if (!hasRealData(data)) {
+    console.log("Simulating an ocean, not for fishing. Start with --feeds for the real one.");
+    await startDemo(data, closing.signal);
+  }
+  console.log(`The app is at ${await listen(app, flags)}`);
 }
 
 async function listen(app: FastifyInstance, { port, host }: ServeFlags): Promise<string> {

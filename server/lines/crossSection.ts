@@ -60,8 +60,9 @@ function meanRise(water: Surface, line: Crest[], fromKm: number, spacingKm: numb
 }
 
 function valueBeside(water: Surface, { x, y, east, south }: Crest, km: number): number {
-  const cellWidthKm = water.cellWidthsKm[Math.round(y)];
-  return valueAt(water, x + (east * km) / cellWidthKm, y + (south * km) / water.cellHeightKm);
+  const across = (east * km) / water.cellWidthsKm[Math.round(y)];
+  const down = (south * km) / water.cellHeightKm;
+  return valueAt(water.values, water.width, x + across, y + down);
 }
 
 function samplesToRise(rises: number[], height: number): number {

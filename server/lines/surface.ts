@@ -29,11 +29,13 @@ export function offsetKm(surface: Surface, from: GridPoint, to: GridPoint): [num
 }
 
 /** Bilinear, and unlike the probe's reading NaN unless all four corners are known. */
-export function valueAt({ values, width }: Surface, x: number, y: number): number {
-  if (x < 0 || x >= width - 1) return NaN;
-  const cell = Math.floor(y) * width + Math.floor(x);
-  const east = x - Math.floor(x);
-  const upper = values[cell] * (1 - east) + values[cell + 1] * east;
-  const lower = values[cell + width] * (1 - east) + values[cell + width + 1] * east;
-  return upper + (lower - upper) * (y - Math.floor(y));
+export function valueAt(values: Float32Array, width: number, x: number, y: number): number {
+  if (x < 0 || y < 0 || x >= width - 1) return NaN;
+  const column = x | 0;
+  const row = y | 0;
+  const cell = row * width + column;
+  const upper = values[cell] + (values[cell + 1] - values[cell]) * (x - column);
+  const below = cell + width;
+  const lower = values[below] + (values[below + 1] - values[below]) * (x - column);
+  return upper + (lower - upper) * (y - row);
 }
