@@ -4,41 +4,42 @@ import { traceCrests, type Crest } from "./crests";
 import { measureBreak } from "./crossSection";
 import { despike, smooth } from "./filters";
 import { toCoordinates } from "./path";
+import { scalesFor, type BreakLayer } from "./scales";
 import { createSurface, offsetKm, type Surface } from "./surface";
 
-/** The smoothed slope of a weak, a clear and a strong break: °C, or log10 of mg/m³, per km. */
-const SLOPES = { sst: [0.04, 0.07, 0.15], chl: [0.02, 0.04, 0.08] };
-/** Larger cells blur a front, so less slope is asked of them. */
-const SHARP_CELL_KM = 1.2;
-const SMOOTHING_CELLS = 1.5;
-/** A line that has begun runs on down to this share of the weak slope. */
+/** A line that has begun runs on down to this share of the slope that began it. */
 const KEEP_SHARE = 0.7;
 const MIN_LENGTH_KM = 10;
-const MIN_POINTS = 6;
+const MIN_POINTS = 5;
+const GAP_MARGIN_CELLS = 3;
 /** A long front is told in pieces, so that its strength, step and width hold where it is tapped. */
 const MAX_PIECE_POINTS = 60;
-const TOLERANCE_CELLS = 0.5;
 
-export function findBreaks(layerId: keyof typeof SLOPES, field: Field): BreakLine[] {
+export function findBreaks(layerId: BreakLayer, field: Field): BreakLine[] {
   const { geometry } = field;
   const levels = seaLevels(field, layerId === "chl");
   const water = createSurface(despike(levels, geometry.width, field.ages), geometry);
+  const { sigmaCells, toleranceCells, startSlope, strengthOf } = scalesFor(
+    layerId,
+    water.cellHeightKm,
+  );
   // Reusing the array saves 26 MB on the largest grid.
   levels.set(water.values);
-  smooth(levels, geometry.width, SMOOTHING_CELLS);
+  smooth(levels, geometry.width, sigmaCells);
 
-  const leniency = Math.min(1, Math.sqrt(SHARP_CELL_KM / water.cellHeightKm));
-  const [weak, clear, strong] = SLOPES[layerId].map((slope) => slope * leniency);
   const breaks: BreakLine[] = [];
-  for (const line of traceCrests({ ...water, values: levels }, weak, KEEP_SHARE * weak)) {
+  const smoothed = { ...water, values: levels };
+  for (const line of traceCrests(smoothed, startSlope, KEEP_SHARE * startSlope)) {
     if (line.length < MIN_POINTS || lengthKm(water, line) < MIN_LENGTH_KM) continue;
     for (const piece of splitEvenly(line)) {
       const measures = measureBreak(water, piece);
       if (!measures) continue;
       const slope = piece.reduce((sum, crest) => sum + crest.slope, 0) / piece.length;
+      const strength = strengthOf(slope, measures.step);
+      if (!strength) continue;
       breaks.push({
-        points: toCoordinates(piece, geometry, TOLERANCE_CELLS),
-        strength: slope >= strong ? 3 : slope >= clear ? 2 : 1,
+        points: toCoordinates(piece, geometry, toleranceCells),
+        strength,
         ...measures,
       });
     }
@@ -56,8 +57,18 @@ function seaLevels({ geometry, bands: [values] }: Field, logarithmic: boolean): 
   return levels;
 }
 
+/** A front that runs into a gap is longer than its line, which has to stop short of the gap. */
 function lengthKm(water: Surface, line: Crest[]): number {
-  return line.slice(1).reduce((km, to, i) => km + Math.hypot(...offsetKm(water, line[i], to)), 0);
+  const cutEnds = [line[0], line[line.length - 1]].filter((end) => isNearGap(water, end));
+  let km = cutEnds.length * GAP_MARGIN_CELLS * water.cellHeightKm;
+  for (let i = 1; i < line.length; i++) km += Math.hypot(...offsetKm(water, line[i - 1], line[i]));
+  return km;
+}
+
+function isNearGap({ values, width }: Surface, { cell }: Crest): boolean {
+  return [1, width - 1, width, width + 1].some((way) =>
+    Number.isNaN(values[cell - GAP_MARGIN_CELLS * way] + values[cell + GAP_MARGIN_CELLS * way]),
+  );
 }
 
 /** Neighbouring pieces share a point, so they draw as one line. */
