@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import type { DataFolder } from "@server/dataFolder";
 
@@ -29,10 +29,23 @@ export function storeFile(data: DataFolder, bytes: Uint8Array): string {
 
 /** Removes files that no row names, such as those a killed publisher left. Needs the lock. */
 export function removeUnusedFiles(data: DataFolder): void {
-  const query = "SELECT checksum FROM observedDays UNION SELECT checksum FROM publishedGrids";
-  const used = new Set(data.database.prepare(query).pluck().all());
+  const used = namedFiles(data);
   for (const name of readdirSync(gridFolder(data))) {
     const [, checksum, unfinished] = STORED_NAME.exec(name) ?? [];
     if (checksum && (unfinished || !used.has(checksum))) rmSync(join(gridFolder(data), name));
   }
+}
+
+/** Forgets rows whose files are gone, as after restoring the database alone, so they come again. */
+export function forgetLostFiles(data: DataFolder): void {
+  for (const checksum of namedFiles(data)) {
+    if (existsSync(gridPath(data, checksum))) continue;
+    data.database.prepare("DELETE FROM observedDays WHERE checksum = ?").run(checksum);
+    data.database.prepare("DELETE FROM publishedGrids WHERE checksum = ?").run(checksum);
+  }
+}
+
+function namedFiles({ database }: DataFolder): Set<string> {
+  const query = "SELECT checksum FROM observedDays UNION SELECT checksum FROM publishedGrids";
+  return new Set(database.prepare<[], string>(query).pluck().all());
 }

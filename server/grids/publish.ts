@@ -12,7 +12,7 @@ import {
   storedDays,
   type ObservedDay,
 } from "./days";
-import { checksumOf, removeUnusedFiles, storeFile } from "./files";
+import { checksumOf, forgetLostFiles, removeUnusedFiles, storeFile } from "./files";
 import { withPublishingLock } from "./lock";
 import { currentGrids, forgetSupersededGrids, replaceCurrentGrids } from "./published";
 import { seaShareOf } from "./seaShare";
@@ -49,8 +49,10 @@ export function publishArrivals(data: DataFolder, arrivals: Arrival[]): Publicat
   const [{ day, seaShare }] = arrivals;
   return withPublishingLock(data, () => {
     const { dataDate } = day;
-    if (day.simulated && hasRealData(data))
+    forgetLostFiles(data);
+    if (day.simulated && hasRealData(data)) {
       return { outcome: "refused", dataDate, bytes: 0, seaShare };
+    }
     const outcome = takeIn(data, arrivals);
     forgetSupersededGrids(data);
     removeUnusedFiles(data);
@@ -65,16 +67,15 @@ function takeIn(data: DataFolder, arrivals: Arrival[]): Publication["outcome"] {
   const isSameKind = ({ simulated }: GridInfo): boolean => simulated === series.simulated;
   const stored = storedDays(data, series).filter(isSameKind);
   const fresh = arrivals.filter(({ day }) => !stored.some((old) => old.checksum === day.checksum));
-  if (fresh.length === 0) return "unchanged";
-
   for (const { file } of fresh) storeFile(data, file);
+
   const freshDays = fresh.map(({ day }) => day);
   const days = daysToKeep(stored, freshDays);
   const before = currentGrids(data, series).filter(isSameKind);
   const after = days.slice(0, DATES_KEPT).flatMap((day, index) => {
     const previous = before.find(({ dataDate }) => dataDate === day.dataDate);
     const isListed = index === 0 || hasHistory(series);
-    const isAffected = freshDays.some((other) => drawsOn(day, other));
+    const isAffected = !previous || freshDays.some((other) => drawsOn(day, other));
     return isListed && isAffected ? buildGrid(data, day, days, previous) : (previous ?? []);
   });
 
@@ -84,5 +85,6 @@ function takeIn(data: DataFolder, arrivals: Arrival[]): Publication["outcome"] {
     replaceCurrentGrids(data, after);
   });
   commit.immediate();
-  return after.every((grid) => before.includes(grid)) ? "outdated" : "published";
+  if (after.some((grid) => !before.includes(grid))) return "published";
+  return fresh.length === 0 ? "unchanged" : "outdated";
 }

@@ -1,4 +1,3 @@
-import etag from "@fastify/etag";
 import staticFiles from "@fastify/static";
 import type { FastifyReply } from "fastify";
 import { basename, dirname } from "node:path";
@@ -7,14 +6,17 @@ import { catalogSchema } from "@/ocean/api/layers";
 import { Refusal } from "@server/http/errors";
 import type { Routes } from "@server/http/routes";
 import { pathOf, readCatalog } from "./catalog";
+import { forgetLostFiles } from "./files";
 import { isServed } from "./published";
 import { bundledRelief } from "./relief";
 
 const FOR_EVER = { maxAge: "1y", immutable: true };
 
+/** Grids are compressed already, and a resume counts their own bytes. */
+const AS_STORED = { compress: false } as const;
+
 export const gridRoutes: Routes = async (app, { data }) => {
-  // Weak, because the catalog is sent both compressed and plain.
-  await app.register(etag, { weak: true });
+  forgetLostFiles(data);
   await app.register(staticFiles, { serve: false, etag: false, lastModified: false });
   // A 416 carries the file's length in Content-Range.
   app.addHook("onError", async (_request, reply, error: Error & { headers?: object }) => {
@@ -46,6 +48,7 @@ export const gridRoutes: Routes = async (app, { data }) => {
   app.get(
     "/layers/:id/grid",
     {
+      ...AS_STORED,
       schema: {
         summary: "A layer's latest standard grid file, whole or by byte range",
         params: z.object({ id: z.string() }),
@@ -63,6 +66,7 @@ export const gridRoutes: Routes = async (app, { data }) => {
   app.get(
     "/layers/:id/grids/:checksum",
     {
+      ...AS_STORED,
       schema: {
         summary: "The grid file with this SHA-256, whole or by byte range",
         params: z.object({ id: z.string(), checksum: z.string() }),

@@ -1,5 +1,4 @@
 import { fork, type ChildProcess } from "node:child_process";
-import { once } from "node:events";
 import type { DataFolder } from "@server/dataFolder";
 import { packagePath } from "@server/paths";
 import type { JobInput, JobName, JobReply, JobRequest, JobResult } from "./messages";
@@ -24,14 +23,17 @@ export async function runJob<Name extends JobName>(
   });
   const replies: JobReply[] = [];
   running.add(child);
-  child.on("close", () => running.delete(child));
   child.on("message", (reply: JobReply) => replies.push(reply));
+  child.on("error", (error) => replies.push({ error: error.message }));
   // A process that dies before it has read this is reported below.
   child.send({ dataDir: data.path, name, input } satisfies JobRequest, () => {});
 
-  const [code, killedBy] = await once(child, "close");
+  await new Promise((closed) => child.on("close", closed));
+  running.delete(child);
+  signal?.throwIfAborted();
   const [reply] = replies;
-  if (!reply) throw new Error(`the ${name} job was stopped (${killedBy ?? `exit code ${code}`})`);
+  if (!reply)
+    throw new Error(`the ${name} job was stopped (${child.signalCode ?? child.exitCode})`);
   if ("error" in reply) throw new Error(reply.error);
   return reply.result as JobResult<Name>;
 }

@@ -60,8 +60,14 @@ function axesAlong({ variables }: Dataset, names: string[]): Variable[] {
 function findHorizontal(dataset: Dataset, variable: Variable, role: Horizontal): Variable {
   const fits = (candidate: Variable): boolean => isHorizontal(candidate, role);
   const axis = axesAlong(dataset, variable.dimensions).find(fits);
-  if (axis) return axis;
-  const curved = dataset.variables.find((other) => other.shape.length > 1 && fits(other));
+  const curved = dataset.variables.find(
+    (other) =>
+      other.shape.length > 1 &&
+      other.dimensions.every((name) => variable.dimensions.includes(name)) &&
+      fits(other),
+  );
+  // Beside two-dimensional coordinates, an X or Y without units only numbers the cells.
+  if (axis && (!curved || textOf(axis, "units"))) return axis;
   const fault = curved
     ? `the ${role} axis ${curved.name} is two-dimensional`
     : `${variable.name} has no ${role} axis`;

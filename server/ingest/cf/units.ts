@@ -56,7 +56,8 @@ export function conversionFrom(units: string, quantity: Quantity): Conversion | 
   // Compatibility forms turn ℃ into °C, and superscripts into digits and a minus sign.
   const text = units.normalize("NFKC").toLowerCase().replaceAll("−", "-");
   if (quantity === "temperature") {
-    const name = text.replace(/[\s_]/g, "").replace(/^(°|degrees?|degs?\.?)/, "");
+    // The degree sign also comes as "º", and as a Latin-1 byte that is no UTF-8.
+    const name = text.replace(/[\s_]/g, "").replace(/^([°o\ufffd]|degrees?|degs?\.?)/, "");
     return TEMPERATURES.find(([names]) => names.test(name))?.[1] ?? null;
   }
   const [size, ...powers] = measureOf(text) ?? [0];
