@@ -1,0 +1,27 @@
+import { expect } from "vitest";
+import type { Reading } from "@/ocean/probe";
+import { runCli } from "@tests/support/cli";
+
+export const CASES = "tests/fixtures/cases";
+
+export async function ingested(dataDir: string, args: string[], env = {}) {
+  const { code, stdout, stderr } = await runCli(["ingest", ...args, "--data", dataDir], env);
+  expect({ code, stderr }).toEqual({ code: 0, stderr: "" });
+  return stdout;
+}
+
+/** One layer's reading at each position. */
+export async function probed(dataDir: string, layerId: string, positions: string[]) {
+  const at = positions.flatMap((position) => ["--at", position]);
+  const { stdout } = await runCli(["probe", ...at, "--json", "--data", dataDir]);
+  const entries: { readings: Reading[] }[] = JSON.parse(stdout);
+  return entries.map(({ readings }) => readings.find((reading) => reading.layerId === layerId)!);
+}
+
+/** Runs a command that must fail, and returns the one line that it printed. */
+export async function failure(args: string[]) {
+  const { code, stdout, stderr } = await runCli(args);
+  expect(code).not.toBe(0);
+  expect(stderr).toMatch(/^error: .+\n$/);
+  return stdout + stderr;
+}
