@@ -1,3 +1,4 @@
+import { createTurns } from "../turns";
 import type { Change, Repository, Row } from "./types";
 
 /** The part of expo-sqlite's database that the app uses. */
@@ -28,12 +29,7 @@ function toStatement(change: Change): [sql: string, params: string[]] {
 
 export function createSqlRepository(database: SqlDatabase): Repository {
   // Calls share one connection, so any that overlapped a transaction would become part of it.
-  let last: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = last.then(task, task);
-    last = result;
-    return result;
-  }
+  const inTurn = createTurns();
 
   async function select(sql: string, params: string[]): Promise<Row[]> {
     const found = await inTurn(() => database.getAllAsync<{ body: string }>(sql, params));
