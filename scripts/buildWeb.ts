@@ -22,6 +22,13 @@ export async function buildWeb(): Promise<void> {
     swDest: join(OUTPUT, "service-worker.js"),
     navigateFallback: "/index.html",
     navigateFallbackDenylist: [SERVER_PATHS],
+    runtimeCaching: [
+      {
+        urlPattern: ({ request }) => request.destination === "image",
+        handler: "StaleWhileRevalidate",
+        options: { cacheName: "species-pictures", expiration: { maxEntries: 300 } },
+      },
+    ],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     skipWaiting: true,
