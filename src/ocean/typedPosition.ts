@@ -81,8 +81,11 @@ function toDegrees({ parts: [degrees, minutes = 0, seconds = 0], negative }: Ang
   return (degrees + minutes / 60 + seconds / 3600) * (negative ? -1 : 1) || 0;
 }
 
-/** Reads a position as people type or paste it, in Spanish or English. */
-export function parsePosition(text: string): Position {
+/**
+ * Reads a position as people type or paste it, in Spanish or English. With `assumeWest` a longitude
+ * with no sign or letter is west, as it is over the radio here.
+ */
+export function parsePosition(text: string, { assumeWest = false } = {}): Position {
   const pairs = text.length > MAX_LENGTH ? [] : readPairs(tidy(text));
   const [best, rival] = pairs.sort((a, b) => likeness(b) - likeness(a));
   if (!best) throw new PositionError("unreadable", text);
@@ -92,5 +95,5 @@ export function parsePosition(text: string): Position {
   }
   const [lat, lon] = best.map(toDegrees);
   if (Math.abs(lat) > 90 || Math.abs(lon) > 180) throw new PositionError("range", text);
-  return { lat, lon };
+  return { lat, lon: assumeWest && !best[1].axis ? -Math.abs(lon) : lon };
 }

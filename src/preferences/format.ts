@@ -55,8 +55,8 @@ function createFormat(locale: string, system: Preferences["units"]): Format {
     instant,
     percent: (share) => `${number(share * 100)}%`,
     measure(quantity, value) {
-      const { symbol, digits, factor, offset } = units[quantity];
-      const shown = number(value * factor + offset, digits);
+      const { symbol, digits, factor, offset, finerBelow = -Infinity } = units[quantity];
+      const shown = number(value * factor + offset, value < finerBelow ? digits + 1 : digits);
       return { number: shown, unit: symbol, text: `${shown} ${symbol}` };
     },
     date(date, options) {

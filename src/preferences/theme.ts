@@ -29,6 +29,7 @@ const LIGHT = {
   land: "#F3EFE4",
   coast: "#5E6670",
   landDetail: "#C4BCA8",
+  beyond: "#8D97A1",
 };
 
 export type Theme = typeof LIGHT;
@@ -59,6 +60,7 @@ const DARK: Theme = {
   land: "#1B1F24",
   coast: "#9AA4AF",
   landDetail: "#434A53",
+  beyond: "#0B0D10",
 };
 
 export const ThemeContext = createContext<Theme>(LIGHT);

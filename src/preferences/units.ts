@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 import type { LayerId } from "@/ocean/api/layers";
+import { METRES_PER_FATHOM } from "@/ocean/measures";
 import type { Preferences } from "./preferences";
 
 /**
@@ -9,9 +10,15 @@ import type { Preferences } from "./preferences";
 export type Quantity =
   LayerId | "temperatureStep" | "tideHeight" | "fishLength" | "span" | "seaDistance";
 
-export type Unit = { symbol: string; digits: number; factor: number; offset: number };
+export type Unit = {
+  symbol: string;
+  digits: number;
+  factor: number;
+  offset: number;
+  /** Smaller values get one more decimal. */
+  finerBelow?: number;
+};
 
-const METRES_PER_FATHOM = 1.8288;
 const METRES_PER_FOOT = 0.3048;
 const CM_PER_INCH = 2.54;
 const KM_PER_NAUTICAL_MILE = 1.852;
@@ -26,7 +33,7 @@ const unit = (symbol: string, digits: number, factor = 1, offset = 0): Unit => (
 
 export function unitsOf(system: Preferences["units"], t: TFunction): Record<Quantity, Unit> {
   const nauticalMiles = unit(t("common.nauticalMiles"), 1, 1 / KM_PER_NAUTICAL_MILE);
-  const shared = { chl: unit("mg/m³", 2), seaDistance: nauticalMiles };
+  const shared = { chl: { ...unit("mg/m³", 2), finerBelow: 0.0995 }, seaDistance: nauticalMiles };
   if (system === "metric") {
     return {
       ...shared,
@@ -38,7 +45,7 @@ export function unitsOf(system: Preferences["units"], t: TFunction): Record<Quan
       bathy: unit("m", 0),
       tideHeight: unit("m", 2),
       fishLength: unit("cm", 0),
-      span: unit("km", 0),
+      span: { ...unit("km", 0), finerBelow: 1.95 },
     };
   }
   return {

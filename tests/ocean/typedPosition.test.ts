@@ -81,3 +81,9 @@ it("gives a position on Earth or a named problem for any text", () => {
   };
   fc.assert(fc.property(text, isSound), { seed: 7, numRuns: 5000 });
 });
+
+it("takes a bare longitude for west only when asked to", () => {
+  expect(parsePosition("9 30 85 00").lon).toBe(85);
+  expect(parsePosition("9 30 85 00", { assumeWest: true }).lon).toBe(-85);
+  expect(parsePosition("9 30 N 85 00 E", { assumeWest: true }).lon).toBe(85);
+});

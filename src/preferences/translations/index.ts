@@ -3,14 +3,31 @@ import { common } from "./common";
 import type { Language } from "./define";
 import { downloads } from "./downloads";
 import { grids } from "./grids";
+import { layers } from "./layers";
 import { licenses } from "./licenses";
+import { map } from "./map";
 import { points } from "./points";
+import { probe } from "./probe";
 import { regulations } from "./regulations";
 import { settings } from "./settings";
 import { species } from "./species";
 import { tides } from "./tides";
 
-const GROUPS = { common, grids, downloads, points, tides, species, regulations, alerts, licenses, settings };
+const GROUPS = {
+  common,
+  grids,
+  downloads,
+  layers,
+  map,
+  probe,
+  points,
+  tides,
+  species,
+  regulations,
+  alerts,
+  licenses,
+  settings,
+};
 
 type Strings = { [Group in keyof typeof GROUPS]: (typeof GROUPS)[Group][Language] };
 

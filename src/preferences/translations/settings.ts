@@ -22,11 +22,13 @@ export const settings = defineStrings(
     light: "Light",
     dark: "Dark",
     autoTheme: "Automatic is dark from dusk to dawn, and whenever the phone is.",
-    version: "Version {{version}}",
-    purpose: "Free sea temperature, chlorophyll, currents and depth for the fishers of Central America, with or without signal.",
-    warning: "Not for navigation. Depths and coasts are approximate, and show no rocks, reefs or shoals.",
+    purpose:
+      "Free sea temperature, chlorophyll, currents and depth for the fishers of Central America, with or without signal.",
+    warning:
+      "Not for navigation. Depths and coasts are approximate, and show no rocks, reefs or shoals.",
     privacyTitle: "Privacy",
-    privacy: "There is no account. Your position, points and licenses stay on this phone. On phones, Mapbox is told that a map was opened and is asked for the map tiles in view; its telemetry is off.",
+    privacy:
+      "There is no account. Your position, points and licenses stay on this phone. On phones, Mapbox is told that a map was opened and is asked for the map tiles in view; its telemetry is off.",
     heldTitle: "Ocean data on this phone",
     creditsTitle: "Credits",
     credits: {
@@ -62,11 +64,13 @@ export const settings = defineStrings(
     light: "Claro",
     dark: "Oscuro",
     autoTheme: "En automático es oscuro del anochecer al amanecer, y cuando el teléfono lo esté.",
-    version: "Versión {{version}}",
-    purpose: "Temperatura del mar, clorofila, corrientes y profundidad, gratis para los pescadores de Centroamérica, con o sin señal.",
-    warning: "No apto para navegar. Las profundidades y las costas son aproximadas y no muestran piedras, arrecifes ni bajos.",
+    purpose:
+      "Temperatura del mar, clorofila, corrientes y profundidad, gratis para los pescadores de Centroamérica, con o sin señal.",
+    warning:
+      "No apto para navegar. Las profundidades y las costas son aproximadas y no muestran piedras, arrecifes ni bajos.",
     privacyTitle: "Privacidad",
-    privacy: "No hay cuentas. Su posición, sus puntos y sus licencias se quedan en este teléfono. En teléfonos, Mapbox sabe que se abrió un mapa y entrega las partes del mapa a la vista; su telemetría está apagada.",
+    privacy:
+      "No hay cuentas. Su posición, sus puntos y sus licencias se quedan en este teléfono. En teléfonos, Mapbox sabe que se abrió un mapa y entrega las partes del mapa a la vista; su telemetría está apagada.",
     heldTitle: "Datos del mar en este teléfono",
     creditsTitle: "Créditos",
     credits: {

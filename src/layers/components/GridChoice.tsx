@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useOffline } from "@/api/offline";
+import { requestDownloads } from "@/downloads/actions";
+import { useHeldGrids } from "@/downloads/heldGrids";
+import { useDownload } from "@/downloads/hooks/useDownload";
+import { layerOf, type GridKey } from "@/downloads/keys";
+import { Icon } from "@/ui/Icon";
+import { Row } from "@/ui/Row";
+import { useGridWords } from "../hooks/useGridWords";
+import { Palette } from "./ColourBar";
+import { WhyMissing } from "./MissingLayer";
+
+type Props = { gridKey: GridKey; role: "radio" | "checkbox"; chosen: boolean; onPress: () => void };
+
+/** Picking a grid that is not on the phone downloads it; the row shows its size first. */
+export function GridChoice({ gridKey, role, chosen, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const words = useGridWords();
+  const grid = useHeldGrids()[gridKey];
+  const download = useDownload(gridKey);
+  const offline = useOffline();
+  return (
+    <Row
+      role={role}
+      aria-checked={chosen}
+      disabled={!grid && (offline || download.unavailable)}
+      title={t(`grids.${gridKey}`)}
+      subtitle={
+        grid ? (
+          [words.origin(grid), words.staleness(grid)].filter(Boolean).join(" · ")
+        ) : (
+          <WhyMissing download={download} />
+        )
+      }
+      leading={<Palette layerId={layerOf(gridKey)} width={34} height={34} />}
+      trailing={
+        <Icon
+          name={chosen ? "checkmark-circle" : "ellipse-outline"}
+          size={26}
+          colour={chosen ? "accent" : "track"}
+        />
+      }
+      onPress={() => {
+        onPress();
+        if (!grid && !(chosen && role === "checkbox")) void requestDownloads([gridKey]);
+      }}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useOffline } from "@/api/offline";
+import { requestDownloads } from "@/downloads/actions";
+import { DownloadNote } from "@/downloads/components/DownloadNote";
+import { DownloadStatus } from "@/downloads/components/DownloadStatus";
+import { useDownload } from "@/downloads/hooks/useDownload";
+import type { GridKey } from "@/downloads/keys";
+import type { Download } from "@/downloads/status";
+import { IconButton } from "@/ui/IconButton";
+import { Text } from "@/ui/Text";
+
+/** Why a grid is not on the phone, or how its download is going. */
+export function WhyMissing({ download }: { download: Download }): ReactNode {
+  const { t } = useTranslation();
+  const offline = useOffline();
+  if (offline && download.state !== "downloading")
+    return <Text variant="detail">{t("layers.needsDownload")}</Text>;
+  if (download.unavailable) return <Text variant="detail">{t("layers.noneOnServer")}</Text>;
+  return (
+    <>
+      <DownloadStatus download={download} />
+      <DownloadNote download={download} />
+    </>
+  );
+}
+
+/** Stands in the legend for a chosen grid that can't be drawn. */
+export function MissingLayer({ gridKey }: { gridKey: GridKey }): ReactNode {
+  const { t } = useTranslation();
+  const download = useDownload(gridKey);
+  const name = t(`grids.${gridKey}`);
+  return (
+    <View style={{ flexDirection: "row", alignItems: "center" }}>
+      <View style={{ flex: 1 }}>
+        <Text variant="label">{name}</Text>
+        <WhyMissing download={download} />
+      </View>
+      {download.state !== "downloading" && (
+        <IconButton
+          icon="cloud-download"
+          colour="accent"
+          label={t("downloads.action.download", { name })}
+          onPress={() => void requestDownloads([gridKey])}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { themedStyles, TOUCH_TARGET } from "./styles";
+
+export type Handle = {
+  label: string;
+  /** Along the track, from 0 to 1. */
+  at: number;
+  spoken: string;
+  onMove: (at: number) => void;
+};
+
+const NUDGE = 0.05;
+const NUDGES: Record<string, number | undefined> = {
+  increment: NUDGE,
+  decrement: -NUDGE,
+  ArrowRight: NUDGE,
+  ArrowLeft: -NUDGE,
+};
+
+const onTrack = (at: number): number => Math.min(1, Math.max(0, at));
+
+function Thumb({ label, at, spoken, onMove }: Handle): ReactNode {
+  const styles = useStyles();
+  const nudge = (by: string): void => void (NUDGES[by] && onMove(onTrack(at + NUDGES[by])));
+  const browserKeys = { onKeyDown: ({ key }: { key: string }) => nudge(key) } as object;
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(at * 100)}
+      aria-valuetext={spoken}
+      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+      onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName)}
+      {...browserKeys}
+      style={[styles.thumb, { left: `${at * 100}%` }]}
+    />
+  );
+}
+
+type Props = { handles: Handle[]; testID?: string };
+
+/** With one handle the track is filled up to it, and with two between them. */
+export function Slider({ handles, testID }: Props): ReactNode {
+  const styles = useStyles();
+  const [length, setLength] = useState(1);
+  const held = useSharedValue(0);
+  const from = handles.length > 1 ? handles[0].at : 0;
+  const to = handles[handles.length - 1].at;
+
+  const placeOf = (x: number): number => onTrack((x - TOUCH_TARGET / 2) / length);
+  const move = ({ x }: { x: number }): void => handles[held.get()].onMove(placeOf(x));
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-4, 4])
+    .onBegin(({ x }) => held.set(placeOf(x) < (from + to) / 2 ? 0 : handles.length - 1))
+    .onUpdate(move);
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(8).onStart(move);
+
+  return (
+    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+      <View testID={testID} collapsable={false} style={styles.area}>
+        <View
+          style={styles.track}
+          onLayout={({ nativeEvent }) => setLength(nativeEvent.layout.width)}
+        >
+          <View
+            style={[styles.filled, { left: `${from * 100}%`, width: `${(to - from) * 100}%` }]}
+          />
+          {handles.map((handle) => (
+            <Thumb key={handle.label} {...handle} />
+          ))}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  area: { height: TOUCH_TARGET, justifyContent: "center", paddingHorizontal: TOUCH_TARGET / 2 },
+  track: { height: 6, borderRadius: 3, backgroundColor: theme.line },
+  filled: { position: "absolute", height: 6, borderRadius: 3, backgroundColor: theme.accent },
+  thumb: {
+    position: "absolute",
+    top: -12,
+    width: 30,
+    height: 30,
+    marginLeft: -15,
+    borderRadius: 15,
+    borderWidth: 3,
+    borderColor: theme.accent,
+    backgroundColor: theme.sheet,
+  },
+}));
