@@ -1,0 +1,57 @@
+import { useEffect, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useChosenGrids } from "@/layers/hooks/useChosenGrids";
+import type { Position } from "@/ocean/region";
+import { useBoatPosition } from "../boat";
+import { trackCamera } from "../camera";
+import { useLines } from "../hooks/useLines";
+import { useLayerPictures, useMyWaterMask } from "../hooks/usePictures";
+import { usePresses } from "../hooks/usePresses";
+import { useReveal } from "../hooks/useReveal";
+import { SHAPE_KINDS, type OceanMap, type ShapeKind } from "../oceanMap";
+import { collectionOf, NO_SHAPES, pointAt, showShapes, useShapes } from "../shapes";
+import { CurrentArrows } from "./CurrentArrows";
+import { MapLabels } from "./MapLabels";
+
+function ShapesOf({ kind, map }: { kind: ShapeKind; map: OceanMap }): null {
+  const shapes = useShapes()[kind];
+  useEffect(() => shapes && map.setShapes(kind, shapes), [map, kind, shapes]);
+  return null;
+}
+
+type Props = { map: OceanMap; onLongPress: (position: Position) => void };
+
+/** Keeps a map showing what is chosen, and answers its touches. */
+export function LiveMap({ map, onLongPress }: Props): ReactNode {
+  const { arrows } = useChosenGrids();
+  const boat = useBoatPosition();
+  useEffect(() => map.onMove(trackCamera), [map]);
+  useEffect(
+    () => showShapes("boat", boat ? collectionOf({ geometry: pointAt(boat) }) : NO_SHAPES),
+    [boat],
+  );
+  useLayerPictures(map);
+  useMyWaterMask(map);
+  useLines();
+  usePresses(map, onLongPress);
+  useReveal(map);
+
+  return (
+    <View aria-hidden style={styles.glass}>
+      {SHAPE_KINDS.map((kind) => (
+        <ShapesOf key={kind} kind={kind} map={map} />
+      ))}
+      {arrows && <CurrentArrows grid={arrows} />}
+      <MapLabels />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  glass: {
+    ...StyleSheet.absoluteFill,
+    overflow: "hidden",
+    pointerEvents: "none",
+    userSelect: "none",
+  },
+});

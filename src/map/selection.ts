@@ -1,0 +1,30 @@
+import { router, usePathname, type Href } from "expo-router";
+import type { WaterVariable } from "@/layers/choices";
+import type { Position } from "@/ocean/region";
+import { parsePosition } from "@/ocean/typedPosition";
+import { openSheet } from "@/ui/sheet/navigation";
+
+/** What is selected lives in the URL. The id is a saved point's own, or else a position. */
+export type Selection = { kind: "water" | "point" | `${WaterVariable}-break`; id: string };
+
+export function selectionAt({ lat, lon }: Position, kind: Selection["kind"] = "water"): Selection {
+  return { kind, id: `${lat.toFixed(4)},${lon.toFixed(4)}` };
+}
+
+export function selectedPosition(id: string): Position | null {
+  try {
+    return parsePosition(id);
+  } catch {
+    return null;
+  }
+}
+
+export function hrefOf(selection: Selection): Href {
+  return { pathname: "/place/[kind]/[id]", params: selection };
+}
+
+/** A new selection takes the open one's place, so the sheet neither stacks nor jumps. */
+export function useSelect(): (selection: Selection) => void {
+  const selecting = usePathname().startsWith("/place/");
+  return (selection) => (selecting ? router.setParams(selection) : openSheet(hrefOf(selection)));
+}

@@ -1,0 +1,25 @@
+import type { FeatureCollection } from "geojson";
+import type {
+  CircleLayerSpecification,
+  FillLayerSpecification,
+  ImageSourceSpecification,
+  LineLayerSpecification,
+  RasterLayerSpecification,
+} from "maplibre-gl";
+
+type Sourceless<T> = T extends unknown ? Omit<T, "source"> : never;
+
+export type StyleLayer = Sourceless<
+  | CircleLayerSpecification
+  | FillLayerSpecification
+  | LineLayerSpecification
+  | RasterLayerSpecification
+>;
+
+export type ImageSource = ImageSourceSpecification & { url: string };
+
+export type StyleSource =
+  ImageSource | { type: "geojson"; data: FeatureCollection } | { type: "vector"; url: string };
+
+/** A source and the layers drawn from it, as style-spec data that both map libraries take. */
+export type StylePart = { id: string; source: StyleSource | null; layers: StyleLayer[] };
