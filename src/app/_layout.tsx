@@ -1,24 +1,38 @@
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { ThemeContext, useChosenTheme } from "@/preferences/theme";
+import { MapScreen } from "@/map/components/MapScreen";
+import { ThemeAtMap } from "@/map/components/ThemeAtMap";
+import type { Position } from "@/ocean/region";
+import { useRefreshing } from "@/startup/refresh";
 import { StartupGate } from "@/startup/StartupGate";
 import { ConfirmDialog } from "@/ui/ConfirmDialog";
+import { openSheet } from "@/ui/sheet/navigation";
 import { SheetStack } from "@/ui/sheet/SheetStack";
 
 export const unstable_settings = { anchor: "index" };
 
-export default function RootLayout(): ReactNode {
-  const theme = useChosenTheme({ lat: 9.5, lon: -85 });
+const savePointAt = (position: Position): void =>
+  openSheet({ pathname: "/points/edit", params: position });
+
+function Home(): ReactNode {
+  useRefreshing();
   return (
-    <ThemeContext value={theme}>
-      <StatusBar style={theme.dark ? "light" : "dark"} />
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.sheet }}>
+    <>
+      <MapScreen bell={null} onLongPress={savePointAt} />
+      <SheetStack />
+      <ConfirmDialog />
+    </>
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <ThemeAtMap>
         <StartupGate>
-          <SheetStack />
-          <ConfirmDialog />
+          <Home />
         </StartupGate>
-      </GestureHandlerRootView>
-    </ThemeContext>
+      </ThemeAtMap>
+    </GestureHandlerRootView>
   );
 }

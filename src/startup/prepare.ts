@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from "expo-sqlite";
+import { restoreGrids } from "@/downloads/refresh";
 import { createSqlRepository } from "@/platform/repository/sql";
 import { setRepository } from "@/platform/repository/tables";
 import { storesRestored } from "@/platform/stores";
@@ -13,6 +14,7 @@ async function openStorage(): Promise<void> {
   const database = await openDatabaseAsync("ocean-fishing.db");
   await migrate(database);
   setRepository(createSqlRepository(database));
+  await restoreGrids();
 }
 
 /** Opens what the phone has stored, with no network. The screen and the background task share it. */

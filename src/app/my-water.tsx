@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { WATER_VARIABLES } from "@/layers/choices";
+import { WantedWater } from "@/layers/components/WantedWater";
+import { Sheet } from "@/ui/sheet/Sheet";
+import { Text } from "@/ui/Text";
+
+export default function MyWaterRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t("layers.myWater")} size="half">
+      <View>
+        {WATER_VARIABLES.map((variable) => (
+          <WantedWater key={variable} variable={variable} />
+        ))}
+        <Text variant="detail">{t("layers.myWaterKey")}</Text>
+      </View>
+    </Sheet>
+  );
+}

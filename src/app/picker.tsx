@@ -1,0 +1,1 @@
+export { LayerPicker as default } from "@/layers/components/LayerPicker";

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useHeldGrids } from "@/downloads/heldGrids";
+import { GRID_KEYS } from "@/downloads/keys";
+import { Row } from "@/ui/Row";
+import { Section } from "@/ui/Section";
+
+const CREDITS = [
+  ["relief", "NOAA ETOPO1 (Amante & Eakins 2009)"],
+  ["coast", "GSHHG 2.3.7 (Wessel & Smith), LGPL-3+"],
+  ["borders", "Natural Earth"],
+  ["towns", "GeoNames, CC BY 4.0"],
+  ["tides", "NOAA CO-OPS; TICON-4 (Hart-Davis, Dettmering & Seitz 2025), CC BY 4.0; Neaps"],
+  ["species", "FishBase (Froese & Pauly), CC BY-NC 3.0"],
+  ["climate", "NOAA (Levitus)"],
+  ["map", "MapLibre; © Mapbox, © OpenStreetMap"],
+  ["type", "Inter, SIL OFL 1.1; Ionicons, MIT"],
+] as const;
+
+export function Credits(): ReactNode {
+  const { t } = useTranslation();
+  const grids = useHeldGrids();
+  return (
+    <>
+      <Section rows title={t("settings.heldTitle")}>
+        {GRID_KEYS.map((key) => {
+          const info = grids[key]?.info;
+          return (
+            info && (
+              <Row
+                key={key}
+                title={t(`grids.${key}`)}
+                subtitle={info.simulated ? t("common.simulated") : info.source}
+              />
+            )
+          );
+        })}
+      </Section>
+      <Section rows title={t("settings.creditsTitle")}>
+        {CREDITS.map(([what, credit]) => (
+          <Row key={what} title={t(`settings.credits.${what}`)} subtitle={credit} />
+        ))}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { setOffline } from "@/api/offline";
+import { refreshGrids } from "@/downloads/refresh";
+import { followBoatIfAllowed } from "@/map/boat";
+import { log } from "@/platform/logger";
+import { onConnectionChange } from "@/platform/network";
+
+const WHILE_OPEN_MS = 30 * 60_000;
+
+const REFRESHES = [refreshGrids, followBoatIfAllowed];
+
+function refreshEverything(): void {
+  for (const refresh of REFRESHES) refresh().catch((error) => log.error(refresh.name, error));
+}
+
+/** Asks for news at each opening, when the network changes, and now and then while open. */
+export function useRefreshing(): void {
+  useEffect(() => {
+    const refreshIfOpen = (): void => {
+      if (AppState.currentState === "active") refreshEverything();
+    };
+    refreshEverything();
+    const timer = setInterval(refreshIfOpen, WHILE_OPEN_MS);
+    const appState = AppState.addEventListener("change", refreshIfOpen);
+    const stopWatching = onConnectionChange((connection) =>
+      connection === "none" ? setOffline(true) : refreshEverything(),
+    );
+    return () => {
+      clearInterval(timer);
+      appState.remove();
+      stopWatching();
+    };
+  }, []);
+}
