@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { CalendarDate } from "@/ocean/calendar";
+import { useFormat } from "@/preferences/format";
+import { Row } from "@/ui/Row";
+import { Section } from "@/ui/Section";
+import { Tile, Tiles } from "@/ui/Tile";
+import { comingMoons, moonOn } from "../moon";
+import type { Zone } from "../zones";
+import { MoonDisc } from "./MoonDisc";
+
+export function MoonSection({ zone, date }: { zone: Zone; date: CalendarDate }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const moon = moonOn(zone, date);
+  return (
+    <Section title={t("tides.moonOn", { date: format.date(date) })}>
+      <Row
+        testID="moon"
+        leading={<MoonDisc moon={moon} size={48} />}
+        title={t(`tides.phases.${moon.phase}`)}
+        subtitle={t("tides.illumination", { share: format.percent(moon.illumination) })}
+      />
+      <Tiles>
+        {comingMoons(zone, date).map((coming) => (
+          <Tile
+            key={coming.phase}
+            testID={`next-${coming.phase}-moon`}
+            label={t(`tides.next.${coming.phase}`)}
+            value={format.date(coming.date, { weekday: "short", day: "numeric", month: "short" })}
+          />
+        ))}
+      </Tiles>
+    </Section>
+  );
+}
