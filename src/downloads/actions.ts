@@ -44,33 +44,29 @@ function askAboutCellular(bytes: number): Promise<boolean> {
 
 /** The user's tap. It never rejects, and ends when these grids' latest files have come or failed. */
 export async function requestDownloads(keys: readonly GridKey[]): Promise<void> {
-  const showChecking = (shown: boolean): void =>
-    keys.forEach((key) => (activity.checking[key] = shown && lacksLatest(key)));
-  showChecking(true);
-  const shown = keys.filter((key) => activity.checking[key]);
+  const setChecking = (on: boolean): void => keys.forEach((key) => (activity.checking[key] = on));
+  setChecking(true);
   const failure = await checkServer();
-  // A slow server leaves time to cancel.
-  const chosen = keys.filter((key) => activity.checking[key] || !shown.includes(key));
+  // A slow server leaves time to cancel or delete.
+  const chosen = keys.filter((key) => activity.checking[key]);
 
   const missing = chosen.flatMap((key) => missingFiles(getInventory(), key));
   const mustAsk = !failure && preferences.wifiOnly && activity.connection !== "wifi";
   if (mustAsk && missing.length > 0) {
-    showChecking(false);
+    setChecking(false);
     if (!(await askAboutCellular(totalBytes(missing)))) return;
   }
-  const agreed = mustAsk && { allowedOnCellular: missing.map(({ checksum }) => checksum) };
-  for (const key of chosen) {
-    await decide(key, () => ({
-      wanted: true,
-      requested: lacksLatest(key),
-      setAside: {},
-      ...agreed,
-    }));
-  }
+  const ask = ({ id }: Holding): Partial<Holding> => ({
+    wanted: true,
+    requested: lacksLatest(id),
+    setAside: {},
+    ...(mustAsk && { allowedOnCellular: missing.map(({ checksum }) => checksum) }),
+  });
+  await Promise.all(chosen.map((key) => decide(key, ask)));
   if (failure) failRequests(failure);
   else advanceQueue();
-  showChecking(false);
-  await downloadsEnded(({ key, isLatest }) => isLatest && chosen.includes(key));
+  setChecking(false);
+  await downloadsEnded(({ key, isLatest }) => isLatest && keys.includes(key));
 }
 
 /** A grid already on the phone skips this file and takes the next. Any other is no longer wanted. */

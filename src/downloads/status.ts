@@ -52,9 +52,10 @@ export function describeDownload(key: GridKey, situation: Situation): Download {
   const newer = missing.find(({ isLatest }) => isLatest);
   const setAside = newer && holding.setAside[newer.checksum];
   const stale = info !== undefined && isStale(info, now);
-  const progress = activity.progress[key] ?? (activity.checking[key] ? 0 : null);
+  const lacking = newer !== undefined || info === undefined;
+  const progress = activity.progress[key] ?? (lacking && activity.checking[key] ? 0 : null);
   const lastFailure = setAside === "cancelled" ? null : (setAside ?? activity.failures[key]);
-  const failure = (progress === null && (newer || !info) && lastFailure) || null;
+  const failure = (progress === null && lacking && lastFailure) || null;
 
   function state(): Download["state"] {
     if (progress !== null) return "downloading";
