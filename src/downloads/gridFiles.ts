@@ -12,7 +12,7 @@ export async function openStored({ fileUri, checksum }: StoredGrid): Promise<Gri
     return (await sha256(bytes)) === checksum ? openGrid(bytes) : null;
   } catch (error) {
     if (error instanceof GridFormatError) return null;
-    if ((await listFiles()).some(({ name }) => name === fileUri)) throw error;
+    if ((await listFiles()).includes(fileUri)) throw error;
     return null;
   }
 }
@@ -21,7 +21,7 @@ export async function openStored({ fileUri, checksum }: StoredGrid): Promise<Gri
 export async function removeStrayFiles(inventory: Inventory): Promise<void> {
   const held = Object.values(inventory.holdings).flatMap(filesOf);
   const pending = pendingFiles(inventory);
-  for (const { name } of await listFiles()) {
+  for (const name of await listFiles()) {
     const inUse =
       held.some(({ fileUri }) => name === fileUri) ||
       pending.some(({ checksum }) => name.startsWith(checksum));

@@ -57,8 +57,7 @@ async function restoreHolding(saved: Holding, onDisk: string[]): Promise<void> {
 
 export function restoreHoldings(): Promise<void> {
   return inTurn(async () => {
-    const [saved, files] = await Promise.all([table.all(), listFiles()]);
-    const onDisk = files.map(({ name }) => name);
+    const [saved, onDisk] = await Promise.all([table.all(), listFiles()]);
     // A file that can't be read just now stays on record, and does not hold back the others.
     const warn = (error: unknown): void => log.warn("Opening a grid", error);
     await Promise.all(saved.map((holding) => restoreHolding(holding, onDisk).catch(warn)));

@@ -1,7 +1,7 @@
-import { listFiles, readFile, removeFile } from "@/platform/files/folder";
-import type { Bytes, FolderEntry } from "@/platform/files/types";
+import { fileSize, listFiles, readFile, removeFile } from "@/platform/files/folder";
+import type { Bytes } from "@/platform/files/types";
 
-type Piece = FolderEntry & { offset: number };
+type Piece = { name: string; offset: number; size: number };
 
 /** The part of a download that is on disk: an unbroken run of pieces from its first byte. */
 export type Received = { pieces: Piece[]; length: number };
@@ -10,10 +10,10 @@ export function pieceName(checksum: string, offset: number): string {
   return `${checksum}.${offset}.part`;
 }
 
-async function piecesOf(checksum: string): Promise<Piece[]> {
+async function piecesOf(checksum: string): Promise<Omit<Piece, "size">[]> {
   return (await listFiles())
-    .filter(({ name }) => name.startsWith(checksum) && name.endsWith(".part"))
-    .map((file) => ({ ...file, offset: Number(file.name.split(".")[1]) }))
+    .filter((name) => name.startsWith(checksum) && name.endsWith(".part"))
+    .map((name) => ({ name, offset: Number(name.split(".")[1]) }))
     .sort((a, b) => a.offset - b.offset);
 }
 
@@ -21,9 +21,10 @@ export async function findReceived(checksum: string): Promise<Received> {
   const received: Received = { pieces: [], length: 0 };
   for (const piece of await piecesOf(checksum)) {
     if (piece.offset > received.length) break;
-    received.pieces.push(piece);
+    const size = await fileSize(piece.name);
+    received.pieces.push({ ...piece, size });
     // Pieces can overlap: a cancelled native task may write once more after its successor starts.
-    received.length = Math.max(received.length, piece.offset + piece.size);
+    received.length = Math.max(received.length, piece.offset + size);
   }
   return received;
 }

@@ -15,7 +15,7 @@ import { ProgressBar } from "./ProgressBar";
 function mainAction(download: Download): "cancel" | "delete" | "download" | null {
   const { state, usable } = download;
   if (state === "downloading") return "cancel";
-  if (usable && download.storedBytes > 0) return "delete";
+  if (download.storedBytes > 0) return "delete";
   if (state === "failed") return "cancel";
   return download.hasNewer || !(usable || download.unavailable) ? "download" : null;
 }

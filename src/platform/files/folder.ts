@@ -1,21 +1,26 @@
 import { Directory, File, Paths } from "expo-file-system";
-import type { Bytes, FolderEntry } from "./types";
+import type { Bytes } from "./types";
 
-/** Callers keep only names: iOS moves the documents folder when the app is updated. */
+// Callers keep only names: iOS moves the documents folder when the app is updated.
+const folder = new Directory(Paths.document, "grids");
+
 export function gridFolder(): Directory {
-  const folder = new Directory(Paths.document, "grids");
   folder.create({ idempotent: true });
   return folder;
 }
 
-export async function listFiles(): Promise<FolderEntry[]> {
-  return gridFolder()
-    .list()
-    .map(({ name, size }) => ({ name, size: size ?? 0 }));
+export async function listFiles(): Promise<string[]> {
+  // `list()` would parse several URLs for each entry, in JavaScript.
+  return gridFolder().info().files ?? [];
+}
+
+/** 0 for a file that is gone. */
+export async function fileSize(name: string): Promise<number> {
+  return new File(folder, name).size ?? 0;
 }
 
 export async function readFile(name: string): Promise<Bytes> {
-  return new File(gridFolder(), name).bytes();
+  return new File(folder, name).bytes();
 }
 
 export async function writeFile(name: string, bytes: Bytes): Promise<void> {
@@ -26,7 +31,7 @@ export async function writeFile(name: string, bytes: Bytes): Promise<void> {
 }
 
 export async function removeFile(name: string): Promise<void> {
-  const file = new File(gridFolder(), name);
+  const file = new File(folder, name);
   if (file.exists) file.delete();
 }
 

@@ -1,4 +1,4 @@
-import type { Bytes, FolderEntry } from "./types";
+import type { Bytes } from "./types";
 
 async function gridFolder(): Promise<FileSystemDirectoryHandle> {
   const root = await navigator.storage.getDirectory();
@@ -10,24 +10,23 @@ function unlessMissing(error: Error): null {
   return null;
 }
 
-async function getFile(folder: FileSystemDirectoryHandle, name: string): Promise<File> {
-  return (await folder.getFileHandle(name)).getFile();
+async function getFile(name: string): Promise<File> {
+  const handle = await (await gridFolder()).getFileHandle(name);
+  return handle.getFile();
 }
 
-export async function listFiles(): Promise<FolderEntry[]> {
-  const folder = await gridFolder();
-  const entries: FolderEntry[] = [];
-  for await (const name of folder.keys()) {
-    // Another download may remove its pieces while the folder is being listed.
-    const file = await getFile(folder, name).catch(unlessMissing);
-    if (file) entries.push({ name, size: file.size });
-  }
-  return entries;
+export async function listFiles(): Promise<string[]> {
+  const names: string[] = [];
+  for await (const name of (await gridFolder()).keys()) names.push(name);
+  return names;
+}
+
+export async function fileSize(name: string): Promise<number> {
+  return (await getFile(name).catch(unlessMissing))?.size ?? 0;
 }
 
 export async function readFile(name: string): Promise<Bytes> {
-  const file = await getFile(await gridFolder(), name);
-  return new Uint8Array(await file.arrayBuffer());
+  return new Uint8Array(await (await getFile(name)).arrayBuffer());
 }
 
 export async function writeFile(name: string, bytes: Bytes | Blob): Promise<void> {

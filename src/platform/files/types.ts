@@ -1,7 +1,5 @@
 export type Bytes = Uint8Array<ArrayBuffer>;
 
-export type FolderEntry = { name: string; size: number };
-
 /**
  * A download into the grid folder. It arrives as one or more pieces, each a file named for its
  * offset, and the pieces on disk when it stops are there to resume from. Native downloads hide the
