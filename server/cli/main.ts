@@ -37,4 +37,11 @@ program
   .addOption(dataOption())
   .action(async (flags) => (await import("./probe")).probe(flags));
 
+program
+  .command("feeds")
+  .description("run every feed once, and print what each gave")
+  .requiredOption("--feeds <file>", "the list of feeds")
+  .addOption(dataOption())
+  .action(async (flags) => (await import("./feeds")).feeds(flags));
+
 await program.parseAsync().catch((error) => program.error(`error: ${messageOf(error)}`));

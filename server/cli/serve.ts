@@ -2,6 +2,8 @@ import type { FastifyInstance } from "fastify";
 import { setTimeout as sleep } from "node:timers/promises";
 import { openDataFolder } from "@server/dataFolder";
 import { startDemo } from "@server/demo/start";
+import { readFeedList } from "@server/feeds/list";
+import { keepFresh } from "@server/feeds/start";
 import { hasRealData } from "@server/grids/simulated";
 import { createApp } from "@server/http/app";
 
@@ -11,6 +13,7 @@ const CLOSING_MS = 2000;
 type ServeFlags = { port: number; host: string; data: string; feeds?: string };
 
 export async function serve(flags: ServeFlags): Promise<void> {
+  const list = flags.feeds === undefined ? undefined : readFeedList(flags.feeds);
   const data = openDataFolder(flags.data);
   const app = await createApp({ data, env: process.env });
   const closing = new AbortController();
@@ -23,11 +26,13 @@ export async function serve(flags: ServeFlags): Promise<void> {
     });
   }
 
-  if (!hasRealData(data)) {
+  if (!list && !hasRealData(data)) {
     console.log("Simulating an ocean, not for fishing. Start with --feeds for the real one.");
     await startDemo(data, closing.signal);
   }
-  console.log(`The app is at ${await listen(app, flags)}`);
+  const url = await listen(app, flags);
+  if (list) keepFresh(data, list, closing.signal);
+  console.log(`The app is at ${url}`);
 }
 
 async function listen(app: FastifyInstance, { port, host }: ServeFlags): Promise<string> {

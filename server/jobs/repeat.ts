@@ -1,4 +1,4 @@
-import { setTimeout } from "node:timers";
+import { setTimeout as sleep } from "node:timers/promises";
 import { messageOf } from "@server/messageOf";
 
 /** Runs `work` now, and again `pauseMs` after each run ends. A failed run is logged, not fatal. */
@@ -7,11 +7,12 @@ export async function repeat(
   pauseMs: number,
   signal: AbortSignal,
 ): Promise<void> {
-  if (signal.aborted) return;
-  try {
-    await work();
-  } catch (error) {
-    if (!signal.aborted) console.error(`error: ${messageOf(error)}`);
+  while (!signal.aborted) {
+    try {
+      await work();
+    } catch (error) {
+      if (!signal.aborted) console.error(`error: ${messageOf(error)}`);
+    }
+    await sleep(pauseMs, undefined, { ref: false });
   }
-  setTimeout(() => repeat(work, pauseMs, signal), pauseMs).unref();
 }

@@ -1,9 +1,8 @@
 import { contours } from "d3-contour";
 import type { DepthLine, Field } from "@/ocean/grid/types";
+import { DEPTH_LINES_M } from "@/ocean/measures";
 import { toCoordinates, type GridPoint } from "./path";
 
-const METRES_PER_FATHOM = 1.8288;
-const DEPTHS_M = [100, 1000].map((fathoms) => fathoms * METRES_PER_FATHOM);
 /** A ring around a single cell has five. */
 const MIN_POINTS = 6;
 const TOLERANCE_CELLS = 0.25;
@@ -11,7 +10,7 @@ const TOLERANCE_CELLS = 0.25;
 export function findDepthLines(field: Field): DepthLine[] {
   const { geometry, bands } = field;
   const tracer = contours().size([geometry.width, geometry.height]);
-  return DEPTHS_M.flatMap((depthM) =>
+  return DEPTH_LINES_M.flatMap((depthM) =>
     tracer
       // The library only indexes its input, though its types ask for an array.
       .contour(bands[0] as unknown as number[], depthM)

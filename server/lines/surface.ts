@@ -1,7 +1,6 @@
 import type { Geometry } from "@/ocean/grid/types";
+import { KM_PER_DEGREE } from "@/ocean/measures";
 import type { GridPoint } from "./path";
-
-const KM_PER_DEGREE = 111.2;
 
 /** A grid's values with the true size of its cells, which narrow away from the equator. */
 export type Surface = {

@@ -1,0 +1,101 @@
+import { readFileSync, statSync } from "node:fs";
+import { z } from "zod";
+import { layerIdSchema, variantSchema } from "@/ocean/api/layers";
+import { isSatelliteLayer, type Series } from "@server/grids/days";
+import { messageOf } from "@server/messageOf";
+
+export const DATE_MARK = "{date}";
+const MAX_LIST_BYTES = 1024 * 1024;
+
+const word = z.string().trim().toLowerCase();
+
+const address = z
+  .url({ protocol: /^https?$/, abort: true, error: unlessMissing("must be an http(s) address") })
+  .refine((url) => !new URL(url).username, "must not hold a user name or password")
+  // Data servers may refuse raw brackets, and `URL` leaves them in a query as they are.
+  .transform((url) => url.replace(/(?<=\?.*)[[\]]/g, encodeURIComponent));
+
+const sourceSchema = z.strictObject({
+  url: address,
+  checkUrl: address.optional(),
+  earlierUrl: address.refine((url) => url.includes(DATE_MARK), `must hold ${DATE_MARK}`).optional(),
+  credit: z.string().trim().min(1).max(200),
+  updateHours: z.number().positive().max(8760).optional(),
+  variables: z.array(z.string().trim().min(1)).min(1).max(2).optional(),
+});
+
+const feedSchema = sourceSchema
+  .extend({
+    layer: word.pipe(layerIdSchema),
+    variant: word.pipe(variantSchema).default("standard"),
+    fallback: sourceSchema.optional(),
+  })
+  .refine(({ layer, variant }) => variant === "standard" || isSatelliteLayer(layer), {
+    path: ["variant"],
+    error: "only sst and chl have a high variant",
+  })
+  .transform(({ layer, variant, fallback, ...first }) => ({
+    layerId: layer,
+    variant,
+    sources: fallback ? [first, fallback] : [first],
+  }));
+
+const listSchema = z.strictObject({
+  contact: z
+    .string()
+    .trim()
+    .regex(/^[ -~]{1,200}$/, "must be an e-mail or web address, without accents")
+    .optional(),
+  checkHours: z.number().positive().max(168).default(6),
+  spacingSeconds: z.number().min(0).max(3600).default(10),
+  retrySeconds: z.number().min(0).max(3600).default(60),
+  timeoutSeconds: z.number().positive().max(3600).default(600),
+  maxMegabytes: z.number().positive().max(2000).default(200),
+  feeds: z
+    .array(feedSchema)
+    .min(1, "needs at least one entry")
+    .superRefine((feeds, context) => {
+      const names = feeds.map(feedName);
+      names.forEach((name, entry) => {
+        if (names.indexOf(name) === entry) return;
+        const message = `entry ${names.indexOf(name) + 1} is already ${name}; make one the other's fallback`;
+        context.addIssue({ code: "custom", path: [entry, "layer"], message });
+      });
+    }),
+});
+
+export type FeedList = z.infer<typeof listSchema>;
+export type Feed = z.infer<typeof feedSchema>;
+export type Source = z.infer<typeof sourceSchema>;
+
+export function feedName({ layerId, variant }: Series): string {
+  return `${layerId} ${variant}`;
+}
+
+export function readFeedList(path: string): FeedList {
+  const { data, error } = listSchema.safeParse(readJson(path), {
+    error: ({ input }) => (input === undefined ? "is missing" : undefined),
+  });
+  if (error) throw new Error(`${path}: ${error.issues.map(describeMistake).join("; ")}`);
+  return data;
+}
+
+function readJson(path: string): unknown {
+  try {
+    if (statSync(path).size > MAX_LIST_BYTES) throw new Error("it is larger than 1 MB");
+    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(readFileSync(path)));
+  } catch (error) {
+    throw new Error(`${path} cannot be read as a feed list in JSON: ${messageOf(error)}`);
+  }
+}
+
+function unlessMissing(message: string): (issue: { input?: unknown }) => string | undefined {
+  return ({ input }) => (input === undefined ? undefined : message);
+}
+
+function describeMistake({ path, message }: z.core.$ZodIssue): string {
+  const [, entry, ...inEntry] = path;
+  const field = (typeof entry === "number" ? inEntry : path).join(".");
+  const place = [typeof entry === "number" && `entry ${entry + 1}`, field && `field "${field}"`];
+  return `${place.filter(Boolean).join(", ") || "the list"}: ${message}`;
+}
