@@ -1,0 +1,40 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { formatDegrees } from "@/probe/coordinates";
+import { pointRules, savePoint, type PointDraft } from "../points";
+import { FormField } from "./FormField";
+import { FormSheet } from "./FormSheet";
+
+type Props = { title: string; point: PointDraft; onSaved: () => void };
+
+export function PointForm({ point, ...sheet }: Props): ReactNode {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(pointRules(t)),
+    defaultValues: { name: point.name, note: point.note },
+  });
+  return (
+    <FormSheet
+      {...sheet}
+      subtitle={formatDegrees(point)}
+      form={form}
+      onSave={(words) => savePoint({ ...point, ...words })}
+    >
+      {(submit) => (
+        <>
+          <FormField
+            name="name"
+            label={t("points.name")}
+            autoFocus={!point.name}
+            autoCorrect={false}
+            enterKeyHint="done"
+            onSubmitEditing={submit}
+          />
+          <FormField name="note" label={t("points.note")} hint={t("points.noteHint")} multiline />
+        </>
+      )}
+    </FormSheet>
+  );
+}
