@@ -56,7 +56,7 @@ function* linesIn<Line>(
   let pointsLeft = MAX_POINTS_IN_VIEW;
   let ofThisClass: Trace[] = [];
   for (const [index, group] of groups.entries()) {
-    ofThisClass = ofThisClass.concat(readTraces(grid, kind, group).filter(wanted).filter(shows));
+    ofThisClass = ofThisClass.concat(readTraces(kind, group).filter(wanted).filter(shows));
     yield;
     if (groups[index + 1]?.sizeClass === group.sizeClass) continue;
 
@@ -104,7 +104,7 @@ export function nearestBreak(
   let found: Trace | undefined;
   for (const { group, gap } of groups) {
     if (gap >= nearest.distance) break;
-    for (const trace of readTraces(grid, BREAKS, group).filter(atLeast(minStrength))) {
+    for (const trace of readTraces(BREAKS, group).filter(atLeast(minStrength))) {
       if (gapTo(trace.box, origin) >= nearest.distance) continue;
       const closest = closestOn(trace, origin);
       if (closest.distance < nearest.distance) [nearest, found] = [closest, trace];

@@ -27,7 +27,8 @@ export type Summary = {
 };
 
 const NOTHING: Summary = { shareWithData: 0, shareLatest: 0, values: null };
-const MAX_CELLS = 300_000;
+/** Two phone screens of source cells, or the whole region's first overview at 750 m. */
+const MAX_CELLS = 450_000;
 /** A view of few cells is probed at this many points a side, so parts of cells count rightly. */
 const PROBES_A_SIDE = 96;
 

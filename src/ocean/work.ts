@@ -10,11 +10,22 @@ export function finish<T>(work: Work<T>): T {
   }
 }
 
+let sliceEndsAt: number | null = null;
+
+/** All runs share one slice. With one each, five pictures started together would block for five. */
+function endOfSlice(): number {
+  if (sliceEndsAt === null) {
+    sliceEndsAt = performance.now() + SLICE_MS;
+    setTimeout(() => (sliceEndsAt = null), 0);
+  }
+  return sliceEndsAt;
+}
+
 /** Hands the thread back between slices. Once aborted it rejects with an "AbortError". */
 export async function runInSlices<T>(work: Work<T>, signal?: AbortSignal): Promise<T> {
   // React Native's AbortSignal has neither `throwIfAborted` nor `reason`.
   while (!signal?.aborted) {
-    const pauseAt = performance.now() + SLICE_MS;
+    const pauseAt = endOfSlice();
     do {
       const step = work.next();
       if (step.done) return step.value;

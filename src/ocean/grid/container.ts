@@ -16,7 +16,10 @@ export type Container = {
 };
 
 export function writeContainer(header: Header, chunks: Uint8Array[]): Uint8Array {
-  const text = strToU8(JSON.stringify(header));
+  // Parsing also puts the keys in one order and drops any others, so equal headers are equal bytes.
+  const { data, error } = headerSchema.safeParse(header);
+  if (error) throw new RangeError(`The grid cannot be stored: ${describeFault(error)}.`);
+  const text = strToU8(JSON.stringify(data));
   const indexAt = HEADER_AT + text.length;
   let end = indexAt + 4 * chunks.length;
   const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, end));

@@ -3,36 +3,38 @@ import { LAYERS } from "../layers";
 import { copyCells, emptyCells, type Cells } from "./cells";
 import { bandCount, codingOf, MISSING, toCode } from "./codes";
 import { writeContainer } from "./container";
-import { describeFault, headerSchema } from "./header";
-import { levelsOf, tilesUnder, wholeOf } from "./levels";
+import { encodeTiles } from "./encodeTiles";
+import { levelsOf, tilesUnder, wholeOf, type Level } from "./levels";
 import { encodeLines } from "./lineGroups";
 import { overviewOf } from "./overview";
-import { encodeTile } from "./tileCodec";
 import type { Field, GridInfo, GridLines } from "./types";
 
 /** The same values always give the same bytes. Impossible values are stored as missing. */
 export function encodeGrid(info: GridInfo, field: Field, lines: GridLines = {}): Uint8Array {
   const { geometry } = field;
-  const coding = codingOf(info.layerId);
-  const { data: header, error } = headerSchema.safeParse({
+  const source = quantize(info.layerId, field);
+  const oldestAge = source.ages?.reduce((oldest, age) => Math.max(oldest, age)) ?? 0;
+  const { tiles, models } = encodeTiles(
+    levelsOf(geometry).flatMap((level) => cutTiles(source, level)),
+    oldestAge,
+  );
+  const header = {
     info,
     geometry,
-    coding,
-    hasAges: false,
-  });
-  if (error) throw new RangeError(`The grid cannot be stored: ${describeFault(error)}.`);
+    coding: codingOf(info.layerId),
+    oldestAge,
+    modelCount: models.length,
+  };
+  return writeContainer(header, [...tiles, ...models, ...encodeLines(geometry, lines)]);
+}
 
-  const source = quantize(info.layerId, field);
-  header.hasAges = source.ages !== null;
-  const tiles = levelsOf(geometry).flatMap((level) => {
-    const cells = level.factor === 1 ? source : overviewOf(source, level);
-    return tilesUnder(level, wholeOf(level)).map((place) => {
-      const tile = emptyCells(place, cells.bands.length, header.hasAges);
-      copyCells(cells, tile);
-      return tile;
-    });
+function cutTiles(source: Cells, level: Level): Cells[] {
+  const cells = level.factor === 1 ? source : overviewOf(source, level);
+  return tilesUnder(level, wholeOf(level)).map((place) => {
+    const tile = emptyCells(place, cells.bands.length, cells.ages !== null);
+    copyCells(cells, tile);
+    return tile;
   });
-  return writeContainer(header, [...tiles.map(encodeTile), ...encodeLines(header, lines)]);
 }
 
 function quantize(layerId: LayerId, { geometry: { width, height }, bands, ages }: Field): Cells {

@@ -3,6 +3,7 @@ import { layerIdSchema, variantSchema } from "../api/layers";
 
 const MAX_SIDE = 16_384;
 const MAX_CELLS = 100_000_000;
+const MAX_MODELS = 64;
 /** Web Mercator ends here. */
 const MAX_LATITUDE = 85;
 
@@ -40,8 +41,9 @@ export const headerSchema = z.object({
     offset: z.int().min(-65_536).max(65_536),
     log: z.boolean(),
   }),
-  /** Whether any cell is older than the grid's date. */
-  hasAges: z.boolean(),
+  /** In days before the grid's date. */
+  oldestAge: z.int().min(0).max(255),
+  modelCount: z.int().min(0).max(MAX_MODELS),
 });
 
 export type Header = z.infer<typeof headerSchema>;

@@ -1,5 +1,4 @@
 import { enclose, longSide, sizeOf, type Box } from "./box";
-import type { Header } from "./header";
 import { decodeTraces, encodeTraces, MAX_TRACE_POINTS, traceOf, type Trace } from "./lineCodec";
 import { BREAKS, DEPTH_LINES, toUnits, UNITS_PER_CELL, type LineKind } from "./lineKinds";
 import type { Grid } from "./open";
@@ -15,7 +14,7 @@ export type LineGroup = {
   /** No line in the group spans more than 2 to this power, in line units. */
   sizeClass: number;
   box: Box;
-  chunk: number;
+  chunk: Uint8Array;
 };
 
 type FilledGroup = Omit<LineGroup, "chunk"> & { traces: Trace[] };
@@ -24,7 +23,7 @@ const SMALLEST_CLASS_CELLS = 16;
 const GROUP_SIDE_IN_LINES = 12;
 
 /** The directory of groups, then one chunk for each. */
-export function encodeLines({ geometry }: Header, lines: GridLines): Uint8Array[] {
+export function encodeLines(geometry: Geometry, lines: GridLines): Uint8Array[] {
   const groups = [
     ...groupLines(geometry, BREAKS, lines.breaks ?? []),
     ...groupLines(geometry, DEPTH_LINES, lines.depthLines ?? []),
@@ -79,19 +78,20 @@ export function groupsOf<Line>(grid: Grid, kind: LineKind<Line>): LineGroup[] {
 }
 
 function readDirectory(grid: Grid): LineGroup[] {
-  const reader = new VarintReader(grid.chunk(grid.tileCount));
+  const directory = grid.tileCount + grid.modelCount;
+  const reader = new VarintReader(grid.chunk(directory));
   const groups: LineGroup[] = [];
-  for (let chunk = grid.tileCount + 1; chunk < grid.chunkCount; chunk++) {
+  for (let index = directory + 1; index < grid.chunkCount; index++) {
     const kindId = reader.next();
     const sizeClass = reader.next();
     const left = unzigzag(reader.next());
     const top = unzigzag(reader.next());
     const box = { left, top, right: left + reader.next(), bottom: top + reader.next() };
-    groups.push({ kindId, sizeClass, box, chunk });
+    groups.push({ kindId, sizeClass, box, chunk: grid.chunk(index) });
   }
   return groups;
 }
 
-export function readTraces<Line>(grid: Grid, kind: LineKind<Line>, group: LineGroup): Trace[] {
-  return decodeTraces(grid.chunk(group.chunk), group.box, kind.factCount);
+export function readTraces<Line>(kind: LineKind<Line>, group: LineGroup): Trace[] {
+  return decodeTraces(group.chunk, group.box, kind.factCount);
 }

@@ -12,6 +12,8 @@ export type Grid = Header &
     id: number;
     levels: Level[];
     tileCount: number;
+    /** Whether any cell is older than the grid's date. */
+    hasAges: boolean;
   };
 
 let opened = 0;
@@ -21,6 +23,7 @@ export function openGrid(bytes: Uint8Array): Grid {
   const { header, chunk, chunkCount } = readContainer(bytes);
   const levels = levelsOf(header.geometry);
   const tileCount = levels.reduce((sum, level) => sum + level.tileCount, 0);
-  if (chunkCount <= tileCount) throw corrupt("tiles are missing");
-  return { ...header, id: opened++, levels, tileCount, chunk, chunkCount };
+  if (chunkCount <= tileCount + header.modelCount) throw corrupt("tiles are missing");
+  const hasAges = header.oldestAge > 0;
+  return { ...header, id: opened++, levels, tileCount, hasAges, chunk, chunkCount };
 }

@@ -9,7 +9,7 @@ import { readTile } from "./tiles";
 export function* readCells(grid: Grid, level: Level, rect: CellRect): Work<Cells> {
   const cells = emptyCells(rect, bandCount(grid.info.layerId), grid.hasAges);
   for (const place of tilesUnder(level, rect)) {
-    copyCells({ ...place, ...readTile(grid, place) }, cells);
+    copyCells(readTile(grid, place), cells);
     yield;
   }
   return cells;

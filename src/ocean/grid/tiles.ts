@@ -1,28 +1,22 @@
 import { LRUCache } from "lru-cache";
-import { bandCount } from "./codes";
+import type { Cells } from "./cells";
+import { decodeTile } from "./decodeTile";
 import type { TilePlace } from "./levels";
 import type { Grid } from "./open";
-import { decodeTile, type Tile } from "./tileCodec";
 
+/** For all grids together: some fifteen phone screens of cells. */
 const CACHE_BYTES = 16 * 1024 * 1024;
-const TILE_OVERHEAD_BYTES = 512;
+const TILE_OVERHEAD_BYTES = 1024;
 
-const cache = new LRUCache<string, Tile>({
+const cache = new LRUCache<string, Cells>({
   maxSize: CACHE_BYTES,
   sizeCalculation: ({ bands, ages }) =>
-    TILE_OVERHEAD_BYTES + bands.length * bands[0].byteLength + (ages?.length ?? 0),
+    bands.reduce((sum, band) => sum + band.byteLength, TILE_OVERHEAD_BYTES + (ages?.length ?? 0)),
 });
 
-export function readTile(grid: Grid, place: TilePlace): Tile {
+export function readTile(grid: Grid, place: TilePlace): Cells {
   const key = `${grid.id}/${place.index}`;
   let tile = cache.get(key);
-  if (!tile) {
-    tile = decodeTile(
-      grid.chunk(place.index),
-      place.width * place.height,
-      bandCount(grid.info.layerId),
-    );
-    cache.set(key, tile);
-  }
+  if (!tile) cache.set(key, (tile = decodeTile(grid, place)));
   return tile;
 }

@@ -23,8 +23,8 @@ export function encodeVarints(numbers: number[]): Uint8Array {
 }
 
 export class VarintReader {
-  private position = 0;
-  private readonly bytes: Uint8Array;
+  position = 0;
+  readonly bytes: Uint8Array;
 
   constructor(bytes: Uint8Array) {
     this.bytes = bytes;
