@@ -14,7 +14,7 @@ export type Frames = {
   backdrop: Frame | null;
 };
 
-type Screen = { width: number; height: number };
+export type Screen = { width: number; height: number };
 
 /** On each side, as a share of the view. */
 const MARGIN = 0.15;
@@ -29,9 +29,23 @@ const SNAP_PIXELS = 32;
 
 /** `screen` is the view's size in points. */
 export function planFrames(grid: Grid, view: Bounds, screen: Screen): Frames {
-  const { geometry } = grid;
-  const coarse = backdropPixel(grid);
-  const whole = snapOutward(onLattice(geometry, boundsOf(geometry)), coarse);
+  const { geometry, levels } = grid;
+  return planOn(
+    { geometry, levels, extent: boundsOf(geometry), coarse: backdropPixel(grid) },
+    view,
+    screen,
+  );
+}
+
+/** What is drawn: cells, their overviews, where they end, and the backdrop's pixel in cells. */
+export type Canvas = Pick<Grid, "geometry" | "levels"> & { extent: Bounds; coarse: Size };
+
+export function planOn(
+  { geometry, levels, extent, coarse }: Canvas,
+  view: Bounds,
+  screen: Screen,
+): Frames {
+  const whole = snapOutward(onLattice(geometry, extent), coarse);
   const backdrop = frameOf(geometry, whole, coarse);
 
   const visible = onLattice(geometry, view);
@@ -39,7 +53,7 @@ export function planFrames(grid: Grid, view: Bounds, screen: Screen): Frames {
   const budget = Math.min(MAX_CELLS, screen.width * screen.height * CELLS_PER_SCREEN_POINT);
   if (!(areaOf(wanted) > 0 && budget > 0)) return { detail: null, backdrop };
 
-  const { factor } = finestLevelWithin(grid.levels, areaOf(wanted), budget);
+  const { factor } = finestLevelWithin(levels, areaOf(wanted), budget);
   const cells = sizeOf(visible);
   for (let points = SMALLEST_MAGNIFIED_POINTS; ; points *= 2) {
     const side = (cellsPerPoint: number): number =>

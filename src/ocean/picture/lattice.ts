@@ -61,11 +61,16 @@ export function rowLatitudes(frame: Frame): Float64Array {
   return new Float64Array(frame.height).map((_, row) => latitudeOf(top - (row + 0.5) * y));
 }
 
+/** The geometry whose lattice is the frame's pixels. */
+export function pixelsAsCells(frame: Frame): Geometry {
+  const { bounds, width, height } = frame;
+  const { x, y } = pixelSize(frame);
+  return { west: bounds.west, north: bounds.north, cellWidth: x, cellHeight: y, width, height };
+}
+
 /** The pixels whose centres lie within the bounds. */
 export function pixelsWithin(frame: Frame, bounds: Bounds): Box {
-  const { x, y } = pixelSize(frame);
-  const pixels = { ...frame, ...frame.bounds, cellWidth: x, cellHeight: y };
-  const { left, top, right, bottom } = onLattice(pixels, bounds);
+  const { left, top, right, bottom } = onLattice(pixelsAsCells(frame), bounds);
   const nearest = (edge: number): number => Math.max(0, Math.round(edge));
   return { left: nearest(left), top: nearest(top), right: nearest(right), bottom: nearest(bottom) };
 }

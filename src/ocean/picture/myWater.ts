@@ -2,6 +2,7 @@ import { CODE_COUNT, MISSING, toCode } from "../grid/codes";
 import type { Work } from "../work";
 import { hatchRow } from "./hatch";
 import type { Frame } from "./lattice";
+import type { PaintOptions } from "./paint";
 import { drawPng, pngPalette, type Rgba } from "./png";
 import type { Raster } from "./raster";
 import type { ColourRange } from "./scale";
@@ -32,12 +33,13 @@ const CODE_TOLERANCE = 1e-6;
 export function* paintMyWater(
   frame: Frame,
   conditions: readonly WaterCondition[],
+  { hole }: Pick<PaintOptions, "hole"> = {},
 ): Work<Uint8Array> {
   const judges = conditions.map(({ rasters, range }) =>
     rasters.map((raster) => ({ codes: raster.codes, lookup: verdictLookup(raster, range) })),
   );
   const verdicts = new Uint8Array(frame.width);
-  return yield* drawPng(frame, pngPalette(COLOURS), (pixels, row) => {
+  return yield* drawPng(frame, { palette: pngPalette(COLOURS), hole }, (pixels, row) => {
     for (const sources of judges) {
       verdicts.fill(UNKNOWN);
       for (const { codes, lookup } of sources) {

@@ -3,7 +3,6 @@ import { CODE_COUNT, MISSING, toCode } from "../grid/codes";
 import type { Bounds } from "../region";
 import type { Work } from "../work";
 import { hatchRow } from "./hatch";
-import { pixelsWithin } from "./lattice";
 import { COLOUR_COUNT, colourTable } from "./palette";
 import { drawPng, pngPalette, type PngPalette, type Rgba } from "./png";
 import type { Raster } from "./raster";
@@ -34,12 +33,10 @@ export function* paint(
   const { frame, layerId, codes } = raster;
   const palette = (palettes[layerId] ??= pngPalette([...GAP_COLOURS, ...colourTable(layerId)]));
   const colourOfCode = colourLookup(raster, range);
-  const cut = hole && pixelsWithin(frame, hole);
   yield;
-  return yield* drawPng(frame, palette, (pixels, row) => {
+  return yield* drawPng(frame, { palette, hole }, (pixels, row) => {
     colourRow(codes.subarray(row * frame.width), colourOfCode, pixels);
     if (hatchGaps) hatchRow(pixels, row, CLEAR, HATCH);
-    if (cut && row >= cut.top && row < cut.bottom) pixels.fill(CLEAR, cut.left, cut.right);
   });
 }
 

@@ -1,6 +1,8 @@
 import { strToU8 } from "fflate";
+import type { Bounds } from "../region";
 import type { Work } from "../work";
 import { adler32, crc32 } from "./checksums";
+import { pixelsWithin, type Frame } from "./lattice";
 
 export type Rgba = readonly [red: number, green: number, blue: number, alpha: number];
 
@@ -30,14 +32,17 @@ export function pngPalette(colours: Rgba[]): PngPalette {
 }
 
 /**
- * `drawRow` writes palette indices straight into the file, over zeros. Nothing is compressed:
- * the picture only travels to the map, and deflate would cost a phone more than all the rest.
+ * `drawRow` writes palette indices straight into the file, over zeros; `hole` is left at zero.
+ * Nothing is compressed: the picture only travels to the map, and deflate would cost a phone more
+ * than all the rest.
  */
 export function* drawPng(
-  { width, height }: { width: number; height: number },
-  palette: PngPalette,
+  frame: Frame,
+  { palette, hole }: { palette: PngPalette; hole?: Bounds },
   drawRow: (pixels: Uint8Array, row: number) => void,
 ): Work<Uint8Array> {
+  const { width, height } = frame;
+  const cut = hole && pixelsWithin(frame, hole);
   const stride = width + 1;
   const rowsPerBlock = Math.ceil(BLOCK_BYTES / stride);
   const dataBytes =
@@ -69,8 +74,10 @@ export function* drawPng(
     const isLast = Number(top + rows === height);
     crc = crc32(append([isLast, length, length >> 8, ~length, ~length >> 8]), crc);
     const block = take(length);
-    for (let row = 0; row < rows; row++) {
-      drawRow(block.subarray(row * stride + 1, (row + 1) * stride), top + row);
+    for (let row = top, start = 1; row < top + rows; row++, start += stride) {
+      const pixels = block.subarray(start, start + width);
+      drawRow(pixels, row);
+      if (cut && row >= cut.top && row < cut.bottom) pixels.fill(0, cut.left, cut.right);
     }
     crc = crc32(block, crc);
     adler = adler32(block, adler);

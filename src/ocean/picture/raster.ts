@@ -17,7 +17,7 @@ const MAGNIFY_BELOW = 0.6;
 /** Interpolated values fall between the stored steps; without finer codes they would band. */
 const MAGNIFIED_CODES_PER_STEP = 5;
 /** An overview serves pixels this much finer than its cells, which bounds the cells read. */
-const OVERVIEW_STRETCH = 2.5;
+const OVERVIEW_STRETCH = 1.6;
 
 /** `latestOnly` hides the cells that were seen before the grid's date. */
 export function* rasterize(
