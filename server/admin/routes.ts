@@ -10,7 +10,7 @@ import { EditorSessions } from "./sessions";
 
 // The pages run no script at all, so nothing that an editor types can ever run as one.
 const CONTENT_POLICY =
-  "default-src 'none'; style-src 'self'; img-src 'self'; form-action 'self'; " +
+  "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; form-action 'self'; " +
   "base-uri 'none'; frame-ancestors 'none'";
 
 type AdminOptions = { publisher: Publisher; secret: string; database: Database };

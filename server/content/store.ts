@@ -8,6 +8,11 @@ export type Records = { alerts: Alert; regulations: Regulation; species: Species
 
 type Row = { id: string; document: string | null };
 
+/** `stoppedAt` is the cursor to go on from, when a limit was reached. */
+type Changes<K extends Kind> = { changed: Records[K][]; deleted: string[]; stoppedAt?: string };
+
+const NO_LIMIT = -1;
+
 /** Published records, and the order in which they changed. */
 export class ContentStore {
   constructor(private readonly database: Database) {}
@@ -54,19 +59,19 @@ export class ContentStore {
     return this.database.prepare<[string], number>(issued).pluck().get(cursor) ?? 0;
   }
 
-  changesAfter<K extends Kind>(
-    kind: K,
-    revision: number,
-  ): { changed: Records[K][]; deleted: string[] } {
+  /** The first `limit` changes after `revision`, latest first. */
+  changesAfter<K extends Kind>(kind: K, revision: number, limit = NO_LIMIT): Changes<K> {
     const rows = this.database
-      .prepare<[string, number], Row>(
-        `SELECT id, document FROM content_records
-         WHERE kind = ? AND revision > ? ORDER BY revision DESC`,
+      .prepare<[string, number, number], Row & { cursor: string }>(
+        `SELECT id, document, cursor FROM content_records JOIN content_revisions USING (revision)
+         WHERE kind = ? AND revision > ? ORDER BY revision LIMIT ?`,
       )
-      .all(kind, revision);
+      .all(kind, revision, limit)
+      .reverse();
     return {
       changed: rows.flatMap(({ document }) => (document ? [JSON.parse(document)] : [])),
       deleted: revision === 0 ? [] : rows.flatMap(({ id, document }) => (document ? [] : [id])),
+      stoppedAt: rows.length === limit ? rows[0].cursor : undefined,
     };
   }
 }

@@ -1,5 +1,5 @@
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
-import { alertsReplySchema } from "@/ocean/api/alerts";
+import { alertsQuerySchema, alertsReplySchema } from "@/ocean/api/alerts";
 import { contentReplySchema } from "@/ocean/api/content";
 import { syncQuerySchema } from "@/ocean/api/records";
 import type { ContentStore } from "./store";
@@ -14,10 +14,10 @@ export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async 
   function replySince<T>(
     since: string | undefined,
     collect: (revision: number) => T,
-  ): T & { cursor: string; full: boolean } {
+  ): T & { full: boolean } {
     return store.reading(() => {
       const revision = store.revisionAt(since);
-      return { ...collect(revision), cursor: store.latestCursor(), full: revision === 0 };
+      return { ...collect(revision), full: revision === 0 };
     });
   }
 
@@ -43,6 +43,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async 
           species: species.changed,
           regulations: regulations.changed,
           deleted: { species: species.deleted, regulations: regulations.deleted },
+          cursor: store.latestCursor(),
         };
       }),
   );
@@ -53,14 +54,20 @@ export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async 
       config,
       schema: {
         summary: "Alerts sent, edited or withdrawn since a cursor",
-        querystring: syncQuerySchema,
+        querystring: alertsQuerySchema,
         response: { 200: alertsReplySchema },
       },
     },
     async ({ query }) =>
       replySince(query.since, (revision) => {
-        const { changed, deleted } = store.changesAfter("alerts", revision);
-        return { alerts: changed, deleted };
+        const { changed, deleted, stoppedAt } = store.changesAfter("alerts", revision, query.limit);
+        return {
+          alerts: changed,
+          deleted,
+          cursor: stoppedAt ?? store.latestCursor(),
+          more: stoppedAt !== undefined,
+          serverTime: new Date().toISOString(),
+        };
       }),
   );
 };

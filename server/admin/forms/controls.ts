@@ -1,5 +1,7 @@
 import { tz } from "@date-fns/tz";
 import { format, isValid, parseISO } from "date-fns";
+import type { Position } from "@/ocean/region";
+import { parsePosition } from "@/ocean/typedPosition";
 
 /** Editors type and read times in Costa Rica's zone, wherever they or the server are. */
 export const IN_EDITOR_ZONE = { in: tz("America/Costa_Rica") };
@@ -18,13 +20,23 @@ function single(read: (text: string) => unknown, show: (value: unknown) => strin
 }
 
 function readNumber(text: string): number | string {
-  const plain = text.replace(",", ".").replace(/^[−–]/, "-");
-  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : text;
+  const plain = text.replace(",", ".");
+  // "1,000" is one to some people and a thousand to others.
+  if (/^[1-9]\d*\.000$/.test(plain)) return text;
+  return /^-?(\d+(\.\d*)?|\.\d+)$/.test(plain) ? Number(plain) : text;
 }
 
-function readDegrees(text: string): number | string {
-  const degrees = readNumber(text.replace(/[°º]|[NSEWO]$/gi, "").trim());
-  return typeof degrees === "number" && /[SWO]$/i.test(text) ? -Math.abs(degrees) : degrees;
+function readPosition(text: string): Position | string {
+  try {
+    return parsePosition(text);
+  } catch {
+    return text;
+  }
+}
+
+function showPosition(position: unknown): string {
+  const { lat, lon } = position as Position;
+  return `${lat} N, ${-lon} W`;
 }
 
 function readDateTime(text: string): string {
@@ -47,7 +59,7 @@ export const CONTROLS = {
   choice: text,
   date: text,
   number: single(readNumber),
-  degrees: single(readDegrees),
+  position: single(readPosition, showPosition),
   dateTime: single(readDateTime, showDateTime),
   lines: single(
     (typed) => typed.split("\n").filter((line) => line.trim()),

@@ -22,6 +22,7 @@ function explain(issue: z.core.$ZodIssue, { problems, limits }: Words): string {
     case "too_small":
       return limits.tooSmall(issue.minimum);
     case "invalid_type":
+      if (issue.expected === "object") return limits.notPosition;
       return issue.expected === "int" ? limits.notWhole : limits.notNumber;
     default:
       return limits.notOffered;

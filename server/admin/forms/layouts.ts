@@ -18,8 +18,7 @@ export const LAYOUTS: Record<Kind, Section[]> = {
     section("message", { type: "choice", title: "text", body: "prose" }),
     section("period", { validFrom: "dateTime", validTo: "dateTime" }),
     section("area", {
-      "areaCircle.lat": "degrees",
-      "areaCircle.lon": "degrees",
+      "areaCircle.centre": "position",
       "areaCircle.radiusKm": "number",
       areaGeoJson: "code",
     }),

@@ -22,7 +22,7 @@ type FieldView = Field & {
   values: string[];
   options: Option[];
 };
-type SectionView = { title: string; hint?: string; fields: FieldView[] };
+type SectionView = { heading: string; title: string; hint?: string; fields: FieldView[] };
 
 function optionsFor(key: string, words: Words, store: ContentStore): Option[] {
   const byLabel = (a: Option, b: Option): number => a[1].localeCompare(b[1], words.language);
@@ -75,6 +75,7 @@ export function viewForm(state: FormState, words: Words, store: ContentStore): S
   }
 
   return LAYOUTS[state.kind].map(({ heading, fields }) => ({
+    heading,
     ...words.sections[heading],
     fields: fields.map(viewField),
   }));

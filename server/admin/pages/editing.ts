@@ -33,6 +33,7 @@ export function addEditingPages(app: FastifyInstance, publisher: Publisher, kind
     return renderPage(reply, "form", {
       kind,
       id,
+      translated: id && publisher.get(kind, id).translation !== null,
       error: warning && words.warnings[warning],
       sections: viewForm({ kind, ...state }, words, publisher.store),
       updatedAt: (state.rival ?? state.typed).updatedAt?.[0] ?? "",

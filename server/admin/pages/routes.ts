@@ -1,5 +1,5 @@
+import fastifyStatic from "@fastify/static";
 import type { FastifyError, FastifyPluginAsync, FastifyReply, FastifyRequest } from "fastify";
-import { readFileSync } from "node:fs";
 import type { Publisher } from "@server/content/publisher";
 import { KINDS } from "@server/content/store";
 import { packagePath } from "@server/paths";
@@ -34,14 +34,17 @@ function showRefusal(error: FastifyError, request: FastifyRequest, reply: Fastif
 type Options = { publisher: Publisher; gate: EditorGate };
 
 export const pageRoutes: FastifyPluginAsync<Options> = async (app, { publisher, gate }) => {
-  const styles = readFileSync(packagePath("assets/admin/admin.css"));
   app.setErrorHandler(showRefusal);
   // Pages are not part of the API's description.
   app.addHook("onRoute", (route) => {
     Object.assign(route, { schema: { hide: true } });
   });
 
-  app.get("/admin.css", async (_, reply) => reply.type("text/css; charset=utf-8").send(styles));
+  await app.register(fastifyStatic, {
+    root: [packagePath("assets/admin/styles"), packagePath("assets/fonts")],
+    prefix: "/styles/",
+    decorateReply: false,
+  });
 
   app.get("/", async (request, reply) =>
     gate.recognise(request, reply) ? reply.redirect(HOME, 303) : renderPage(reply, "signIn", {}),

@@ -34,7 +34,10 @@ export function summarise(published: Records[Kind], words: Words): Summary {
 }
 
 function spellArea({ areaCircle, areaGeoJson }: Drafts["alerts"], { review }: Words): string {
-  if (areaCircle) return review.circle(areaCircle.radiusKm, areaCircle.lat, -areaCircle.lon);
+  if (areaCircle) {
+    const { lat, lon } = areaCircle.centre;
+    return review.circle(areaCircle.radiusKm, lat.toFixed(4), (-lon).toFixed(4));
+  }
   if (!areaGeoJson) return review.noArea;
   const { south, north, west, east } = openArea(areaGeoJson).bounds;
   const span = (from: number, to: number): string => `${from.toFixed(2)}–${to.toFixed(2)}`;

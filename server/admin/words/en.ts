@@ -40,6 +40,8 @@ export const ENGLISH = {
       empty: "No species yet. Add the first one.",
     },
   },
+  alsoTranslated: "This is published in two languages. When you change a text, change both.",
+  toTranslation: "Go to the translation",
   save: "Save",
   cancel: "Cancel",
   delete: "Delete",
@@ -57,7 +59,7 @@ export const ENGLISH = {
     revise: "Keep editing",
     noEnd: "Until you delete it",
     noArea: "None",
-    circle: (km: number, north: number, west: number): string =>
+    circle: (km: number, north: string, west: string): string =>
       `${km} km around ${north}°N, ${west}°W`,
     outline: (north: string, west: string): string => `An outline within ${north}°N, ${west}°W`,
   },

@@ -87,24 +87,24 @@ describe("an alert's area", () => {
   });
 
   it("outlines a circle at its radius, and takes its own output back", () => {
-    const areaCircle = { lat: 9.75, lon: -84.8, radiusKm: 25 };
+    const areaCircle = { centre: { lat: 9.75, lon: -84.8 }, radiusKm: 25 };
     const { data } = check({ areaCircle });
     for (const [lon, lat] of JSON.parse(data.areaGeoJson).coordinates[0]) {
-      expect(getDistance(areaCircle, { lat, lon }) / 1000).toBeCloseTo(25, 1);
+      expect(getDistance(areaCircle.centre, { lat, lon }) / 1000).toBeCloseTo(25, 1);
     }
     expect(check(data).data).toEqual(data);
   });
 
   it.each([
-    [{ lat: -84.8, lon: 9.75 }, { "areaCircle.lat": PROBLEMS.swappedCentre }],
-    [{ lat: 9.75, lon: 84.8 }, { "areaCircle.lon": PROBLEMS.outsideRegion }],
-    [{ lat: 22, lon: -85 }, { "areaCircle.lat": PROBLEMS.outsideRegion }],
+    [{ lat: -84.8, lon: 9.75 }, { "areaCircle.centre": PROBLEMS.swappedCentre }],
+    [{ lat: 9.75, lon: 84.8 }, { "areaCircle.centre": PROBLEMS.outsideRegion }],
+    [{ lat: 22, lon: -85 }, { "areaCircle.centre": PROBLEMS.outsideRegion }],
   ])("refuses the centre %o", (centre, expected) => {
-    expect(faults(check({ areaCircle: { ...centre, radiusKm: 5 } }))).toEqual(expected);
+    expect(faults(check({ areaCircle: { centre, radiusKm: 5 } }))).toEqual(expected);
   });
 
   it("refuses a circle together with another outline", () => {
-    const areaCircle = { lat: 9.75, lon: -84.8, radiusKm: 25 };
+    const areaCircle = { centre: { lat: 9.75, lon: -84.8 }, radiusKm: 25 };
     const both = check({ areaCircle, areaGeoJson: JSON.stringify(NICOYA_AREA) });
     expect(faults(both)).toEqual({ areaGeoJson: PROBLEMS.twoAreas });
   });

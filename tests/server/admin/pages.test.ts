@@ -22,24 +22,26 @@ it("sends an alert only once it is confirmed, and once for a double click", asyn
   ]);
 });
 
-it.each([
-  ["9.75", "-84.8"],
-  ["9,75", "−84,8"],
-  [" 9.75° N", "84.8° w"],
-  ["9,75n", "84,8 O"],
-])("reads the centre %s, %s", (lat, lon) => {
-  const typed = {
-    "areaCircle.lat": [lat],
-    "areaCircle.lon": [lon],
-    "areaCircle.radiusKm": ["2,5"],
-  };
+it.each(["9.75, -84.8", "9,75 −84,8", "9°45'n 84°48'o"])("reads the centre %s", (centre) => {
+  const typed = { "areaCircle.centre": [centre], "areaCircle.radiusKm": [" 2,5"] };
   const { areaCircle } = inputFromTyped("alerts", typed);
-  expect(areaCircle).toEqual({ lat: 9.75, lon: -84.8, radiusKm: 2.5 });
+  expect(areaCircle).toEqual({ centre: { lat: 9.75, lon: -84.8 }, radiusKm: 2.5 });
+});
+
+it("will not guess at a centre or a radius that reads two ways", async () => {
+  const editor = await (await openContentServer()).signIn();
+  const area = { "areaCircle.centre": "9 10 20", "areaCircle.radiusKm": "1,000" };
+  const { body } = await editor.submit("/admin/alerts/new", { ...ALERT_FORM, ...area });
+  expect(body).toContain("with their letters");
+  expect(body).toContain("thousands separator");
 });
 
 it("changes nothing when a form is saved as it was opened", async () => {
   const { get, post } = await openContentServer();
-  await post("alerts", { ...DRAFTS.alerts, areaCircle: { lat: 9, lon: -85, radiusKm: 5 } });
+  await post("alerts", {
+    ...DRAFTS.alerts,
+    areaCircle: { centre: { lat: 9.1 / 3, lon: -85 }, radiusKm: 5 },
+  });
   const published = { ...(await get("/content")), ...(await get("/alerts")) };
   for (const kind of KINDS) {
     for (const record of published[kind]) {
@@ -76,7 +78,7 @@ it("words each fault in the browser's language", async () => {
   expect(Object.fromEntries(errors)).toEqual({
     commonName: "Use como máximo 120 caracteres",
     scientificName: "Complete este campo",
-    typicalCm: "Escriba un número",
+    typicalCm: "Escriba un número, sin unidad ni separador de miles",
     maxCm: "Escriba un número entero",
     minLegalCm: "No puede ser menor que 1",
   });

@@ -2,11 +2,11 @@ import { readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { expect, it, onTestFinished } from "vitest";
 import { serveCli, temporaryFolder } from "@tests/support/cli";
-import { DRAFTS } from "@tests/support/drafts";
+import { editorScript } from "@tests/support/editorScript";
 
 async function start(folder) {
   const server = await serveCli(folder, [], { OCEAN_ADMIN_TOKEN: "" });
-  onTestFinished(() => server.stop("SIGKILL"));
+  onTestFinished(() => server.stop());
   return server;
 }
 
@@ -19,14 +19,7 @@ it("keeps its own secret, and all that it acknowledged, through a kill -9", asyn
   expect(first.output()).not.toContain(secret);
   expect(statSync(file).mode & 0o777).toBe(0o600);
 
-  async function send({ url }) {
-    const reply = await fetch(`${url}/admin/alerts`, {
-      method: "POST",
-      headers: { authorization: `Bearer ${secret}`, "content-type": "application/json" },
-      body: JSON.stringify(DRAFTS.alerts),
-    });
-    return (await reply.json()).id;
-  }
+  const send = async ({ url }) => (await editorScript(url, secret).create("alerts")).id;
 
   const acknowledged = [];
   const writers = [1, 2, 3, 4].map(async () => {
@@ -37,7 +30,7 @@ it("keeps its own secret, and all that it acknowledged, through a kill -9", asyn
 
   const second = await start(folder);
   acknowledged.push(await send(second));
-  const { alerts } = await (await fetch(`${second.url}/alerts`)).json();
+  const alerts = await editorScript(second.url, secret).list("alerts");
   expect(acknowledged.length).toBeGreaterThan(30);
   expect(alerts.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
 });
