@@ -1,3 +1,28 @@
+import { COUNTRY_NAMES } from "@/ocean/api/names";
 import { defineStrings } from "./define";
 
-export const regulations = defineStrings({}, {});
+export const regulations = defineStrings(
+  {
+    title: "Regulations",
+    notSynced: "No regulations are stored yet. Connect once and they stay on the phone.",
+    removed: "This rule has been withdrawn.",
+    unconfirmed: "Not yet confirmed",
+    unconfirmedNotice: "Not yet confirmed. Check with the fishing authority before you rely on it.",
+    country: "Country",
+    countries: COUNTRY_NAMES.en,
+    effectiveFrom: "Effective date",
+    relatedSpecies: "Related species",
+  },
+  {
+    title: "Normativa",
+    notSynced: "Aún no hay normas guardadas. Conéctese una vez y quedarán en el teléfono.",
+    removed: "Esta norma fue retirada.",
+    unconfirmed: "Aún sin confirmar",
+    unconfirmedNotice:
+      "Aún sin confirmar. Consulte a la autoridad de pesca antes de guiarse por ella.",
+    country: "País",
+    countries: COUNTRY_NAMES.es,
+    effectiveFrom: "Vigente desde",
+    relatedSpecies: "Especies relacionadas",
+  },
+);

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import Svg, { Circle, Path } from "react-native-svg";
+import type { BodyShape } from "@/ocean/api/content";
+import { useTheme } from "@/preferences/theme";
+import { CANVAS, SILHOUETTES } from "../silhouettes";
+
+export function Silhouette({ shape }: { shape: BodyShape }): ReactNode {
+  const { accent, sheet } = useTheme();
+  const { body, fins, marks, eye } = SILHOUETTES[shape];
+  return (
+    <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>
+      <Path d={fins} fill={accent} opacity={0.6} />
+      <Path d={body} fill={accent} />
+      <Path
+        d={marks}
+        fill="none"
+        stroke={sheet}
+        strokeWidth={1.6}
+        strokeLinecap="round"
+        opacity={0.65}
+      />
+      <Circle cx={eye[0]} cy={eye[1]} r={2.8} fill={sheet} />
+    </Svg>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { Species } from "@/ocean/api/content";
+import { inLanguage } from "@/ocean/api/records";
+import { useNow } from "@/platform/clock";
+import { useFormat } from "@/preferences/format";
+import { Badge } from "@/ui/Badge";
+import { Section } from "@/ui/Section";
+import { Sheet } from "@/ui/sheet/Sheet";
+import { Text } from "@/ui/Text";
+import { isSpawning } from "../spawning";
+import { SourceCredit } from "./SourceCredit";
+import { SpawningMonths } from "./SpawningMonths";
+import { SpeciesPicture } from "./SpeciesPicture";
+import { SpeciesSizes } from "./SpeciesSizes";
+
+export function SpeciesDetail({ species }: { species: Species }): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const now = useNow();
+  const fish = inLanguage(species, language);
+  const otherName = inLanguage(species, language === "es" ? "en" : "es").commonName;
+  const otherNameKey = language === "es" ? "species.englishName" : "species.spanishName";
+  return (
+    <Sheet title={fish.commonName} subtitle={fish.scientificName}>
+      <SpeciesPicture fish={fish} size="large" />
+      {isSpawning(fish, now) && (
+        <Badge tone="warning" icon="egg" label={t("species.spawningSeason")} />
+      )}
+      <View>
+        {otherName !== fish.commonName && <Text>{t(otherNameKey, { name: otherName })}</Text>}
+        {fish.localNameUnconfirmed && <Text variant="detail">{t("species.nameUnconfirmed")}</Text>}
+      </View>
+      <SpeciesSizes fish={fish} />
+      <SpawningMonths fish={fish} />
+      <Section title={t("species.methods")}>
+        <Text>{fish.methods?.join(" · ") ?? t("common.notRecorded")}</Text>
+        {fish.unconfirmedMethods && (
+          <Text>
+            {t("species.unconfirmedMethods", { methods: fish.unconfirmedMethods.join(" · ") })}
+          </Text>
+        )}
+      </Section>
+      {fish.notes !== "" && (
+        <Section title={t("species.notes")}>
+          <Text>{fish.notes}</Text>
+        </Section>
+      )}
+      <SourceCredit source={fish.source} sourceUrl={fish.sourceUrl} />
+    </Sheet>
+  );
+}
