@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RoundButton } from "@/ui/RoundButton";
+import { openSheet } from "@/ui/sheet/navigation";
+import { useInboxState } from "../hooks/useInboxState";
+
+export function AlertBell(): ReactNode {
+  const { t } = useTranslation();
+  const unread = useInboxState().unreadIds.length;
+  return (
+    <RoundButton
+      icon={unread > 0 ? "notifications" : "notifications-outline"}
+      label={unread > 0 ? t("alerts.bell", { unread }) : t("alerts.title")}
+      count={unread}
+      onPress={() => openSheet("/inbox")}
+    />
+  );
+}

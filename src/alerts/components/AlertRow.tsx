@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { hasEnded, type Alert } from "@/ocean/api/alerts";
+import { inLanguage } from "@/ocean/api/records";
+import { useFormat } from "@/preferences/format";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { useAlertTime } from "../hooks/useAlertTime";
+import { TYPE_LOOKS } from "../typeLooks";
+
+type Props = { alert: Alert; unread: boolean; now: number };
+
+export const AlertRow = memo(function AlertRow({ alert, unread, now }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const spellTime = useAlertTime(now);
+  const { icon, tone } = TYPE_LOOKS[alert.type];
+  const ended = hasEnded(alert, now);
+  return (
+    <Row
+      icon={icon}
+      tone={ended ? "neutral" : tone}
+      title={inLanguage(alert, language).title}
+      subtitle={
+        <Text variant="detail">
+          {(ended || unread) && (
+            <Text variant="label" colour={ended ? "textMuted" : "accent"}>
+              {t(ended ? "alerts.ended" : "alerts.unread")}
+              {" · "}
+            </Text>
+          )}
+          {t(`alerts.types.${alert.type}`)} · {spellTime(alert.sentAt).replace(/ /g, "\u00A0")}
+        </Text>
+      }
+      onPress={() => router.push(`/inbox/${alert.id}`)}
+    />
+  );
+});

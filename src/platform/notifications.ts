@@ -1,0 +1,65 @@
+import { openSettings } from "expo-linking";
+import * as Notifications from "expo-notifications";
+
+export type NotificationPermission = "granted" | "askable" | "denied";
+
+/** `channelName` labels the app's one channel in Android's settings. */
+export type LocalNotification = { id: string; title: string; body: string; channelName: string };
+
+const CHANNEL_ID = "alerts";
+
+// Android reports "denied" before it has ever asked, so the status alone cannot tell them apart.
+export async function getNotificationPermission(): Promise<NotificationPermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return "granted";
+  return canAskAgain ? "askable" : "denied";
+}
+
+async function createChannel(name: string): Promise<void> {
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
+}
+
+export async function askNotificationPermission(channelName: string): Promise<void> {
+  // Android shows its question only to an app that has a channel.
+  await createChannel(channelName);
+  await Notifications.requestPermissionsAsync();
+}
+
+/** Undefined where the app cannot open them. */
+export const openNotificationSettings: (() => Promise<void>) | undefined = openSettings;
+
+export async function showNotification(notification: LocalNotification): Promise<void> {
+  const { id, title, body, channelName } = notification;
+  // Without a handler nothing shows while the app is in front.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  await createChannel(channelName);
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true },
+    trigger: { channelId: CHANNEL_ID },
+  });
+}
+
+export function dismissNotification(id: string): Promise<void> {
+  return Notifications.dismissNotificationAsync(id);
+}
+
+/** Also reports the tap that launched the app, once. */
+export function onNotificationTap(listener: (id: string) => void): () => void {
+  const report = (response: Notifications.NotificationResponse | null): void => {
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    listener(response.notification.request.identifier);
+  };
+  report(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  return () => subscription.remove();
+}
