@@ -1,7 +1,7 @@
 import type { Grid } from "@/ocean/grid/open";
 import { paintMyWater, type WaterCondition } from "@/ocean/picture/myWater";
 import type { Raster } from "@/ocean/picture/raster";
-import { planFrames } from "@/ocean/picture/frames";
+import { planRegionFrames } from "@/ocean/picture/regionFrames";
 import type { ColourRange } from "@/ocean/picture/scale";
 import type { Work } from "@/ocean/work";
 import type { Easel } from "./easel";
@@ -22,20 +22,19 @@ export function* drawMyWater({
   easel,
   view,
 }: Request): Work<LayerPictures | null> {
-  const [first] = wanted.flatMap(({ grids }) => grids);
-  if (!first) return null;
+  if (wanted.length === 0) return null;
   const inputs = [latestOnly, wanted.map(({ grids, range }) => [grids.map(({ id }) => id), range])];
   return yield* easel.draw(
-    { ...planFrames(first, view.bounds, view.screen), backdrop: null },
+    planRegionFrames(view.bounds, view.screen),
     inputs,
-    function* (frame) {
+    function* (frame, hole) {
       const conditions: WaterCondition[] = [];
       for (const { grids, range } of wanted) {
         const rasters: Raster[] = [];
         for (const grid of grids) rasters.push(yield* rasterOf(grid, frame, latestOnly));
         conditions.push({ rasters, range });
       }
-      return yield* paintMyWater(frame, conditions);
+      return yield* paintMyWater(frame, conditions, { hole });
     },
   );
 }
