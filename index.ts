@@ -1,1 +1,2 @@
+import "@/startup/backgroundTask";
 import "expo-router/entry";

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { AlertBell } from "@/alerts/components/AlertBell";
 import { MapScreen } from "@/map/components/MapScreen";
 import { ThemeAtMap } from "@/map/components/ThemeAtMap";
 import type { Position } from "@/ocean/region";
+import { PointMarkers } from "@/points/components/PointMarkers";
 import { useRefreshing } from "@/startup/refresh";
 import { StartupGate } from "@/startup/StartupGate";
 import { ConfirmDialog } from "@/ui/ConfirmDialog";
@@ -18,7 +20,8 @@ function Home(): ReactNode {
   useRefreshing();
   return (
     <>
-      <MapScreen bell={null} onLongPress={savePointAt} />
+      <MapScreen bell={<AlertBell />} onLongPress={savePointAt} />
+      <PointMarkers />
       <SheetStack />
       <ConfirmDialog />
     </>

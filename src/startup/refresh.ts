@@ -1,14 +1,26 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
+import { listenForAlerts } from "@/alerts/listen";
+import { refreshAlerts } from "@/alerts/refresh";
 import { setOffline } from "@/api/offline";
 import { refreshGrids } from "@/downloads/refresh";
 import { followBoatIfAllowed } from "@/map/boat";
 import { log } from "@/platform/logger";
 import { onConnectionChange } from "@/platform/network";
+import { syncContent } from "@/regulations/sync";
+import { refreshTides } from "@/tides/refresh";
+import { scheduleBackgroundTask } from "./backgroundTask";
 
 const WHILE_OPEN_MS = 30 * 60_000;
 
-const REFRESHES = [refreshGrids, followBoatIfAllowed];
+const REFRESHES = [
+  refreshGrids,
+  refreshAlerts,
+  syncContent,
+  refreshTides,
+  followBoatIfAllowed,
+  scheduleBackgroundTask,
+];
 
 function refreshEverything(): void {
   for (const refresh of REFRESHES) refresh().catch((error) => log.error(refresh.name, error));
@@ -16,6 +28,7 @@ function refreshEverything(): void {
 
 /** Asks for news at each opening, when the network changes, and now and then while open. */
 export function useRefreshing(): void {
+  useEffect(() => listenForAlerts(), []);
   useEffect(() => {
     const refreshIfOpen = (): void => {
       if (AppState.currentState === "active") refreshEverything();

@@ -11,6 +11,7 @@ type Props = AccessibilityProps & {
   subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
+  muted?: boolean;
   /** A picture in the icon's place. */
   leading?: ReactNode;
   /** A row that can be pressed ends in a chevron unless this is given. */
@@ -25,6 +26,7 @@ export function Row({
   subtitle,
   icon,
   tone = "accent",
+  muted = false,
   leading,
   trailing,
   ...props
@@ -42,7 +44,9 @@ export function Row({
         </View>
       )}
       <View style={styles.words}>
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" colour={muted ? "textMuted" : "text"}>
+          {title}
+        </Text>
         {typeof subtitle === "string" ? <Text variant="detail">{subtitle}</Text> : subtitle}
       </View>
       {trailing === undefined ? chevron : trailing}
