@@ -14,7 +14,7 @@ export async function buildWeb(): Promise<void> {
   });
   await generateSW({
     globDirectory: OUTPUT,
-    globPatterns: ["**/*.{html,js,css,wasm,ttf,grid,ico}"],
+    globPatterns: ["**/*.{html,js,css,wasm,ttf,grid,ico,json}", "icon.png"],
     // Metro files the libraries' assets under "node_modules", which is skipped by default.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 32 * 1024 * 1024,
