@@ -4,7 +4,8 @@ import { mkdtempSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
-export const CLI = resolve("dist/cli.js");
+/** The packaging check points this at an installed copy. */
+export const CLI = process.env.OCEAN_TEST_COMMAND ?? resolve("dist/cli.js");
 
 export function temporaryFolder() {
   return mkdtempSync(join(tmpdir(), "ocean-test-"));
