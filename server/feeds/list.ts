@@ -15,12 +15,17 @@ const address = z
   // Data servers may refuse raw brackets, and `URL` leaves them in a query as they are.
   .transform((url) => url.replace(/(?<=\?.*)[[\]]/g, encodeURIComponent));
 
+const fixedAddress = address.refine(
+  (url) => !url.includes(DATE_MARK),
+  `only earlierUrl may hold ${DATE_MARK}`,
+);
+
 const sourceSchema = z.strictObject({
-  url: address,
-  checkUrl: address.optional(),
+  url: fixedAddress,
+  checkUrl: fixedAddress.optional(),
   earlierUrl: address.refine((url) => url.includes(DATE_MARK), `must hold ${DATE_MARK}`).optional(),
   credit: z.string().trim().min(1).max(200),
-  updateHours: z.number().positive().max(8760).optional(),
+  updateHours: quotable(z.number().positive().max(8760)).optional(),
   variables: z.array(z.string().trim().min(1)).min(1).max(2).optional(),
 });
 
@@ -46,11 +51,11 @@ const listSchema = z.strictObject({
     .trim()
     .regex(/^[ -~]{1,200}$/, "must be an e-mail or web address, without accents")
     .optional(),
-  checkHours: z.number().positive().max(168).default(6),
-  spacingSeconds: z.number().min(0).max(3600).default(10),
-  retrySeconds: z.number().min(0).max(3600).default(60),
-  timeoutSeconds: z.number().positive().max(3600).default(600),
-  maxMegabytes: z.number().positive().max(2000).default(200),
+  checkHours: quotable(z.number().positive().max(168)).default(6),
+  spacingSeconds: quotable(z.number().min(0).max(3600)).default(10),
+  retrySeconds: quotable(z.number().min(0).max(3600)).default(60),
+  timeoutSeconds: quotable(z.number().positive().max(3600)).default(600),
+  maxMegabytes: quotable(z.number().positive().max(2000)).default(200),
   feeds: z
     .array(feedSchema)
     .min(1, "needs at least one entry")
@@ -87,6 +92,14 @@ function readJson(path: string): unknown {
   } catch (error) {
     throw new Error(`${path} cannot be read as a feed list in JSON: ${messageOf(error)}`);
   }
+}
+
+/** Takes "48" and "0,5" too, but not "1,000", which could be either one or a thousand. */
+function quotable(number: z.ZodNumber): z.ZodType<number> {
+  return z.preprocess((value) => {
+    const isQuoted = typeof value === "string" && /^\d+([.,]\d\d?)?$/.test(value.trim());
+    return isQuoted ? Number(value.replace(",", ".")) : value;
+  }, number);
 }
 
 function unlessMissing(message: string): (issue: { input?: unknown }) => string | undefined {

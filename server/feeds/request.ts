@@ -1,4 +1,4 @@
-import { writeFile } from "node:fs/promises";
+import { rm, writeFile } from "node:fs/promises";
 import type { FeedList } from "./list";
 import { FeedRefusal, RequestFailure } from "./refusals";
 
@@ -31,6 +31,8 @@ export async function request(
     }
     const body = (response.body ?? []) as Chunks;
     if (!response.ok) throw new FeedRefusal(url.host, response.status, await opening(body));
+    // The ingest of a server that was killed may still be reading the old file.
+    await rm(path, { force: true });
     await writeFile(path, limited(body, maxMegabytes));
     return null;
   } catch (error) {

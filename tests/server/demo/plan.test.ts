@@ -1,0 +1,56 @@
+import { afterEach, expect, onTestFinished, test, vi } from "vitest";
+import { decodeField } from "@/ocean/grid/decode";
+import { FIRST_PAGE, unmetOrders, WHOLE_DEMO } from "@server/demo/plan";
+import { publishDemo } from "@server/demo/publish";
+import { readCatalog } from "@server/grids/catalog";
+import { seaShareOf } from "@server/grids/seaShare";
+import { serveCli } from "@tests/support/cli";
+import { emptyFolder, latestGrid, listed, publishDay, readingAt } from "../grids/folder";
+
+afterEach(() => vi.useRealTimers());
+
+test("a first start has every layer at once, and history and the sharp layers follow", async () => {
+  const data = emptyFolder();
+  const server = await serveCli(data.path);
+  onTestFinished(() => server.stop());
+  for (const { id, grids } of readCatalog(data)) expect(grids[0].simulated).toBe(id !== "bathy");
+
+  await vi.waitFor(() => expect(listed(data, "chl").grids).toHaveLength(2), {
+    timeout: 110_000,
+    interval: 250,
+  });
+  for (const series of WHOLE_DEMO) expect(readingAt(data, series, 9.5, -85).value).not.toBeNull();
+  for (const layerId of ["sst", "chl"] as const) {
+    expect(listed(data, layerId).history).toHaveLength(6);
+    const sharp = decodeField(latestGrid(data, { layerId, variant: "high" }));
+    expect(sharp.geometry.cellWidth).toBe(0.01);
+    expect(sharp.ages.includes(1)).toBe(true);
+    expect(seaShareOf(sharp)).toBeLessThan(0.99);
+  }
+});
+
+test("a day is made once, and the next begins at midnight in Central America", async () => {
+  const data = emptyFolder();
+  vi.setSystemTime("2027-03-01T12:00Z");
+  await publishDemo(data, unmetOrders(data, FIRST_PAGE));
+  vi.setSystemTime("2027-03-02T05:59Z");
+  expect(unmetOrders(data, FIRST_PAGE)).toEqual([]);
+
+  vi.setSystemTime("2027-03-02T06:01Z");
+  await publishDemo(data, unmetOrders(data, FIRST_PAGE));
+  expect(listed(data)).toMatchObject({
+    grids: [{ dataDate: "2027-03-02" }],
+    history: [{ dataDate: "2027-03-01" }],
+  });
+});
+
+test("after one real day nothing is simulated, not even what was under way", async () => {
+  const data = emptyFolder();
+  const underWay = unmetOrders(data, FIRST_PAGE);
+  publishDay(data, 1, [28]);
+  await publishDemo(data, underWay);
+  expect(unmetOrders(data, WHOLE_DEMO)).toEqual([]);
+  expect(readCatalog(data).flatMap(({ grids }) => grids.map(({ simulated }) => simulated))).toEqual(
+    [false, false],
+  );
+});

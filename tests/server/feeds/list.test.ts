@@ -1,0 +1,56 @@
+import { expect, test } from "vitest";
+import { LAYER_IDS } from "@/ocean/api/layers";
+import { feedName, readFeedList } from "@server/feeds/list";
+import { listFile } from "@tests/support/feedProvider";
+import { saveFile } from "@tests/support/netcdf";
+
+const good = { layer: "sst", credit: "Océano", url: "https://data.example/a.nc?v%5B(last)%5D" };
+const chl = { ...good, layer: "chl" };
+
+test("the example list has every layer and variant, each with a fallback, and polite defaults", () => {
+  const { feeds, ...settings } = readFeedList("feeds/open-data.json");
+  const names = [...LAYER_IDS.map((id) => `${id} standard`), "sst high", "chl high"];
+  expect(feeds.map(feedName).sort()).toEqual(names.sort());
+  for (const { layerId, sources } of feeds) {
+    expect(sources).toHaveLength(2);
+    for (const { updateHours } of sources) expect(updateHours > 0).toBe(layerId !== "bathy");
+  }
+  expect(settings).toMatchObject({ checkHours: 6, spacingSeconds: 10, retrySeconds: 60 });
+});
+
+test.each([
+  [{ ...chl, url: undefined }, 'entry 2, field "url": is missing'],
+  [{ ...chl, url: "data.example/a.nc" }, 'entry 2, field "url": must be an http(s) address'],
+  [{ ...chl, url: "ftp://data.example/a.nc" }, 'entry 2, field "url": must be an http(s) address'],
+  [
+    { ...chl, url: "https://me:secret@data.example/" },
+    'entry 2, field "url": must not hold a user',
+  ],
+  [{ ...chl, url: "https://data.example/{date}.nc" }, 'entry 2, field "url": only earlierUrl'],
+  [{ ...chl, layer: "wind" }, /entry 2, field "layer": .*"thermocline"/],
+  [{ ...chl, layer: "sla", variant: "high" }, 'entry 2, field "variant": only sst and chl'],
+  [{ ...chl, updateHours: "two days" }, /entry 2, field "updateHours": .*number/],
+  [{ ...chl, updateHour: 48 }, /entry 2: .*"updateHour"/],
+  [{ ...chl, earlierUrl: good.url }, 'entry 2, field "earlierUrl": must hold {date}'],
+  [{ ...chl, fallback: { url: good.url } }, 'entry 2, field "fallback.credit": is missing'],
+  [good, 'entry 2, field "layer": entry 1 is already sst standard'],
+])("a mistake is reported by entry and field: %j", (entry, message) => {
+  expect(() => readFeedList(listFile([good, entry]))).toThrow(message);
+});
+
+test("a mistake outside the entries is named too", () => {
+  expect(() => readFeedList(listFile([good], { checkHours: 0 }))).toThrow('field "checkHours"');
+  expect(() => readFeedList(listFile([]))).toThrow("needs at least one entry");
+  expect(() => readFeedList(saveFile(Buffer.from('{"feeds": [')))).toThrow("in JSON");
+  expect(() => readFeedList(saveFile(Buffer.alloc(2e6)))).toThrow("larger than 1 MB");
+  expect(() => readFeedList("nowhere.json")).toThrow("no such file");
+});
+
+test("a list as people type and save it reads as the clean one does", () => {
+  const url = " https://data.example/a.nc?v[(last)] ";
+  const typed = { layer: " SST", variant: "Standard", credit: "Océano ", url, updateHours: "48" };
+  const saved = `\uFEFF${JSON.stringify({ feeds: [typed] }, null, 2).replaceAll("\n", "\r\n")}`;
+  expect(readFeedList(saveFile(Buffer.from(saved))).feeds).toEqual(
+    readFeedList(listFile([{ ...good, updateHours: 48 }])).feeds,
+  );
+});
