@@ -26,7 +26,7 @@ export function encodeRuns({ bands: [codes], ages }: Cells, oldestAge: number): 
   return runs;
 }
 
-/** `valid` holds start, end, start, end… of the runs with data. */
+/** `valid` holds start, end, start, end… of the stretches with data, of whatever ages. */
 export function decodeRuns(
   reader: VarintReader,
   cellCount: number,
@@ -42,7 +42,8 @@ export function decodeRuns(
     if (end > cellCount || (end === start && !isFirst))
       throw corrupt("a tile's runs do not fit it");
     state = choice < state ? choice : choice + 1;
-    if (state > 0) valid.push(start, end);
+    if (state > 0 && valid.at(-1) === start) valid[valid.length - 1] = end;
+    else if (state > 0) valid.push(start, end);
     if (state > 1) (ages ??= new Uint8Array(cellCount)).fill(state - 1, start, end);
     start = end;
   }
