@@ -3,8 +3,6 @@ import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync }
 import { join } from "node:path";
 import type { DataFolder } from "@server/dataFolder";
 
-const STORED_NAME = /^([0-9a-f]{64})\.grid(\.part)?$/;
-
 function gridFolder(data: DataFolder): string {
   return join(data.path, "grids");
 }
@@ -15,6 +13,10 @@ export function gridPath(data: DataFolder, checksum: string): string {
 
 export function checksumOf(bytes: Uint8Array): string {
   return createHash("sha256").update(bytes).digest("hex");
+}
+
+export function isChecksum(text: string): boolean {
+  return /^[0-9a-f]{64}$/.test(text);
 }
 
 /** Stores a file under its checksum, which it returns. The name appears only once all is on disk. */
@@ -31,8 +33,9 @@ export function storeFile(data: DataFolder, bytes: Uint8Array): string {
 export function removeUnusedFiles(data: DataFolder): void {
   const used = namedFiles(data);
   for (const name of readdirSync(gridFolder(data))) {
-    const [, checksum, unfinished] = STORED_NAME.exec(name) ?? [];
-    if (checksum && (unfinished || !used.has(checksum))) rmSync(join(gridFolder(data), name));
+    const [checksum] = name.split(".grid");
+    const isUnused = !used.has(checksum) || name.endsWith(".part");
+    if (isChecksum(checksum) && isUnused) rmSync(join(gridFolder(data), name), { force: true });
   }
 }
 

@@ -16,7 +16,7 @@ import { checksumOf, forgetLostFiles, removeUnusedFiles, storeFile } from "./fil
 import { withPublishingLock } from "./lock";
 import { currentGrids, forgetSupersededGrids, replaceCurrentGrids } from "./published";
 import { seaShareOf } from "./seaShare";
-import { dropSimulated, hasRealData } from "./simulated";
+import { forgetSimulated, hasRealData } from "./simulated";
 
 export type Publication = {
   /**
@@ -80,7 +80,7 @@ function takeIn(data: DataFolder, arrivals: Arrival[]): Publication["outcome"] {
   });
 
   const commit = data.database.transaction(() => {
-    if (!series.simulated) dropSimulated(data);
+    if (!series.simulated) forgetSimulated(data);
     replaceStoredDays(data, days);
     replaceCurrentGrids(data, after);
   });

@@ -28,11 +28,6 @@ export function currentGrids({ database }: DataFolder, only: Partial<Series> = {
     .map((grid) => ({ ...grid, simulated: Boolean(grid.simulated) }));
 }
 
-export function isServed({ database }: DataFolder, layerId: string, checksum: string): boolean {
-  const query = "SELECT 1 FROM publishedGrids WHERE layerId = ? AND checksum = ?";
-  return database.prepare(query).get(layerId, checksum) !== undefined;
-}
-
 /** Makes these the current grids of their layer and variant, superseding the rest. */
 export function replaceCurrentGrids({ database }: DataFolder, grids: BuiltGrid[]): void {
   const [{ layerId, variant }] = grids;

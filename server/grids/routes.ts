@@ -6,14 +6,13 @@ import { catalogSchema } from "@/ocean/api/layers";
 import { Refusal } from "@server/http/errors";
 import type { Routes } from "@server/http/routes";
 import { pathOf, readCatalog } from "./catalog";
-import { forgetLostFiles } from "./files";
-import { isServed } from "./published";
-import { bundledRelief } from "./relief";
+import { forgetLostFiles, isChecksum } from "./files";
 
+const READ_BYTES = 256 * 1024;
 const FOR_EVER = { maxAge: "1y", immutable: true };
 
-/** Grids are compressed already, and a resume counts their own bytes. */
-const AS_STORED = { compress: false } as const;
+// A resume counts a grid's own bytes, and the headers that guard pages only slow a download.
+const AS_STORED = { compress: false, helmet: false } as const;
 
 export const gridRoutes: Routes = async (app, { data }) => {
   forgetLostFiles(data);
@@ -27,13 +26,13 @@ export const gridRoutes: Routes = async (app, { data }) => {
   function sendGrid(reply: FastifyReply, checksum: string, caching = {}): FastifyReply {
     const tag = `"${checksum}"`;
     const { headers } = reply.request.raw;
-    reply.header("etag", tag);
+    reply.headers({ etag: tag, "x-content-type-options": "nosniff" });
     if (headers["if-none-match"]?.includes(tag)) return reply.code(304).send();
     // sendFile takes any condition that is left as failed.
     if (headers["if-range"] === tag) delete headers["if-range"];
     if (headers["if-match"]?.includes(tag)) delete headers["if-match"];
     const path = pathOf(data, checksum);
-    return reply.sendFile(basename(path), dirname(path), caching);
+    return reply.sendFile(basename(path), dirname(path), { highWaterMark: READ_BYTES, ...caching });
   }
 
   app.get(
@@ -72,11 +71,8 @@ export const gridRoutes: Routes = async (app, { data }) => {
         params: z.object({ id: z.string(), checksum: z.string() }),
       },
     },
-    ({ params: { id, checksum } }, reply) => {
-      const isBundled = id === "bathy" && checksum === bundledRelief().checksum;
-      if (!isBundled && !isServed(data, id, checksum)) {
-        throw new Refusal(404, "This grid is not here. /layers lists the current ones.");
-      }
+    ({ params: { checksum } }, reply) => {
+      if (!isChecksum(checksum)) throw new Refusal(404, "There is no such grid.");
       return sendGrid(reply, checksum, FOR_EVER);
     },
   );

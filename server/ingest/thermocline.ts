@@ -1,6 +1,5 @@
+import { THERMOCLINE_ISOTHERM_C as ISOTHERM_C } from "@/ocean/measures";
 import type { Level } from "./levels";
-
-const ISOTHERM_C = 20;
 
 /**
  * The depth where each water column first cools to 20 °C, linear between levels: 0 if the surface

@@ -1,3 +1,5 @@
+import { METRES_PER_FATHOM } from "@/ocean/measures";
+
 /** Turns a value in a file's units into ours: `value * scale + offset`. */
 export type Conversion = { scale: number; offset: number };
 
@@ -33,7 +35,7 @@ const PREFIXES: [string, number][] = [
 const BASE_UNITS: [string, Measure][] = [
   ["m|meters?|metres?", [1, 1, 0, 0]],
   ["ft|foot|feet", [0.3048, 1, 0, 0]],
-  ["fathoms?", [1.8288, 1, 0, 0]],
+  ["fathoms?", [METRES_PER_FATHOM, 1, 0, 0]],
   ["l|liters?|litres?", [1e-3, 3, 0, 0]],
   ["g|grams?|grammes?", [1e-3, 0, 1, 0]],
   ["s|secs?|seconds?", [1, 0, 0, 1]],

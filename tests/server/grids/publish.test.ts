@@ -111,6 +111,7 @@ test("the demo can be dropped before anything real has come", () => {
   publishDay(data, 10, [25], { simulated: true });
   dropSimulated(data);
   expect(listed(data).grids).toEqual([]);
+  expect(readdirSync(join(data.path, "grids"))).toEqual([]);
 });
 
 test("the bundled relief is listed, without counting as ingested, until another is", () => {

@@ -78,10 +78,11 @@ test("after a revision the old URL still resumes, and the plain one starts again
 test.each([
   "/layers/wind/grid",
   "/layers/currents/grid",
-  `/layers/sst/grids/${reliefChecksum}`,
+  `/layers/sst/grids/${"0".repeat(64)}`,
   "/layers/sst/grids/..%2Focean.sqlite",
 ])("%s is not found", async (url) => {
-  const reply = await get(url);
+  const reply = await get(url, { accept: "text/html, */*" });
   expect(reply.statusCode).toBe(404);
+  expect(reply.headers["cache-control"] ?? "").not.toContain("immutable");
   expect(reply.json()).toHaveProperty("error");
 });
