@@ -20,6 +20,7 @@ const MOST = { point: 12, town: 8, depth: 5 };
 const MOST_TRIED = 60;
 const LETTER_WIDTH = 8.5;
 const BREATHING_ROOM = 16;
+const DEPTH_LABELS_FROM_ZOOM = 5.5;
 const DEPTH_LABELS_APART = 220;
 
 function boxOf(view: RestingView, { text, position, side }: Label): Box {
@@ -46,6 +47,7 @@ export function* placeLabels(
   view: RestingView,
   { points, depth }: Pick<Shapes, "points" | "depth">,
   nameDepth: (metres: number) => string,
+  covered: Box[],
 ): Work<Label[]> {
   const visible = intersect(view.bounds, REGION);
   if (!visible) return [];
@@ -60,6 +62,7 @@ export function* placeLabels(
       Math.hypot(other.box.left - box.left, other.box.top - box.top) < DEPTH_LABELS_APART;
     if (alike.length === MOST[label.kind] || alike.some(repeats)) return;
     if (box.left < 0 || box.right > view.screen.width) return;
+    if (covered.some((other) => overlap(other, box))) return;
     if (!placed.some((other) => overlap(other.box, box))) placed.push({ label, box });
   }
 
@@ -83,10 +86,12 @@ export function* placeLabels(
     .slice(0, MOST_TRIED)) {
     place(landward(view, { kind: "town", text: name, position, side: "right" }));
   }
-  // Nearest the middle first, where no control covers them.
+  const depthLines =
+    view.camera.zoom < DEPTH_LABELS_FROM_ZOOM ? [] : (depth?.features.slice(0, MOST_TRIED) ?? []);
+  // Nearest the middle first, where the eye is.
   const offCentre = ({ lat, lon }: Position): number =>
     Math.hypot(lat - view.camera.lat, lon - view.camera.lon);
-  for (const { geometry, properties } of depth?.features.slice(0, MOST_TRIED) ?? []) {
+  for (const { geometry, properties } of depthLines) {
     yield;
     const text = nameDepth(properties?.depthM);
     const along = (geometry as LineString).coordinates

@@ -9,7 +9,7 @@ const LIGHT = {
   dark: false,
   sheet: "#FFFFFF",
   card: "#F1F3F6",
-  floating: "rgba(255, 255, 255, 0.95)",
+  floating: "rgba(255, 255, 255, 0.97)",
   pressed: "rgba(20, 30, 45, 0.1)",
   line: "#D5DAE1",
   track: "#8A94A1",
@@ -40,7 +40,7 @@ const DARK: Theme = {
   dark: true,
   sheet: "#15181D",
   card: "#23282F",
-  floating: "rgba(24, 28, 34, 0.95)",
+  floating: "rgba(24, 28, 34, 0.97)",
   pressed: "rgba(255, 255, 255, 0.14)",
   line: "#363D46",
   track: "#6B7580",
@@ -56,11 +56,11 @@ const DARK: Theme = {
   warningSoft: "#3A2A0C",
   danger: "#FF8E86",
   dangerSoft: "#411A18",
-  sea: "#3A434D",
-  land: "#1B1F24",
+  sea: "#4A5663",
+  land: "#30332F",
   coast: "#9AA4AF",
-  landDetail: "#434A53",
-  beyond: "#0B0D10",
+  landDetail: "#5A5F58",
+  beyond: "#262B32",
 };
 
 export const ThemeContext = createContext<Theme>(LIGHT);

@@ -12,12 +12,16 @@ import { useChosenGrids } from "../hooks/useChosenGrids";
 import { LegendScale, LegendTitle } from "./LegendScale";
 import { MissingLayer } from "./MissingLayer";
 
+const NOTICEABLE_SHARE = 0.01;
+
 export function Legend(): ReactNode {
   const { t } = useTranslation();
   const speed = useFormat().measure("currents", FULL_ARROW_SPEED).text;
   const scales = useDrawnScales();
   const { missing, ...grids } = useChosenGrids();
-  const filled = scales.flat().some(({ summary }) => summary.shareLatest < summary.shareWithData);
+  const filled = scales
+    .flat()
+    .some(({ summary }) => summary.shareWithData - summary.shareLatest >= NOTICEABLE_SHARE);
 
   return (
     <Floating testID="legend" style={styles.card}>

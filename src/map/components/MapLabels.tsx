@@ -1,6 +1,9 @@
 import { memo, useCallback, type ReactNode } from "react";
 import { View } from "react-native";
+import type { Screen } from "@/layers/drawing/types";
 import { useWork } from "@/layers/hooks/useWork";
+import type { Box } from "@/ocean/grid/box";
+import { useStore } from "@/platform/stores";
 import { useFormat } from "@/preferences/format";
 import { themedStyles } from "@/ui/styles";
 import { Text } from "@/ui/Text";
@@ -8,7 +11,7 @@ import { useMovingCamera } from "../camera";
 import { placeLabels, type Label } from "../labels";
 import { project } from "../projection";
 import { useShapes } from "../shapes";
-import { useRestingView } from "../stage";
+import { stage, useRestingView } from "../stage";
 
 const Words = memo(function Words({ label: { kind, text, side } }: { label: Label }): ReactNode {
   const styles = useStyles();
@@ -31,6 +34,19 @@ const Words = memo(function Words({ label: { kind, text, side } }: { label: Labe
   );
 });
 
+const CORNER = { width: 56, height: 290 };
+
+function underControls({ width, height }: Screen, legendBottom: number): Box[] {
+  const corner = { top: height - CORNER.height, bottom: height };
+  return [
+    { left: 0, top: 0, right: width, bottom: legendBottom },
+    { ...corner, left: 0, right: CORNER.width },
+    { left: width - CORNER.width, top: 0, right: width, bottom: legendBottom + CORNER.width },
+    { ...corner, left: width - CORNER.width, right: width },
+    { left: 0, top: height - CORNER.width, right: width, bottom: Infinity },
+  ];
+}
+
 /** Drawn as views, because the map libraries fetch their lettering from the network. */
 export function MapLabels(): ReactNode {
   const styles = useStyles();
@@ -38,12 +54,17 @@ export function MapLabels(): ReactNode {
   const view = useRestingView();
   const camera = useMovingCamera();
   const { points, depth } = useShapes();
-  const labels = useWork(
-    useCallback(
-      () => placeLabels(view, { points, depth }, (metres) => format.measure("bathy", metres).text),
-      [view, points, depth, format],
-    ),
-  );
+  const { legendBottom } = useStore(stage);
+  const place = useCallback(() => {
+    const nameDepth = (metres: number): string => format.measure("bathy", metres).text;
+    return placeLabels(
+      view,
+      { points, depth },
+      nameDepth,
+      underControls(view.screen, legendBottom),
+    );
+  }, [view, points, depth, format, legendBottom]);
+  const labels = useWork(place);
   return labels?.map((label) => {
     const { x, y } = project({ camera, screen: view.screen }, label.position);
     return (

@@ -12,7 +12,7 @@ export const grids = defineStrings(
     bathy: "Bottom depth",
   },
   {
-    sst: "Temperatura del mar",
+    sst: "Temperatura",
     "sst-high": "Temperatura HD",
     chl: "Clorofila",
     "chl-high": "Clorofila HD",

@@ -35,7 +35,7 @@ export const probe = defineStrings(
     outsideHint: "Los datos cubren de 0 a 19°N y de 76.5 a 96°O.",
     west: "O",
     toward: "hacia {{bearing}}",
-    course: "{{distance}} al {{bearing}} verdadero",
+    course: "{{distance}} al {{bearing}} V",
     fromBoat: "Desde usted: {{course}}",
     fromHere: "Desde aquí: {{course}}",
     water: { blue: "agua azul", mixed: "agua verde azulada", green: "agua verde" },
