@@ -21,6 +21,7 @@ export const AlertRow = memo(function AlertRow({ alert, unread, now }: Props): R
     <Row
       icon={icon}
       tone={ended ? "neutral" : tone}
+      muted={ended}
       title={inLanguage(alert, language).title}
       subtitle={
         <Text variant="detail">
