@@ -29,6 +29,8 @@ export type Summary = {
 const NOTHING: Summary = { shareWithData: 0, shareLatest: 0, values: null };
 /** Two phone screens of source cells, or the whole region's first overview at 750 m. */
 const MAX_CELLS = 450_000;
+/** A share needs far fewer cells than the extremes do. */
+const MAX_CELLS_FOR_AGES = 60_000;
 /** A view of few cells is probed at this many points a side, so parts of cells count rightly. */
 const PROBES_A_SIDE = 96;
 
@@ -42,26 +44,27 @@ export function* summarize(
   const covered = visible && intersect(visible, boundsOf(grid.geometry));
   if (!visible || !covered) return NOTHING;
 
-  const frame = countingFrame(grid, covered);
-  const shown = yield* tally(grid, frame, latestOnly);
+  const shown = yield* tally(grid, countingFrame(grid, covered, MAX_CELLS), latestOnly);
   if (!shown.values) return NOTHING;
-  const latest = grid.hasAges && !latestOnly ? yield* tally(grid, frame, true) : shown;
-  const reach = yield* shareOfWater(covered, visible);
-  return {
-    shareWithData: shown.share * reach,
-    shareLatest: latest.share * reach,
-    values: shown.values,
-  };
+  const latest = grid.hasAges && !latestOnly ? yield* latestOfSeen(grid, covered) : 1;
+  const shareWithData = shown.share * (yield* shareOfWater(covered, visible));
+  return { shareWithData, shareLatest: shareWithData * latest, values: shown.values };
+}
+
+function* latestOfSeen(grid: Grid, bounds: Bounds): Work<number> {
+  const frame = countingFrame(grid, bounds, MAX_CELLS_FOR_AGES);
+  const latest = yield* tally(grid, frame, true);
+  return latest.values ? latest.share / (yield* tally(grid, frame, false)).share : 0;
 }
 
 function probeFrame(bounds: Bounds): Frame {
   return { bounds, width: PROBES_A_SIDE, height: PROBES_A_SIDE };
 }
 
-function countingFrame({ geometry, levels }: Grid, bounds: Bounds): Frame {
+function countingFrame({ geometry, levels }: Grid, bounds: Bounds, maxCells: number): Frame {
   const box = onLattice(geometry, bounds);
   if (areaOf(box) <= (PROBES_A_SIDE / 2) ** 2) return probeFrame(bounds);
-  const { factor } = finestLevelWithin(levels, areaOf(box), MAX_CELLS);
+  const { factor } = finestLevelWithin(levels, areaOf(box), maxCells);
   const pixel = { x: factor, y: factor };
   const half = factor / 2;
   const centres = {

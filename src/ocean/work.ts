@@ -35,7 +35,7 @@ export async function runInSlices<T>(work: Work<T>, signal?: AbortSignal): Promi
   throw Object.assign(new Error("The work was aborted."), { name: "AbortError" });
 }
 
-const CELLS_PER_STEP = 16_384;
+const CELLS_PER_STEP = 4_096;
 
 /** Visits each row of an image, yielding after every few thousand cells. */
 export function* eachRow(

@@ -1,4 +1,5 @@
 import { strFromU8, strToU8 } from "fflate";
+import { MAX_GRID_BYTES } from "../api/layers";
 import { corrupt, GridFormatError } from "./errors";
 import { describeFault, headerSchema, type Header } from "./header";
 
@@ -22,7 +23,9 @@ export function writeContainer(header: Header, chunks: Uint8Array[]): Uint8Array
   const text = strToU8(JSON.stringify(data));
   const indexAt = HEADER_AT + text.length;
   let end = indexAt + 4 * chunks.length;
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, end));
+  const length = chunks.reduce((sum, chunk) => sum + chunk.length, end);
+  if (length > MAX_GRID_BYTES) throw new RangeError(`The grid is over ${MAX_GRID_BYTES} bytes.`);
+  const bytes = new Uint8Array(length);
   const view = new DataView(bytes.buffer);
   view.setUint32(0, MAGIC, true);
   view.setUint16(VERSION_AT, VERSION, true);

@@ -66,6 +66,7 @@ function decodeBand(
         }
         corner = up;
 
+        // `slotTable` gives the layout. Literals, because a named constant costs a load each time.
         const entry = table[state & 2047];
         state = (state >> 11) * (entry & 4095) + ((entry >> 12) & 2047);
         if (state < lowestState) state = (state << 16) | (bytes[at++] << 8) | bytes[at++];

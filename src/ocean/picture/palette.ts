@@ -13,9 +13,9 @@ export const COLOUR_COUNT = 254;
 
 /** The water as it looks from the boat: deep blue offshore, then teal, then green. */
 const BLUE_TO_GREEN = [
-  "#0a1861",
-  "#123fae",
-  "#1678dc",
+  "#1b22a3",
+  "#164fd4",
+  "#1685e8",
   "#1cb3d6",
   "#1cbf9b",
   "#27a844",

@@ -13,8 +13,8 @@ const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const EIGHT_BIT_INDEXED = [8, 3, 0, 0, 0];
 const ZLIB_HEADER = [0x78, 0x01];
 const BLOCK_HEADER_BYTES = 5;
-/** Half of what a stored block may hold, and a few milliseconds of work. */
-const BLOCK_BYTES = 32_768;
+/** One stored block is one step of work. */
+const BLOCK_BYTES = 8_192;
 
 function bigEndian(word: number): number[] {
   return [word >>> 24, (word >>> 16) & 255, (word >>> 8) & 255, word & 255];

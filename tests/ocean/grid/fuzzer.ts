@@ -54,6 +54,9 @@ function rewriteHeader(file: Buffer) {
   return changed;
 }
 
+/** Mostly past the header, where a change is least likely to be refused at once. */
+const placeIn = ({ length }: Buffer) => Math.max(below(length), below(length));
+
 const MUTATIONS: ((file: Buffer, at: number) => Uint8Array)[] = [
   (file, at) => file.with(at, file[at] ^ (1 << below(8))),
   (file, at) => file.with(at, below(256)).with(below(file.length), below(256)),
@@ -64,7 +67,7 @@ const MUTATIONS: ((file: Buffer, at: number) => Uint8Array)[] = [
   rewriteHeader,
 ];
 
-function use(bytes: Uint8Array, alsoDraw: boolean) {
+function readAll(bytes: Uint8Array, alsoDraw: boolean) {
   const grid = openGrid(bytes);
   const bounds = boundsOf(grid.geometry);
   const position = { lat: 4.95, lon: -91.93 };
@@ -84,11 +87,13 @@ function use(bytes: Uint8Array, alsoDraw: boolean) {
 const files = (["sst", "chl", "currents", "bathy"] as const).map((layerId) =>
   Buffer.from(encodeGrid(infoOf(layerId), SAMPLES[layerId].field, SAMPLES[layerId].lines)),
 );
+// Collecting stacks would be the largest cost of the run.
+Error.stackTraceLimit = 1;
 const outcomes = { read: 0, refused: 0 };
 for (let attempt = 0; attempt < count; attempt++) {
   const file = oneOf(files);
   try {
-    use(oneOf(MUTATIONS)(file, below(file.length)), attempt % 100 === 0);
+    readAll(oneOf(MUTATIONS)(file, placeIn(file)), attempt % 100 === 0);
     outcomes.read++;
   } catch (error) {
     if (!(error instanceof GridFormatError))

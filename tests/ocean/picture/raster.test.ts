@@ -6,16 +6,7 @@ import { rasterize, type Raster } from "@/ocean/picture/raster";
 import { REGION } from "@/ocean/region";
 import { sampleGrid } from "@/ocean/sample";
 import { finish } from "@/ocean/work";
-import {
-  cellsOver,
-  centreOf,
-  fieldOf,
-  gridOf,
-  OPEN_SEA,
-  PHONE,
-  randomFrom,
-  withAges,
-} from "../grids";
+import { cellsOver, centreOf, fieldOf, gridOf, OPEN_SEA, randomFrom, withAges } from "../grids";
 
 function pixels({ frame, codes, coding }: Raster) {
   return Array.from(codes, (code, at) => ({
