@@ -28,15 +28,17 @@ export async function ingest(files: string[], flags: IngestFlags): Promise<void>
   }
 }
 
-function describe({ outcome, dataDate, bytes, seaShare }: Publication, flags: IngestFlags): string {
-  const grid = [flags.layer, flags.variant, dataDate].filter(Boolean).join(" ");
-  const percent = Number((seaShare * 100).toPrecision(2));
-  const result =
-    outcome === "published"
-      ? `published ${grid}, ${Math.ceil(bytes / 1000)} kB, ${percent}% of the sea`
-      : outcome === "unchanged"
-        ? `${grid} is unchanged`
-        : `${grid} is older than the published grids, which stay`;
-  const isDateUnused = flags.date && dataDate && dataDate !== flags.date;
+function describe(publication: Publication, { layer, variant, date }: IngestFlags): string {
+  const { dataDate } = publication;
+  const result = describeOutcome(publication, [layer, variant, dataDate].filter(Boolean).join(" "));
+  const isDateUnused = date && dataDate && dataDate !== date;
   return isDateUnused ? `${result} (the file has its own date, so --date was not used)` : result;
+}
+
+function describeOutcome({ outcome, bytes, seaShare }: Publication, grid: string): string {
+  if (outcome === "unchanged") return `${grid} is unchanged`;
+  if (outcome === "outdated") return `${grid} is older than the published grids, which stay`;
+  if (bytes === 0) return `${grid} filled cloud gaps in the latest grid`;
+  const percent = Number((seaShare * 100).toPrecision(2));
+  return `published ${grid}, ${Math.ceil(bytes / 1000)} kB, ${percent}% of the sea`;
 }

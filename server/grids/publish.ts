@@ -34,11 +34,7 @@ export type Publication = {
 /** A day ready to publish, compressed so that a week of them takes little memory. */
 export type Arrival = { day: ObservedDay; file: Uint8Array; seaShare: number };
 
-/** Publishes what was seen on one day, with NaN where nothing was. */
-export function publishField(data: DataFolder, info: GridInfo, field: Field): Publication {
-  return publishArrivals(data, [toArrival(info, field)]);
-}
-
+/** Takes what was seen on one day, with NaN where nothing was. */
 export function toArrival(info: GridInfo, field: Field): Arrival {
   const file = encodeGrid({ ...info, source: "", updateHours: 0 }, field);
   return { day: { ...info, checksum: checksumOf(file) }, file, seaShare: seaShareOf(field) };

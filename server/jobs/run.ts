@@ -5,7 +5,7 @@ import type { JobInput, JobName, JobReply, JobRequest, JobResult } from "./messa
 
 const running = new Set<ChildProcess>();
 
-// Publishing survives a kill at any point, so no job is waited for.
+// For an exit that was not planned. Publishing survives a kill at any point.
 process.on("exit", () => running.forEach((child) => child.kill("SIGKILL")));
 
 /** Runs heavy work in a process of its own, so that HTTP never stalls and its memory is given back. */
@@ -28,7 +28,7 @@ export async function runJob<Name extends JobName>(
   // A process that dies before it has read this is reported below.
   child.send({ dataDir: data.path, name, input } satisfies JobRequest, () => {});
 
-  await new Promise((closed) => child.on("close", closed));
+  await endOf(child);
   running.delete(child);
   signal?.throwIfAborted();
   const [reply] = replies;
@@ -36,4 +36,13 @@ export async function runJob<Name extends JobName>(
     throw new Error(`the ${name} job was stopped (${child.signalCode ?? child.exitCode})`);
   if ("error" in reply) throw new Error(reply.error);
   return reply.result as JobResult<Name>;
+}
+
+/** Resolves once the jobs now running have ended. Exiting sooner would leave them as orphans. */
+export async function jobsEnded(): Promise<void> {
+  await Promise.all([...running].map(endOf));
+}
+
+function endOf(child: ChildProcess): Promise<unknown> {
+  return new Promise((ended) => child.on("close", ended));
 }

@@ -18,7 +18,7 @@ export function readUnpacked(variable: Variable, slices: Slice[]): (index: numbe
   const isFloat = stored instanceof Float32Array || stored instanceof Float64Array;
   const wrap = isFloat ? 0 : unsignedWrap(variable, stored);
   const unsigned = (value: number): number => (value < 0 ? value + wrap : value);
-  // A fill is often declared at another precision than its variable's.
+  // A fill or limit is often declared at another precision than its variable's.
   const comparable = isFloat ? Math.fround : unsigned;
 
   const [scale = 1] = numbersOf(variable, "scale_factor");
@@ -30,13 +30,13 @@ export function readUnpacked(variable: Variable, slices: Slice[]): (index: numbe
   const { limits, areFloats } = validRange(variable);
   const limitsUnpacked = areFloats && !isFloat;
   const [min = -Infinity, max = Infinity] = limits.map((limit) =>
-    limit === undefined || limitsUnpacked ? limit : unsigned(limit),
+    limit === undefined || limitsUnpacked ? limit : comparable(limit),
   );
 
   return (index) => {
     const raw = unsigned(stored[index]);
     const value = raw * scale + offset;
-    const limited = limitsUnpacked ? value : raw;
+    const limited = limitsUnpacked ? value : comparable(raw);
     return limited < min || limited > max || fills.includes(comparable(raw)) ? NaN : value;
   };
 }

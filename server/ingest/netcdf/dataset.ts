@@ -1,6 +1,6 @@
 export type Attribute = string | { values: number[]; isFloat: boolean };
 
-export type Described = { attributes: Map<string, Attribute> };
+type Described = { attributes: Map<string, Attribute> };
 
 export type StoredValues =
   | Int8Array

@@ -6,7 +6,7 @@ import { probeGrids } from "@/ocean/probe";
 import { openDataFolder, type DataFolder } from "@server/dataFolder";
 import { pathOf, readCatalog } from "@server/grids/catalog";
 import type { Series } from "@server/grids/days";
-import { publishField } from "@server/grids/publish";
+import { publishArrivals, toArrival } from "@server/grids/publish";
 import { temporaryFolder } from "@tests/support/cli";
 
 export const SST: Series = { layerId: "sst", variant: "standard" };
@@ -37,7 +37,8 @@ export function publishDay(
     updateHours: 24,
     simulated: false,
   };
-  return publishField(data, { ...info, ...changes }, Array.isArray(cells) ? strip(cells) : cells);
+  const field = Array.isArray(cells) ? strip(cells) : cells;
+  return publishArrivals(data, [toArrival({ ...info, ...changes }, field)]);
 }
 
 export function listed(data: DataFolder, layerId = "sst") {
