@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/ui/Button";
 import { confirm } from "@/ui/confirm";
 import { IconButton } from "@/ui/IconButton";
@@ -45,40 +45,40 @@ export function DownloadRow({ download }: { download: Download }): ReactNode {
   const action = mainAction(download);
   const canUpdate = action === "delete" && download.hasNewer;
 
-  const details = (
-    <>
-      <DownloadStatus download={download} />
-      {state === "downloading" ? (
-        <ProgressBar label={name} share={download.progress} />
-      ) : (
-        <DownloadNote download={download} />
-      )}
-      {(state === "failed" || canUpdate) && (
-        <Button
-          kind="secondary"
-          icon="refresh"
-          label={t(state === "failed" ? "common.retry" : "downloads.update")}
-          onPress={request}
-          style={styles.again}
-        />
-      )}
-    </>
-  );
   return (
-    <Row
-      testID={`download-${key}`}
-      title={name}
-      {...STATE_LOOKS[state]}
-      subtitle={details}
-      trailing={
-        action && (
-          <IconButton {...buttons[action]} label={t(`downloads.action.${action}`, { name })} />
-        )
-      }
-    />
+    <View testID={`download-${key}`}>
+      <Row
+        title={name}
+        {...STATE_LOOKS[state]}
+        subtitle={<DownloadStatus download={download} />}
+        trailing={
+          action && (
+            <IconButton {...buttons[action]} label={t(`downloads.action.${action}`, { name })} />
+          )
+        }
+      />
+      <View style={styles.beneath}>
+        {state === "downloading" ? (
+          <ProgressBar label={name} share={download.progress} />
+        ) : (
+          <DownloadNote download={download} />
+        )}
+        {(state === "failed" || canUpdate) && (
+          <Button
+            kind="secondary"
+            icon="refresh"
+            label={t(state === "failed" ? "common.retry" : "downloads.update")}
+            onPress={request}
+            style={styles.again}
+          />
+        )}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  again: { alignSelf: "flex-start", marginTop: 6, paddingVertical: 10, paddingHorizontal: 16 },
+  // Under the row's words, and taking no room when it is empty.
+  beneath: { marginLeft: 46, marginTop: -8, marginBottom: 8, gap: 8 },
+  again: { alignSelf: "flex-start", marginBottom: 4, paddingVertical: 10, paddingHorizontal: 16 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useOffline } from "@/api/offline";
+import { Badge } from "@/ui/Badge";
 import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { Tile, Tiles } from "@/ui/Tile";
@@ -19,8 +20,8 @@ export function DownloadSummary({ downloads }: { downloads: Download[] }): React
   const free = useFreeSpace(used);
   return (
     <Section>
-      <ReadinessNotice {...judgeReadiness(downloads)} />
-      {simulated && <Notice tone="warning" icon="flask" text={t("common.simulated")} />}
+      <ReadinessNotice {...judgeReadiness(downloads)} simulated={simulated} />
+      {simulated && <Badge tone="warning" label={t("common.simulated")} />}
       {offline && <Notice icon="cloud-offline" text={t("downloads.offline")} />}
       <Tiles>
         <Tile testID="space-used" label={t("downloads.used")} value={formatSize(used, t)} />

@@ -20,6 +20,6 @@ export function ProgressBar({ label, share }: { label: string; share: number }):
 }
 
 const useStyles = themedStyles((theme) => ({
-  track: { marginTop: 5, borderRadius: 3, overflow: "hidden", backgroundColor: theme.line },
+  track: { marginVertical: 4, borderRadius: 3, overflow: "hidden", backgroundColor: theme.line },
   done: { height: 6, backgroundColor: theme.accent },
 }));

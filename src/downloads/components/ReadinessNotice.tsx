@@ -11,9 +11,13 @@ const LOOKS = {
   ready: { tone: "success", icon: "checkmark-circle" },
 } as const;
 
-export function ReadinessNotice({ verdict, grids }: Readiness): ReactNode {
+type Props = Readiness & { simulated: boolean };
+
+export function ReadinessNotice({ verdict, grids, simulated }: Props): ReactNode {
   const { t } = useTranslation();
   const name = t(`grids.${grids[0].key}`).toLowerCase();
-  const text = t(`downloads.readiness.${verdict}`, { count: grids.length, name });
+  // Nobody should be told to go to sea on the demo.
+  const words = verdict === "ready" && simulated ? "demo" : verdict;
+  const text = t(`downloads.readiness.${words}`, { count: grids.length, name });
   return <Notice {...LOOKS[verdict]} text={text} />;
 }
