@@ -9,7 +9,7 @@ import { getInventory } from "./inventory";
 import type { GridKey } from "./keys";
 import { changeHolding } from "./ledger";
 import { missingFiles } from "./offers";
-import { advanceQueue, downloadsEnded } from "./queue";
+import { advanceQueue, downloadsEnded, startDownloads } from "./queue";
 import { checkServer, failRequests } from "./refresh";
 import { formatSize } from "./sizes";
 
@@ -64,7 +64,7 @@ export async function requestDownloads(keys: readonly GridKey[]): Promise<void> 
   });
   await Promise.all(chosen.map((key) => decide(key, ask)));
   if (failure) failRequests(failure);
-  else advanceQueue();
+  else startDownloads();
   setChecking(false);
   await downloadsEnded(({ key, isLatest }) => isLatest && keys.includes(key));
 }

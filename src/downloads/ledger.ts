@@ -2,6 +2,7 @@ import type { Grid } from "@/ocean/grid/open";
 import { listFiles } from "@/platform/files/folder";
 import { log } from "@/platform/logger";
 import { defineTable, save } from "@/platform/repository/tables";
+import { createTurns } from "@/platform/turns";
 import { openStored, removeStrayFiles } from "./gridFiles";
 import { holdGrid } from "./heldGrids";
 import type { Holding } from "./holding";
@@ -10,11 +11,7 @@ import type { GridKey } from "./keys";
 
 const table = defineTable<Holding>("grids");
 
-let lastTask = Promise.resolve();
-
-function inTurn(task: () => Promise<void>): Promise<void> {
-  return (lastTask = lastTask.then(task, task));
-}
+const inTurn = createTurns();
 
 function tidy(): Promise<void> {
   return removeStrayFiles(getInventory()).catch((error) => log.warn("Tidying grids", error));

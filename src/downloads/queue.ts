@@ -20,6 +20,8 @@ const AT_ONCE = 3;
 // A broken connection is often back at once, as when the phone changes towers.
 const TRIES = 3;
 
+const SERVER_FAILURES: Failure[] = ["unreachable", "stalled", "refused", "unreadable"];
+
 const running = new Map<string, Job>();
 let triesLeft = new Map<string, number>();
 
@@ -40,7 +42,7 @@ async function recordFailure(file: MissingFile, failure: Failure): Promise<void>
   triesLeft.set(checksum, left);
   if (left > 0) return;
   if (file.isLatest) activity.failures[key] = failure;
-  if (failure === "unreachable" || failure === "stalled") setOffline(true);
+  if (file.isLatest && SERVER_FAILURES.includes(failure)) setOffline(true);
   if (failure === "corrupt" || failure === "newer-version") {
     await changeHolding(key, (held) => ({ setAside: { ...held.setAside, [checksum]: failure } }));
   }
@@ -64,8 +66,10 @@ async function run(file: MissingFile, signal: AbortSignal): Promise<void> {
       if (file.isLatest && !signal.aborted) activity.progress[file.key] = rounded;
     },
   });
-  if (signal.aborted) await tidyFiles();
-  else if (failure) await recordFailure(file, failure);
+  if (signal.aborted) return tidyFiles();
+  if (failure) return recordFailure(file, failure);
+  triesLeft.delete(file.checksum);
+  setOffline(false);
 }
 
 function start(file: MissingFile): void {
@@ -100,11 +104,12 @@ export function advanceQueue(): void {
   }
 }
 
-/** The server has just answered, so everything that failed is worth another try. */
-export function renewTries(): void {
+/** The server has just answered, so every missing file is worth a try, even one that failed. */
+export function startDownloads(): void {
   const missing = GRID_KEYS.flatMap((key) => missingFiles(getInventory(), key));
   triesLeft = new Map(missing.map(({ checksum }) => [checksum, TRIES]));
   activity.failures = {};
+  advanceQueue();
 }
 
 export async function downloadsEnded(matters: (file: MissingFile) => boolean): Promise<void> {

@@ -14,7 +14,7 @@ import type { Failure } from "./failures";
 import { holdBundledRelief } from "./heldGrids";
 import { getInventory, setInventory } from "./inventory";
 import { restoreHoldings, tidyFiles } from "./ledger";
-import { advanceQueue, downloadsEnded, renewTries } from "./queue";
+import { advanceQueue, downloadsEnded, startDownloads } from "./queue";
 
 async function openBundledRelief(): Promise<void> {
   const bytes = await readAsset(reliefAsset);
@@ -42,14 +42,13 @@ export function restoreGrids(): Promise<void> {
   return (restored ??= restore());
 }
 
-/** Asks the server what it has and starts whatever is due. Resolves with what went wrong, or null. */
+/** Asks the server what it has, and stops what it has withdrawn. Resolves with any failure. */
 export async function checkServer(): Promise<Failure | null> {
   try {
     // Until the holdings are known, every file on disk would be taken for a stray.
     await restoreGrids();
     await refreshCatalog();
     activity.connection = await getConnection();
-    renewTries();
     advanceQueue();
     return null;
   } catch (error) {
@@ -69,6 +68,7 @@ export function failRequests(failure: Failure): void {
 export async function refreshGrids(): Promise<void> {
   const failure = await checkServer();
   if (failure) return failRequests(failure);
+  startDownloads();
   await downloadsEnded(() => true);
   await tidyFiles();
 }
