@@ -1,4 +1,5 @@
-import { readFileSync } from "node:fs";
+import { readFileSync, rmSync } from "node:fs";
+import { join } from "node:path";
 import { expect, test } from "vitest";
 import { daysAgo, erddapError, page, sstFile } from "@tests/support/feedProvider";
 import { listed } from "../grids/folder";
@@ -126,13 +127,17 @@ test("a bad earlier day does not hold back the others, but a server that is down
   expect(listed(data).history).toHaveLength(4);
 });
 
-test("relief is fetched once, and again when its entry is edited", async () => {
+test("relief is fetched once, and again when its grid is lost or its entry edited", async () => {
   const { provider, data, run } = await setUp();
   const relief = { [daysAgo(0)]: readFileSync("tests/fixtures/relief-etopo1-6min.nc") };
   Object.assign(provider.datasets, { main: relief, finer: relief });
   for (let i = 0; i < 2; i++) expect(await run({ layer: "bathy" })).toBeNull();
   expect(downloads(provider)).toHaveLength(1);
   expect(listed(data, "bathy").grids).toMatchObject([{ source: "main", dataDate: null }]);
+
+  rmSync(join(data.path, "grids"), { recursive: true });
+  await run({ layer: "bathy" });
+  expect(downloads(provider)).toHaveLength(1);
 
   await run({ layer: "bathy", ...provider.source("finer") });
   expect(downloads(provider)).toHaveLength(1);
