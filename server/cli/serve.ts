@@ -6,6 +6,7 @@ import { readFeedList } from "@server/feeds/list";
 import { keepFresh } from "@server/feeds/start";
 import { hasRealData } from "@server/grids/simulated";
 import { createApp } from "@server/http/app";
+import { jobsEnded } from "@server/jobs/run";
 
 /** How long requests under way may take to finish. Phones resume a download that is cut. */
 const CLOSING_MS = 2000;
@@ -20,7 +21,7 @@ export async function serve(flags: ServeFlags): Promise<void> {
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, async () => {
       closing.abort();
-      await Promise.race([app.close(), sleep(CLOSING_MS)]);
+      await Promise.race([Promise.all([app.close(), jobsEnded()]), sleep(CLOSING_MS)]);
       data.database.close();
       process.exit();
     });
