@@ -3,17 +3,24 @@ import { CURVE_DAYS, waterAt, type Tide } from "./forecast";
 
 const STEP_MS = HOUR_MS / 4;
 /** Room for a height above the highest tide and below the lowest. */
-const LABEL = { width: 40, height: 26 };
+const MARGIN = 26;
+const LABEL = { width: 40, height: 15, baseline: { high: -9, low: 20 } };
 
-export type CurveMark = { tide: Tide; x: number; y: number; labelX: number | null };
+type Spot = { x: number; y: number };
 
-export type Curve = {
+type CurveMark = Spot & { tide: Tide; label: Spot | null };
+
+type Curve = {
   xAt(instant: number): number;
   yAt(heightM: number): number;
   /** SVG points from the left edge to the right. */
   line: string;
   marks: CurveMark[];
 };
+
+function overlap(a: Spot, b: Spot): boolean {
+  return Math.abs(a.x - b.x) < LABEL.width && Math.abs(a.y - b.y) < LABEL.height;
+}
 
 /** Lays out the days from `start` in a box of the given size. */
 export function plotCurve(all: Tide[], start: number, width: number, height: number): Curve {
@@ -29,18 +36,18 @@ export function plotCurve(all: Tide[], start: number, width: number, height: num
   const [lowest, highest] = [Math.min(0, ...heights), Math.max(...heights)];
   const xAt = (instant: number): number => ((instant - start) / (end - start)) * width;
   const yAt = (heightM: number): number =>
-    LABEL.height + ((highest - heightM) / (highest - lowest)) * (height - 2 * LABEL.height);
+    MARGIN + ((highest - heightM) / (highest - lowest)) * (height - 2 * MARGIN);
 
-  const lastLabelX = { high: -Infinity, low: -Infinity };
-  const marks = tides
-    .filter(({ at }) => at >= start && at < end)
-    .map((tide) => {
-      const x = xAt(tide.at);
-      const labelX = Math.min(Math.max(x, LABEL.width / 2), width - LABEL.width / 2);
-      const fits = labelX - lastLabelX[tide.kind] >= LABEL.width;
-      if (fits) lastLabelX[tide.kind] = labelX;
-      return { tide, x, y: yAt(tide.heightM), labelX: fits ? labelX : null };
-    });
+  const marks: CurveMark[] = [];
+  for (const tide of tides.filter(({ at }) => at >= start && at < end)) {
+    const [x, y] = [xAt(tide.at), yAt(tide.heightM)];
+    const label = {
+      x: Math.min(Math.max(x, LABEL.width / 2), width - LABEL.width / 2),
+      y: y + LABEL.baseline[tide.kind],
+    };
+    const crowded = marks.some((mark) => mark.label && overlap(mark.label, label));
+    marks.push({ tide, x, y, label: crowded ? null : label });
+  }
 
   const line = levels.map(({ at, heightM }) => `${xAt(at)},${yAt(heightM)}`).join(" ");
   return { xAt, yAt, line, marks };

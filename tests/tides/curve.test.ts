@@ -22,13 +22,13 @@ test("the curve spans its box and stays inside it, below the datum too", () => {
 
   expect([points[0][0], points.at(-1)[0]]).toEqual([0, 328]);
   expect(points.filter(([, y]) => !(y > 0 && y < 148))).toEqual([]);
-  expect(marks.filter(({ labelX }) => labelX !== null)).toHaveLength(12);
+  expect(marks.filter(({ label }) => label !== null)).toHaveLength(12);
 });
 
 test("of two highs close together only the first is labelled", () => {
   const { marks } = plotCurve(tidesAt([-2, 10, 12, 15, 30, 45, 60, 75]), 0, 328, 148);
 
-  expect(marks.filter(({ labelX }) => labelX === null).map(({ tide }) => tide.at)).toEqual([
+  expect(marks.filter(({ label }) => label === null).map(({ tide }) => tide.at)).toEqual([
     15 * HOUR_MS,
   ]);
 });

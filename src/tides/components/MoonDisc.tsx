@@ -5,7 +5,7 @@ import type { Moon } from "../moon";
 
 // The lit side is the lighter one in either theme.
 const LIT = "#FBE9A7";
-const UNLIT = "#2C3440";
+const UNLIT = "#10161D";
 
 /** The moon as seen from north of the equator, where it waxes from the right. */
 export function MoonDisc({ moon, size }: { moon: Moon; size: number }): ReactNode {

@@ -34,11 +34,11 @@ function Drawing({ tides, start, now, width }: Props & { width: number }): React
         <Line key={x} x1={x} x2={x} y1={0} y2={HEIGHT} stroke={theme.line} />
       ))}
       <Polyline points={line} fill="none" stroke={theme.accent} strokeWidth={2} />
-      {marks.map(({ tide, x, y, labelX }) => (
+      {marks.map(({ tide, x, y, label }) => (
         <Fragment key={tide.at}>
           <Circle cx={x} cy={y} r={3} fill={theme.accent} />
-          {labelX !== null && (
-            <ChartLabel x={labelX} y={tide.kind === "high" ? y - 9 : y + 20}>
+          {label && (
+            <ChartLabel {...label}>
               {format.measure("tideHeight", tide.heightM).number}
             </ChartLabel>
           )}
