@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "@/platform/clock";
 import { useRows } from "@/platform/repository/hooks";
-import { useWriteAttempt } from "@/points/hooks/useWriteAttempt";
 import { useFormat } from "@/preferences/format";
 import { Badge } from "@/ui/Badge";
 import { IconButton } from "@/ui/IconButton";
@@ -12,6 +11,7 @@ import { Pending } from "@/ui/Pending";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
+import { useWriteAttempt } from "@/ui/useWriteAttempt";
 import { isExpired, licenseTable, removeLicense, type License } from "../licenses";
 import { writeExpiry } from "../rules";
 

@@ -6,9 +6,9 @@ import { LAYERS } from "@/ocean/layers";
 import type { Position } from "@/ocean/region";
 import { useFormat } from "@/preferences/format";
 import { useTheme } from "@/preferences/theme";
+import { Chart, ChartLabel } from "@/ui/Chart";
 import { Section } from "@/ui/Section";
 import { chartLevels, historyAt, type HistoryDay } from "../history";
-import { Chart, ChartLabel } from "./Chart";
 
 const HEIGHT = 138;
 const PLOT = { top: 26, bottom: 90, axis: 100 };

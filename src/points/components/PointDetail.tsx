@@ -16,7 +16,7 @@ import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/sheet/Sheet";
 import { Text } from "@/ui/Text";
-import { useWriteAttempt } from "../hooks/useWriteAttempt";
+import { useWriteAttempt } from "@/ui/useWriteAttempt";
 import { removePoint, type SavedPoint } from "../points";
 import { recordReadings } from "../readings";
 import { HistoryChart } from "./HistoryChart";

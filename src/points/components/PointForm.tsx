@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { formatDegrees } from "@/probe/coordinates";
+import { FormField } from "@/ui/FormField";
+import { FormSheet } from "@/ui/FormSheet";
 import { pointRules, savePoint, type PointDraft } from "../points";
-import { FormField } from "./FormField";
-import { FormSheet } from "./FormSheet";
 
 type Props = { title: string; point: PointDraft; onSaved: () => void };
 

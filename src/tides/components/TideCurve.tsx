@@ -2,9 +2,9 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, Line, Polygon, Polyline } from "react-native-svg";
 import { DAY_MS } from "@/ocean/calendar";
-import { Chart, ChartLabel } from "@/points/components/Chart";
 import { useFormat } from "@/preferences/format";
 import { useTheme } from "@/preferences/theme";
+import { Chart, ChartLabel } from "@/ui/Chart";
 import { plotCurve } from "../curve";
 import { CURVE_DAYS, waterAt, type Tide } from "../forecast";
 
@@ -38,9 +38,7 @@ function Drawing({ tides, start, now, width }: Props & { width: number }): React
         <Fragment key={tide.at}>
           <Circle cx={x} cy={y} r={3} fill={theme.accent} />
           {label && (
-            <ChartLabel {...label}>
-              {format.measure("tideHeight", tide.heightM).number}
-            </ChartLabel>
+            <ChartLabel {...label}>{format.measure("tideHeight", tide.heightM).number}</ChartLabel>
           )}
         </Fragment>
       ))}

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Text, type TextProps } from "react-native-svg";
 import { useTheme, type ColourRole } from "@/preferences/theme";
-import { REGULAR } from "@/ui/fonts";
+import { REGULAR } from "./fonts";
 
 type Props = {
   /** What a screen reader says in the drawing's place. */

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { log } from "@/platform/logger";
-import { confirm } from "@/ui/confirm";
-import { Notice } from "@/ui/Notice";
+import { confirm } from "./confirm";
+import { Notice } from "./Notice";
 
 type WriteAttempt = {
   /** Resolves with whether the write was stored. */

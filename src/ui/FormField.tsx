@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { Field } from "@/ui/Field";
+import { Field } from "./Field";
 
 type Props = ComponentProps<typeof Field> & { name: string };
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { FormProvider, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/ui/Button";
-import { Sheet } from "@/ui/sheet/Sheet";
-import type { SheetHeaderProps } from "@/ui/sheet/SheetHeader";
-import { useDiscardGuard } from "@/ui/useDiscardGuard";
-import { useWriteAttempt } from "../hooks/useWriteAttempt";
+import { Button } from "./Button";
+import { Sheet } from "./sheet/Sheet";
+import type { SheetHeaderProps } from "./sheet/SheetHeader";
+import { useDiscardGuard } from "./useDiscardGuard";
+import { useWriteAttempt } from "./useWriteAttempt";
 
 type Props<Typed extends FieldValues, Checked> = SheetHeaderProps & {
   form: UseFormReturn<Typed, unknown, Checked>;
