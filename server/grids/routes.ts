@@ -1,4 +1,4 @@
-import staticFiles from "@fastify/static";
+import staticFiles, { type SendOptions } from "@fastify/static";
 import type { FastifyReply } from "fastify";
 import { basename, dirname } from "node:path";
 import { z } from "zod";
@@ -8,7 +8,7 @@ import type { Routes } from "@server/http/routes";
 import { pathOf, readCatalog } from "./catalog";
 import { forgetLostFiles, isChecksum } from "./files";
 
-const READ_BYTES = 256 * 1024;
+const LARGE_READS = { highWaterMark: 256 * 1024 };
 const FOR_EVER = { maxAge: "1y", immutable: true };
 
 // A resume counts a grid's own bytes, and the headers that guard pages only slow a download.
@@ -23,7 +23,7 @@ export const gridRoutes: Routes = async (app, { data }) => {
   });
 
   /** The checksum is the ETag. sendFile's own is weak, and a weak one may not guard a resume. */
-  function sendGrid(reply: FastifyReply, checksum: string, caching = {}): FastifyReply {
+  function sendGrid(reply: FastifyReply, checksum: string, caching?: SendOptions): FastifyReply {
     const tag = `"${checksum}"`;
     const { headers } = reply.request.raw;
     reply.headers({ etag: tag, "x-content-type-options": "nosniff" });
@@ -32,7 +32,7 @@ export const gridRoutes: Routes = async (app, { data }) => {
     if (headers["if-range"] === tag) delete headers["if-range"];
     if (headers["if-match"]?.includes(tag)) delete headers["if-match"];
     const path = pathOf(data, checksum);
-    return reply.sendFile(basename(path), dirname(path), { highWaterMark: READ_BYTES, ...caching });
+    return reply.sendFile(basename(path), dirname(path), { ...LARGE_READS, ...caching });
   }
 
   app.get(
