@@ -1,6 +1,6 @@
 import type { Geometry } from "./types";
 
-export const TILE_SIZE = 64;
+const TILE_SIZE = 64;
 const OVERVIEW_STEP = 4;
 const COARSEST_SIDE = 256;
 
