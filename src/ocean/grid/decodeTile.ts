@@ -1,24 +1,27 @@
 import type { Cells } from "./cells";
 import { bandCount } from "./codes";
 import { corrupt } from "./errors";
-import type { TilePlace } from "./levels";
+import type { CellRect, TilePlace } from "./levels";
 import type { Grid } from "./open";
 import { ESCAPE, LOWEST_STATE, slotTable } from "./rans";
 import { decodeRuns } from "./runs";
 import { VarintReader } from "./varints";
 
-/** A tile with no data has no bands. */
-export function decodeTile(grid: Grid, place: TilePlace): Cells {
+/** At least the first `rows` rows of a tile. One with no data has no bands. */
+export function decodeTile(grid: Grid, place: TilePlace, rows: number): Cells {
   const { left, top, width, height } = place;
   const reader = new VarintReader(grid.chunk(place.index));
   if (reader.done) return { left, top, width, height, bands: [], ages: null };
 
   const { valid, ages } = decodeRuns(reader, width * height, grid.oldestAge);
+  const count = bandCount(grid.info.layerId);
+  // A second band can only be found by decoding all of the first.
+  const part = { left, top, width, height: count > 1 ? height : rows };
   const bands: Uint16Array[] = [];
-  while (bands.length < bandCount(grid.info.layerId)) {
-    bands.push(decodeBand(reader, tableOf(grid, reader.next()), place, valid));
+  while (bands.length < count) {
+    bands.push(decodeBand(reader, tableOf(grid, reader.next()), part, valid));
   }
-  return { left, top, width, height, bands, ages };
+  return { ...part, bands, ages };
 }
 
 const slotTables = new WeakMap<Grid, Int32Array[]>();
@@ -37,7 +40,7 @@ function tableOf(grid: Grid, model: number): Int32Array {
 function decodeBand(
   reader: VarintReader,
   table: Int32Array,
-  { width, height }: TilePlace,
+  { width, height }: CellRect,
   valid: number[],
 ): Uint16Array {
   const weight = reader.next();
@@ -52,8 +55,9 @@ function decodeBand(
   // Two views of one array, a row apart, so that `above[cell]` is missing for the first row.
   const above = new Uint16Array(width * (height + 1));
   const codes = above.subarray(width);
-  for (let run = 0, runCount = valid.length; run < runCount; run += 2) {
-    for (let cell = valid[run], runEnd = valid[run + 1]; cell < runEnd;) {
+  for (let run = 0; run < valid.length && valid[run] < codes.length; run += 2) {
+    const runEnd = Math.min(valid[run + 1], codes.length);
+    for (let cell = valid[run]; cell < runEnd;) {
       const rowEnd = cell + width - (cell % width);
       const end = rowEnd < runEnd ? rowEnd : runEnd;
       code = above[cell] || code;
@@ -77,7 +81,9 @@ function decodeBand(
     }
   }
 
-  if (state !== lowestState || at > bytes.length) throw corrupt("a tile does not decode");
+  const isWhole = valid[valid.length - 1] <= codes.length;
+  if ((isWhole && state !== lowestState) || at > bytes.length)
+    throw corrupt("a tile does not decode");
   reader.position = at;
   return codes;
 }

@@ -9,7 +9,8 @@ import { readTile } from "./tiles";
 export function* readCells(grid: Grid, level: Level, rect: CellRect): Work<Cells> {
   const cells = emptyCells(rect, bandCount(grid.info.layerId), grid.hasAges);
   for (const place of tilesUnder(level, rect)) {
-    copyCells(readTile(grid, place), cells);
+    const rows = Math.min(place.height, rect.top + rect.height - place.top);
+    copyCells(readTile(grid, place, rows), cells);
     yield;
   }
   return cells;

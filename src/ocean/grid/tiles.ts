@@ -14,9 +14,12 @@ const cache = new LRUCache<string, Cells>({
     bands.reduce((sum, band) => sum + band.byteLength, TILE_OVERHEAD_BYTES + (ages?.length ?? 0)),
 });
 
-export function readTile(grid: Grid, place: TilePlace): Cells {
+/** A first read decodes only the rows asked for, and a later one that needs more decodes all. */
+export function readTile(grid: Grid, place: TilePlace, rows: number): Cells {
   const key = `${grid.id}/${place.index}`;
-  let tile = cache.get(key);
-  if (!tile) cache.set(key, (tile = decodeTile(grid, place)));
+  const held = cache.get(key);
+  if (held && held.height >= rows) return held;
+  const tile = decodeTile(grid, place, held ? place.height : rows);
+  cache.set(key, tile);
   return tile;
 }
