@@ -53,7 +53,9 @@ export function DownloadRow({ download }: { download: Download }): ReactNode {
         subtitle={<DownloadStatus download={download} />}
         trailing={
           action && (
-            <IconButton {...buttons[action]} label={t(`downloads.action.${action}`, { name })} />
+            <View style={styles.action}>
+              <IconButton {...buttons[action]} label={t(`downloads.action.${action}`, { name })} />
+            </View>
           )
         }
       />
@@ -78,6 +80,8 @@ export function DownloadRow({ download }: { download: Download }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The touch target overlaps the gutter, which leaves the longest state room on one line.
+  action: { marginHorizontal: -10 },
   // Under the row's words, and taking no room when it is empty.
   beneath: { marginLeft: 46, marginTop: -8, marginBottom: 8, gap: 8 },
   again: { alignSelf: "flex-start", marginBottom: 4, paddingVertical: 10, paddingHorizontal: 16 },
