@@ -64,7 +64,7 @@ it.each([
       expect([fault, app.row(KEY).state]).toEqual([fault, updated ? "ready" : "failed"]);
 
       disk.onChange = () => {};
-      await app.kill(lastInstant);
+      if (lastInstant) await app.kill(lastInstant);
       app = await launch();
       expect([good.source, next.source]).toContain(app.held(KEY));
       expect(await points.all()).toEqual([POINT]);

@@ -68,14 +68,17 @@ test("a cut download resumes at the next opening", async ({ page, server }) => {
   // Chromium drops what the page has not read yet when a reply breaks, so it must arrive gradually.
   const devtools = await page.context().newCDPSession(page);
   await devtools.send("Network.enable");
-  const slow = { offline: false, latency: 0, downloadThroughput: 300_000, uploadThroughput: -1 };
+  const slow = { offline: false, latency: 0, downloadThroughput: 80_000, uploadThroughput: -1 };
   await devtools.send("Network.emulateNetworkConditions", slow);
   server.setFaults({ only: GRID_FILES, cutAt: 0.2 });
   await press(page, "Download Temperature HD");
-  await expect(row(page, "sst-high")).toContainText(/downloading [1-9]\d?%/);
   await expect(row(page, "sst-high")).toContainText("failed");
 
   await devtools.detach();
+  server.setFaults({ only: GRID_FILES, delayMs: 120_000 });
+  await page.reload();
+  await expect(row(page, "sst-high")).toContainText(/downloading [1-9]\d?%/);
+
   server.setFaults({});
   server.requests.length = 0;
   await page.reload();

@@ -43,11 +43,14 @@ function wait(ms, signal) {
 }
 
 function replyTo({ path, range }: Request, fault: Fault) {
-  const file = network.files.get(path)?.slice();
+  let file = network.files.get(path);
   if (fault.status || fault.loginPage || !file) {
     return { status: fault.status ?? (fault.loginPage ? 200 : 404), file: LOGIN_PAGE };
   }
-  if (fault.flipAt !== undefined) file[Math.floor(fault.flipAt * file.length)] ^= 1;
+  if (fault.flipAt !== undefined) {
+    file = file.slice();
+    file[Math.floor(fault.flipAt * file.length)] ^= 1;
+  }
   if (!range || fault.ignoreRange) return { status: 200, file };
   const [first, last] = range.match(/\d+/g).map((at) => Number(at) + (fault.rangeShift ?? 0));
   if (first >= file.length) return { status: 416, file: LOGIN_PAGE };
