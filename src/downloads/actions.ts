@@ -62,9 +62,9 @@ export async function requestDownloads(keys: readonly GridKey[]): Promise<void> 
     setAside: {},
     ...(mustAsk && { allowedOnCellular: missing.map(({ checksum }) => checksum) }),
   });
-  await Promise.all(chosen.map((key) => decide(key, ask)));
+  const saved = await Promise.all(chosen.map((key) => decide(key, ask)));
   if (failure) failRequests(failure);
-  else startDownloads();
+  else if (saved.every(Boolean)) startDownloads();
   setChecking(false);
   await downloadsEnded(({ key, isLatest }) => isLatest && keys.includes(key));
 }

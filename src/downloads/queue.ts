@@ -44,7 +44,10 @@ async function recordFailure(file: MissingFile, failure: Failure): Promise<void>
   if (file.isLatest) activity.failures[key] = failure;
   if (file.isLatest && SERVER_FAILURES.includes(failure)) setOffline(true);
   if (failure === "corrupt" || failure === "newer-version") {
-    await changeHolding(key, (held) => ({ setAside: { ...held.setAside, [checksum]: failure } }));
+    await changeHolding(key, (held) => ({
+      requested: false,
+      setAside: { ...held.setAside, [checksum]: failure },
+    }));
   }
 }
 

@@ -103,6 +103,16 @@ it("with the switch off, spends mobile data on large grids only at a tap", async
   expect(await fetchedBy(app.idle)).toEqual(large.map(({ url }) => url));
 });
 
+it("does not let a tap that met a bad file cover the next day's", async () => {
+  connectTo("CELLULAR");
+  publish(sharp);
+  breakGrids({ flipAt: 0.5 });
+  const app = await launch();
+  await app.request("sst-high");
+  publish(makeGrid("sst-high"));
+  expect(await fetchedBy(app.refresh)).toEqual([]);
+});
+
 it("lets a tap be cancelled while a slow server is still being asked", async () => {
   publish(sharp);
   const app = await launch();

@@ -125,6 +125,12 @@ describe.each(SYSTEMS)("with a good grid on %s and a newer one on the server", (
     expect(gridFiles()).toEqual([]);
   });
 
+  it("says so when the disk is too full even to record a tap", async () => {
+    disk.capacity = disk.used();
+    await app.request(KEY);
+    await expectFailure("storage");
+  });
+
   const ofNewerFormat = listed(next.file.slice().fill(99, 4, 5), next);
   it.each([
     ["of a newer format", ofNewerFormat, "newer-version"],

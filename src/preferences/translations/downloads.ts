@@ -48,7 +48,7 @@ export const downloads = defineStrings(
       corrupt: "The file arrived damaged.",
       "newer-version": "Update the app to open the new data.",
       "no-space": "Not enough space. Free some and try again.",
-      storage: "It could not be saved on the phone.",
+      storage: "It could not be saved. The phone may be full.",
     },
     action: {
       download: "Download {{name}}",
@@ -112,7 +112,7 @@ export const downloads = defineStrings(
       corrupt: "El archivo llegó dañado.",
       "newer-version": "Actualice la app para abrir los datos nuevos.",
       "no-space": "Falta espacio. Libere un poco e inténtelo de nuevo.",
-      storage: "No se pudo guardar en el teléfono.",
+      storage: "No se pudo guardar. Puede que el teléfono esté lleno.",
     },
     action: {
       download: "Descargar {{name}}",
