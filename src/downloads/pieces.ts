@@ -4,7 +4,7 @@ import type { Bytes } from "@/platform/files/types";
 type Piece = { name: string; offset: number; size: number };
 
 /** The part of a download that is on disk: an unbroken run of pieces from its first byte. */
-export type Received = { pieces: Piece[]; length: number };
+type Received = { pieces: Piece[]; length: number };
 
 export function pieceName(checksum: string, offset: number): string {
   return `${checksum}.${offset}.part`;
