@@ -1,3 +1,4 @@
+import { countEveryCell, type Census } from "./census";
 import { areaOf } from "./grid/box";
 import { MISSING } from "./grid/codes";
 import { boundsOf } from "./grid/geometry";
@@ -33,22 +34,47 @@ const MAX_CELLS = 450_000;
 const MAX_CELLS_FOR_AGES = 60_000;
 /** A view of few cells is probed at this many points a side, so parts of cells count rightly. */
 const PROBES_A_SIDE = 96;
+const MAX_PROBED_CELLS = (PROBES_A_SIDE / 2) ** 2;
 
-/** With `latestOnly`, older cells count as unseen. */
+export type SummaryOptions = {
+  /** Older cells count as unseen. */
+  latestOnly?: boolean;
+  /** For numbers that people read: counts every source cell, so a wider view takes longer. */
+  exact?: boolean;
+};
+
 export function* summarize(
   grid: Grid,
   bounds: Bounds,
-  { latestOnly = false }: { latestOnly?: boolean } = {},
+  { latestOnly = false, exact = false }: SummaryOptions = {},
 ): Work<Summary> {
   const visible = intersect(bounds, REGION);
   const covered = visible && intersect(visible, boundsOf(grid.geometry));
   if (!visible || !covered) return NOTHING;
 
-  const shown = yield* tally(grid, countingFrame(grid, covered, MAX_CELLS), latestOnly);
-  if (!shown.values) return NOTHING;
-  const latest = grid.hasAges && !latestOnly ? yield* latestOfSeen(grid, covered) : 1;
-  const shareWithData = shown.share * (yield* shareOfWater(covered, visible));
-  return { shareWithData, shareLatest: shareWithData * latest, values: shown.values };
+  const census = yield* (exact ? countExactly : estimate)(grid, covered, latestOnly);
+  if (!census) return NOTHING;
+  const shareWithData = census.seen * (yield* shareOfWater(covered, visible));
+  return { shareWithData, shareLatest: shareWithData * census.latest, values: census.values };
+}
+
+function* countExactly(grid: Grid, bounds: Bounds, latestOnly: boolean): Work<Census | null> {
+  const counted = yield* countEveryCell(grid, bounds, latestOnly);
+  if (areaOf(onLattice(grid.geometry, bounds)) > MAX_PROBED_CELLS) return counted;
+
+  // Probes weigh the parts of cells rightly, but fall beside the centres, where the extremes are.
+  const probed = yield* estimate(grid, bounds, latestOnly);
+  if (!probed || !counted) return probed ?? counted;
+  const min = Math.min(probed.values.min, counted.values.min);
+  const max = Math.max(probed.values.max, counted.values.max);
+  return { ...probed, values: { ...probed.values, min, max } };
+}
+
+function* estimate(grid: Grid, bounds: Bounds, latestOnly: boolean): Work<Census | null> {
+  const { share, values } = yield* tally(grid, countingFrame(grid, bounds, MAX_CELLS), latestOnly);
+  if (!values) return null;
+  const latest = grid.hasAges && !latestOnly ? yield* latestOfSeen(grid, bounds) : 1;
+  return { seen: share, latest, values };
 }
 
 function* latestOfSeen(grid: Grid, bounds: Bounds): Work<number> {
@@ -63,7 +89,7 @@ function probeFrame(bounds: Bounds): Frame {
 
 function countingFrame({ geometry, levels }: Grid, bounds: Bounds, maxCells: number): Frame {
   const box = onLattice(geometry, bounds);
-  if (areaOf(box) <= (PROBES_A_SIDE / 2) ** 2) return probeFrame(bounds);
+  if (areaOf(box) <= MAX_PROBED_CELLS) return probeFrame(bounds);
   const { factor } = finestLevelWithin(levels, areaOf(box), maxCells);
   const pixel = { x: factor, y: factor };
   const half = factor / 2;

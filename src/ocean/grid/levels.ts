@@ -59,6 +59,14 @@ export function tilesUnder(level: Level, rect: CellRect): TilePlace[] {
   return tiles;
 }
 
+/** Cuts a block between rows of tiles, so that reading it strip by strip decodes each tile once. */
+export function stripsOf(level: Level, rect: CellRect): CellRect[] {
+  return tilesUnder(level, { ...rect, width: Math.min(1, rect.width) }).map((tile) => {
+    const top = Math.max(rect.top, tile.top);
+    return { ...rect, top, height: Math.min(rect.top + rect.height, tile.top + tile.height) - top };
+  });
+}
+
 /** The finest level that holds this many source cells in no more than `budget` of its own. */
 export function finestLevelWithin(levels: Level[], sourceCells: number, budget: number): Level {
   return (

@@ -6,11 +6,16 @@ import type { Grid } from "./open";
 import { readTile } from "./tiles";
 
 /** Any block of a level. Cells beyond the grid are missing. */
-export function* readCells(grid: Grid, level: Level, rect: CellRect): Work<Cells> {
+export function* readCells(
+  grid: Grid,
+  level: Level,
+  rect: CellRect,
+  tileAt = readTile,
+): Work<Cells> {
   const cells = emptyCells(rect, bandCount(grid.info.layerId), grid.hasAges);
   for (const place of tilesUnder(level, rect)) {
     const rows = Math.min(place.height, rect.top + rect.height - place.top);
-    copyCells(readTile(grid, place, rows), cells);
+    copyCells(tileAt(grid, place, rows), cells);
     yield;
   }
   return cells;

@@ -16,10 +16,20 @@ const cache = new LRUCache<string, Cells>({
 
 /** A first read decodes only the rows asked for, and a later one that needs more decodes all. */
 export function readTile(grid: Grid, place: TilePlace, rows: number): Cells {
-  const key = `${grid.id}/${place.index}`;
+  const key = keyOf(grid, place);
   const held = cache.get(key);
   if (held && held.height >= rows) return held;
   const tile = decodeTile(grid, place, held ? place.height : rows);
   cache.set(key, tile);
   return tile;
+}
+
+/** As `readTile`, but leaves the cache as it is: a pass over a whole grid would empty it. */
+export function peekTile(grid: Grid, place: TilePlace, rows: number): Cells {
+  const held = cache.peek(keyOf(grid, place));
+  return held && held.height >= rows ? held : decodeTile(grid, place, rows);
+}
+
+function keyOf(grid: Grid, place: TilePlace): string {
+  return `${grid.id}/${place.index}`;
 }

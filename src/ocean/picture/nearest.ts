@@ -1,5 +1,6 @@
 import type { Cells } from "../grid/cells";
 import type { Coding } from "../grid/codes";
+import { turnToSpeed } from "../grid/shown";
 import { eachRow, type Work } from "../work";
 
 /** Where each column and each row of pixels has its centre, in cells of one level. */
@@ -7,12 +8,9 @@ export type Centres = { x: Float64Array; y: Float64Array };
 
 /** Gives each pixel the code of the cell under its centre. */
 export function* pickNearest(cells: Cells, { x, y }: Centres, coding: Coding): Work<Uint16Array> {
-  const [source, northward] = cells.bands;
-  const rowOf = (band: Uint16Array, row: number): Uint16Array =>
-    band.subarray(row * cells.width, (row + 1) * cells.width);
-  if (northward) {
-    yield* eachRow(cells, (row) => turnToSpeed(rowOf(source, row), rowOf(northward, row), coding));
-  }
+  yield* turnToSpeed(cells, coding);
+  const rowOf = (row: number): Uint16Array =>
+    cells.bands[0].subarray(row * cells.width, (row + 1) * cells.width);
 
   const width = x.length;
   const codes = new Uint16Array(width * y.length);
@@ -28,22 +26,12 @@ export function* pickNearest(cells: Cells, { x, y }: Centres, coding: Coding): W
     const sourceRow = Math.floor(y[row]) - cells.top;
     if (sourceRow < 0 || sourceRow >= cells.height) return;
     const start = row * width + firstPixel;
-    if (pixelPerCell) codes.set(rowOf(source, sourceRow), start);
-    else pickColumns(rowOf(source, sourceRow), columns, codes.subarray(start));
+    if (pixelPerCell) codes.set(rowOf(sourceRow), start);
+    else pickColumns(rowOf(sourceRow), columns, codes.subarray(start));
   });
   return codes;
 }
 
 function pickColumns(source: Uint16Array, columns: Int32Array, target: Uint16Array): void {
   for (let at = 0, count = columns.length; at < count; at++) target[at] = source[columns[at]];
-}
-
-/** Overwrites the eastward codes. */
-function turnToSpeed(eastward: Uint16Array, northward: Uint16Array, { offset }: Coding): void {
-  for (let at = 0, count = eastward.length; at < count; at++) {
-    if (!eastward[at]) continue;
-    const u = eastward[at] + offset;
-    const v = northward[at] + offset;
-    eastward[at] = Math.sqrt(u * u + v * v) - offset + 0.5;
-  }
 }

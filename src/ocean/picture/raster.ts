@@ -1,10 +1,10 @@
 import type { LayerId } from "../api/layers";
-import type { Cells } from "../grid/cells";
-import { codingOf, MISSING, type Coding } from "../grid/codes";
+import { codingOf, type Coding } from "../grid/codes";
 import { columnAt, rowAt } from "../grid/geometry";
 import type { Grid } from "../grid/open";
 import { readCells } from "../grid/read";
-import { eachRow, type Work } from "../work";
+import { hideOlder } from "../grid/shown";
+import type { Work } from "../work";
 import { pixelSize, rowLatitudes, type Frame } from "./lattice";
 import { magnify } from "./magnify";
 import { pickNearest, type Centres } from "./nearest";
@@ -69,18 +69,4 @@ function cellsUnder(
   const first = Math.max(0, Math.floor(centres[0] - reach));
   const last = Math.min(size - 1, Math.floor(centres[centres.length - 1] + reach));
   return [first, Math.max(0, last - first + 1)];
-}
-
-function* hideOlder(cells: Cells): Work<void> {
-  const {
-    ages,
-    width,
-    bands: [codes],
-  } = cells;
-  if (ages)
-    yield* eachRow(cells, (row) => hideOlderIn(codes, ages, row * width, (row + 1) * width));
-}
-
-function hideOlderIn(codes: Uint16Array, ages: Uint8Array, start: number, end: number): void {
-  for (let cell = start; cell < end; cell++) if (ages[cell]) codes[cell] = MISSING;
 }
