@@ -1,4 +1,4 @@
-import type { Screen } from "@/layers/drawing/types";
+import type { Screen } from "@/ocean/picture/frames";
 import { latitudeOf, mercatorY } from "@/ocean/mercator";
 import type { Bounds, Position } from "@/ocean/region";
 import type { Camera } from "./oceanMap";

@@ -25,11 +25,11 @@ const LIGHT = {
   warningSoft: "#FFEFD0",
   danger: "#B9221B",
   dangerSoft: "#FDE7E5",
-  sea: "#C9D3DB",
+  sea: "#B4BBC2",
   land: "#F3EFE4",
   coast: "#5E6670",
   landDetail: "#C4BCA8",
-  beyond: "#8D97A1",
+  beyond: "#7C858F",
 };
 
 export type Theme = typeof LIGHT;

@@ -1,11 +1,11 @@
 import type { Grid } from "@/ocean/grid/open";
-import { planFrames } from "@/ocean/picture/frames";
 import { paint } from "@/ocean/picture/paint";
 import { fitRange } from "@/ocean/picture/scale";
 import type { Summary } from "@/ocean/summary";
 import type { Work } from "@/ocean/work";
 import type { Choices } from "../choices";
 import type { Easel } from "./easel";
+import { framesFor } from "./framesFor";
 import { rasterOf, summaryOf } from "./reuse";
 import type { DrawnLayer, DrawnLayers, MapView } from "./types";
 
@@ -34,13 +34,16 @@ function* drawLayer(slot: Slot, request: Request): Work<DrawnLayer | null> {
   }
   const range = lockedRanges[layerId] ?? fitRange(layerId, sharingScale);
 
-  const frames = planFrames(grid, view.bounds, view.screen);
+  const frames = framesFor(grid, view);
   const pictures = yield* easels[slot].draw(
     frames,
     [grid.id, latestOnly, range],
     function* (frame, hole) {
       const raster = yield* rasterOf(grid, frame, latestOnly);
-      return yield* paint(raster, range, { hole, hatchGaps: slot === "overlay" });
+      return yield* paint(raster, range, {
+        hole,
+        hatchGaps: slot === "overlay" && frame === frames.detail,
+      });
     },
   );
   return { grid, range, summary: sharingScale[0], pictures };

@@ -1,10 +1,8 @@
 import type { Grid } from "@/ocean/grid/open";
+import type { Screen } from "@/ocean/picture/frames";
 import type { ColourRange } from "@/ocean/picture/scale";
 import type { Bounds } from "@/ocean/region";
 import type { Summary } from "@/ocean/summary";
-
-/** In points. */
-export type Screen = { width: number; height: number };
 
 export type MapView = { bounds: Bounds; screen: Screen };
 

@@ -3,11 +3,11 @@ import type { Grid } from "@/ocean/grid/open";
 import type { BreakLine } from "@/ocean/grid/types";
 import { breaksIn } from "@/ocean/lines";
 import { mercatorY } from "@/ocean/mercator";
-import { planFrames } from "@/ocean/picture/frames";
 import { pixelSize } from "@/ocean/picture/lattice";
 import { contains } from "@/ocean/region";
 import type { Work } from "@/ocean/work";
 import type { Choices } from "../choices";
+import { framesFor } from "./framesFor";
 import { rasterOf } from "./reuse";
 import type { MapView } from "./types";
 
@@ -17,7 +17,7 @@ export function* visibleBreaks(
   view: MapView,
   { breakStrength, latestOnly }: Pick<Choices, "breakStrength" | "latestOnly">,
 ): Work<BreakLine[]> {
-  const { detail: frame } = planFrames(grid, view.bounds, view.screen);
+  const { detail: frame } = framesFor(grid, view);
   if (!frame) return [];
   const lines = yield* breaksIn(grid, view.bounds, breakStrength);
   if (!latestOnly || !grid.hasAges) return lines;

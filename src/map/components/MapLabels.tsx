@@ -1,6 +1,6 @@
 import { memo, useCallback, type ReactNode } from "react";
 import { View } from "react-native";
-import type { Screen } from "@/layers/drawing/types";
+import type { Screen } from "@/ocean/picture/frames";
 import { useWork } from "@/layers/hooks/useWork";
 import type { Box } from "@/ocean/grid/box";
 import { useStore } from "@/platform/stores";
