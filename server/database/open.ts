@@ -1,9 +1,12 @@
 import Sqlite, { type Database } from "better-sqlite3";
-import { mkdirSync } from "node:fs";
+import { mkdirSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { MIGRATIONS } from "./migrations";
 
 export function openDatabase(dataDir: string): Database {
+  if (statSync(dataDir, { throwIfNoEntry: false })?.isFile()) {
+    throw new Error(`${dataDir} is a file: the data needs a folder`);
+  }
   mkdirSync(dataDir, { recursive: true });
   const database = new Sqlite(join(dataDir, "ocean.sqlite"), { timeout: 30_000 });
   database.pragma("journal_mode = WAL");

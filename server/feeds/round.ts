@@ -1,12 +1,12 @@
 import { rmSync } from "node:fs";
 import { join } from "node:path";
 import type { DataFolder } from "@server/dataFolder";
+import { lockFolder } from "@server/folderLock";
 import { hasHistory } from "@server/grids/days";
 import type { FeedClient } from "./client";
 import { fetchEarlier } from "./earlier";
 import { fetchLatest } from "./latest";
 import { feedName, type Feed } from "./list";
-import { takeFetchingLock } from "./lock";
 import { recordCheck } from "./status";
 import type { Visit } from "./visit";
 
@@ -22,7 +22,8 @@ export async function runRound(
     .toSorted((a, b) => urgency(b) - urgency(a))
     .map((feed) => createTurn({ data, feed, client, path, signal }));
 
-  const release = takeFetchingLock(data);
+  // Providers bar addresses that ask twice at once, so only one process fetches for a folder.
+  const release = lockFolder(data, "fetching", 0);
   try {
     for (const { visit, problems } of turns) {
       await fetchLatest(visit);
