@@ -1,3 +1,5 @@
+import expo from "jest-expo/jest-preset.js";
+
 const UNTRANSPILED = [
   "(jest-)?react-native",
   "@react-native",
@@ -11,8 +13,6 @@ const UNTRANSPILED = [
   "coordinate-format",
   "robust-predicates",
   "point-in-polygon-hao",
-  "fast-png",
-  "iobuffer",
 ];
 
 /** Phone code. The grid library and the server run under Vitest, which loads their ES modules. */
@@ -23,6 +23,7 @@ export default {
   testMatch: ["**/*.test.ts?(x)"],
   testPathIgnorePatterns: ["<rootDir>/tests/(ocean|server|e2e)/"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.ts"],
+  transform: { "\\.mjs$": expo.transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join("|")})`],
   moduleNameMapper: {
     "\\.grid$": "<rootDir>/tests/support/bundledAsset.ts",
@@ -30,4 +31,5 @@ export default {
     "^@(assets|tests)/(.*)$": "<rootDir>/$1/$2",
   },
   testTimeout: 60_000,
+  cacheDirectory: "<rootDir>/.expo/jest",
 };

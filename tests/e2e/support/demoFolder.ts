@@ -1,17 +1,19 @@
+import { rmSync } from "node:fs";
 import { resolve } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import type { Catalog } from "@/ocean/api/layers";
 import { serveCli } from "@tests/support/cli";
 
-/** Each test starts from a copy of this folder, so the demo ocean is made only once. */
+/** Each test starts from a copy of this folder, so the demo ocean is made once for a whole run. */
 export const DEMO_FOLDER = resolve(".expo/demo-data");
 
-async function isComplete(url) {
-  const [sst, chl] = await (await fetch(`${url}/layers`)).json();
-  const whole = ({ grids, history }) => grids.length === 2 && history.length >= 6;
-  return sst.grids.length === 0 || (whole(sst) && whole(chl));
+async function isComplete(url: string) {
+  const [sst, chl]: Catalog = await (await fetch(`${url}/layers`)).json();
+  return [sst, chl].every(({ grids, history }) => grids.length === 2 && history?.length === 6);
 }
 
 export default async function makeDemoFolder() {
+  rmSync(DEMO_FOLDER, { recursive: true, force: true });
   const server = await serveCli(DEMO_FOLDER);
   try {
     for (let waited = 0; !(await isComplete(server.url)); waited++) {

@@ -1,0 +1,41 @@
+import { act, renderHook } from "@testing-library/react-native";
+import { z } from "zod";
+import { getJson } from "@/api/client";
+import { useOffline } from "@/api/offline";
+
+const schema = z.object({ fine: z.boolean() });
+const answer = (status, body) => async () => ({
+  ok: status === 200,
+  status,
+  text: async () => body,
+});
+const untilAborted = (signal) =>
+  new Promise((_, reject) => signal.addEventListener("abort", reject));
+
+beforeEach(() => jest.useFakeTimers());
+
+it.each([
+  ["is gone", () => Promise.reject(new TypeError("Network request failed")), "unreachable"],
+  ["is silent for 15 s", (_, { signal }) => untilAborted(signal), "unreachable"],
+  [
+    "stalls in mid-reply",
+    async (_, { signal }) => ({ ok: true, text: () => untilAborted(signal) }),
+    "unreachable",
+  ],
+  ["refuses", answer(503, ""), "refused"],
+  ["is a Wi-Fi login page", answer(200, "<html>"), "unreadable"],
+  ["answers in another shape", answer(200, "{}"), "unreadable"],
+])("is offline when the server %s, until it answers again", async (_, server, failure) => {
+  const { result: offline } = renderHook(useOffline);
+  global.fetch = server;
+  await act(async () => {
+    const outcome = getJson("/layers", schema).catch((error) => error);
+    await jest.advanceTimersByTimeAsync(15_000);
+    expect(await outcome).toMatchObject({ failure });
+  });
+  expect(offline.current).toBe(true);
+
+  global.fetch = answer(200, '{"fine":true}');
+  await act(async () => expect(await getJson("/layers", schema)).toEqual({ fine: true }));
+  expect(offline.current).toBe(false);
+});

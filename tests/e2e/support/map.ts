@@ -1,0 +1,114 @@
+import type { Page } from "@playwright/test";
+import { decode } from "fast-png";
+import { openGrid } from "@/ocean/grid/open";
+import { colourTable } from "@/ocean/picture/palette";
+import { expect, sheet } from "./test";
+
+export const CENTRE = { x: 180, y: 320 };
+
+export const legend = (page: Page) => page.getByTestId("legend");
+
+/** Web Mercator, worked out here so that the app's own projection is checked too. */
+export function onScreen(camera, { lat, lon }) {
+  const world = 512 * 2 ** camera.zoom;
+  const northing = (degrees) => Math.log(Math.tan(Math.PI / 4 + (degrees * Math.PI) / 360));
+  return {
+    x: CENTRE.x + ((lon - camera.lon) / 360) * world,
+    y: CENTRE.y - ((northing(lat) - northing(camera.lat)) / (2 * Math.PI)) * world,
+  };
+}
+
+/** Opens the app again, which must have been opened once, with this remembered view. */
+export async function lookAt(page: Page, camera, path = "/") {
+  await page.evaluate((view) => localStorage.setItem("map-camera", JSON.stringify(view)), camera);
+  await page.goto(path);
+  await expect(legend(page).getByTestId("tick").first()).toBeVisible();
+}
+
+/** A function that gives the screen's red, green and blue at a point. */
+export async function readPixels(page: Page) {
+  const { data, width, channels } = decode(await page.screenshot());
+  return ({ x, y }) => {
+    const at = (Math.floor(y) * width + Math.floor(x)) * channels;
+    return [...data.subarray(at, at + 3)];
+  };
+}
+
+export const colourAt = async (page: Page, point = CENTRE) => (await readPixels(page))(point);
+
+export const apart = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
+
+export const numbersIn = (text) =>
+  text.match(/-?\d[\d,]*(\.\d+)?/g).map((n) => Number(n.replaceAll(",", "")));
+
+export async function legendRange(page: Page, layerId) {
+  const ticks = await page.getByTestId(`scale-${layerId}`).getByTestId("tick").allInnerTexts();
+  const values = ticks.flatMap(numbersIn);
+  return { min: values[0], max: values.at(-1) };
+}
+
+/** What a user would read for a colour from the legend; NaN for a colour that is not on it. */
+export function valueOfColour(layerId, { min, max }, colour) {
+  const distances = colourTable(layerId).map((each) => apart(each, colour));
+  const nearest = Math.min(...distances);
+  const share = nearest > 12 ? NaN : distances.indexOf(nearest) / (distances.length - 1);
+  return layerId === "chl" ? min * (max / min) ** share : min + (max - min) * share;
+}
+
+export async function valueOnMap(page: Page, layerId, point = CENTRE) {
+  return valueOfColour(layerId, await legendRange(page, layerId), await colourAt(page, point));
+}
+
+export const reading = (page: Page, key) => sheet(page).getByTestId(`reading-${key}`);
+
+export const probedValue = async (page: Page, key) =>
+  numbersIn(await reading(page, key).innerText())[0];
+
+export async function closeSheet(page: Page) {
+  await sheet(page)
+    .getByRole("button", { name: /^(Close|Cerrar)$/ })
+    .click();
+  await expect(sheet(page)).toHaveCount(0);
+}
+
+export async function openPicker(page: Page, tab) {
+  await page.getByRole("button", { name: "Layers" }).click();
+  await sheet(page).getByRole("radio", { name: tab, exact: true }).click();
+}
+
+export async function pickLayer(page: Page, name, { overlay = false } = {}) {
+  await openPicker(page, overlay ? "Overlay" : "Layer");
+  const row = sheet(page).getByRole(overlay ? "checkbox" : "radio", { name });
+  await row.click();
+  await expect(row).toContainText(/\d (km|nmi)/);
+  await closeSheet(page);
+}
+
+export async function typePosition(page: Page, text) {
+  await page.getByRole("button", { name: "Go to a position" }).click();
+  await page.getByLabel("Latitude and longitude").fill(text);
+  await page.keyboard.press("Enter");
+}
+
+export async function drag(page: Page, from, to, { release = true } = {}) {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(to.x, to.y, { steps: 8 });
+  if (release) await page.mouse.up();
+}
+
+export async function slide(page: Page, name, points) {
+  const handle = sheet(page).getByRole("slider", { name });
+  await handle.hover();
+  const { x, y, width, height } = await handle.boundingBox();
+  const from = { x: x + width / 2, y: y + height / 2 };
+  await drag(page, from, { ...from, x: from.x + points });
+}
+
+export async function publishedGrid(server, layerId, variant = "standard") {
+  const layers = await (await fetch(`${server.directUrl}/layers`)).json();
+  const { url } = layers
+    .find(({ id }) => id === layerId)
+    .grids.find((grid) => grid.variant === variant);
+  return openGrid(new Uint8Array(await (await fetch(server.directUrl + url)).arrayBuffer()));
+}

@@ -1,0 +1,124 @@
+import { purgeCache } from "@tests/support/expoFileSystem";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { router } from "expo-router";
+import { holdGrid } from "@/downloads/heldGrids";
+import { choose, lockRange } from "@/layers/choices";
+import { Legend } from "@/layers/components/Legend";
+import { LiveMap } from "@/map/components/LiveMap";
+import { revealBounds, revealPosition } from "@/map/reveal";
+import { collectionOf, pointAt, showShapes } from "@/map/shapes";
+import { stage } from "@/map/stage";
+import { startTranslations } from "@/preferences/language";
+import { madeGrid } from "@tests/support/madeGrid";
+import { createRecordingMap } from "@tests/support/recordingMap";
+
+jest.mock("expo-router", () => ({
+  router: { push: jest.fn(), canDismiss: () => false },
+  usePathname: () => "/",
+}));
+
+const PATIENT = { timeout: 20_000 };
+let recorder, onLongPress;
+const layerUrl = () => recorder.last("setLayer")[0]?.detail.url;
+
+async function change(action) {
+  const before = layerUrl();
+  await act(async () => action());
+  await waitFor(() => expect(layerUrl()).not.toBe(before), PATIENT);
+}
+
+beforeAll(() => {
+  startTranslations();
+  stage.screen = { width: 360, height: 640 };
+  holdGrid(
+    "sst",
+    madeGrid({ layerId: "sst" }, ({ lat }) => 20 + lat / 2),
+  );
+  holdGrid(
+    "chl-high",
+    madeGrid({ layerId: "chl", variant: "high" }, () => 0.2),
+  );
+});
+
+beforeEach(async () => {
+  choose({ base: "sst", overlay: "chl-high", opacity: 1, lockedRanges: {} });
+  [recorder, onLongPress] = [createRecordingMap(), jest.fn()];
+  render(
+    <>
+      <LiveMap map={recorder.map} onLongPress={onLongPress} />
+      <Legend />
+    </>,
+  );
+  await waitFor(() => expect(layerUrl()).toBeDefined(), PATIENT);
+});
+
+it("gives the map whole PNG files, under a new name whenever the picture changes", async () => {
+  await change(() => lockRange("sst", { min: 10, max: 30 }));
+  expect(layerUrl()).toMatch(/^file:\/\//);
+  expect(Buffer.from(await new File(layerUrl()).bytes()).toString("latin1")).toMatch(
+    /^.PNG.*IEND.{4}$/s,
+  );
+  expect(screen.getByTestId("scale-sst")).toHaveTextContent("10.015.020.025.030.0");
+});
+
+it("draws nothing again when the opacity moves", async () => {
+  const [pictures] = recorder.last("setOverlay");
+  recorder.calls.length = 0;
+  await act(async () => choose({ opacity: 0.4 }));
+  expect(recorder.calls.filter(([name]) => name !== "setShapes")).toEqual([
+    ["setOverlay", pictures, 0.4],
+  ]);
+});
+
+it("keeps few picture files, and draws again after the system empties the cache", async () => {
+  purgeCache();
+  for (let max = 25; max < 35; max++) await change(() => lockRange("sst", { min: 20, max }));
+  expect(new File(layerUrl()).exists).toBe(true);
+  const shown = recorder.calls.filter(([name, pictures]) => name === "setLayer" && pictures);
+  expect(shown.filter(([, { detail }]) => new File(detail.url).exists)).toHaveLength(2);
+});
+
+it("takes a layer that is not on the phone off the map and the legend", async () => {
+  await change(() => choose({ base: "sla" }));
+  expect(recorder.last("setLayer")).toEqual([null]);
+  expect(screen.queryByTestId("scale-sst")).toBeNull();
+  expect(screen.getByText("not downloaded")).toBeVisible();
+});
+
+it("selects a saved point within a thumb of the tap, and otherwise the water", async () => {
+  await act(async () =>
+    showShapes(
+      "points",
+      collectionOf({
+        geometry: pointAt({ lat: 9, lon: -85 }),
+        properties: { id: "a", name: "Bank A" },
+      }),
+    ),
+  );
+  recorder.tap({ lat: 9.1, lon: -85.1 });
+  expect(router.push.mock.lastCall[0].params).toEqual({ kind: "point", id: "a" });
+  recorder.tap({ lat: 8, lon: -85 });
+  expect(router.push.mock.lastCall[0].params).toEqual({ kind: "water", id: "8.0000,-85.0000" });
+});
+
+it("saves by long press only inside the region", () => {
+  recorder.longPress({ lat: 22, lon: -85 });
+  recorder.longPress({ lat: 8, lon: -85 });
+  expect(onLongPress.mock.calls).toEqual([[{ lat: 8, lon: -85 }]]);
+});
+
+it("moves the camera to what is off the screen, and zooms to fit an area", async () => {
+  await act(async () => revealPosition({ lat: 3, lon: -94 }));
+  await waitFor(
+    () =>
+      expect(recorder.last("moveTo")).toEqual([{ lat: expect.closeTo(3), lon: -94, zoom: 5.8 }]),
+    PATIENT,
+  );
+  await act(async () => revealBounds({ west: -85, south: 9, east: -84, north: 10 }));
+  const zoom = expect.closeTo(Math.log2((0.7 * 360 * 360) / 512));
+  await waitFor(
+    () => expect(recorder.last("moveTo")).toMatchObject([{ lon: -84.5, zoom }]),
+    PATIENT,
+  );
+});

@@ -1,0 +1,35 @@
+import { getStatusAsync, registerTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+import { refreshAlerts } from "@/alerts/refresh";
+import { refreshGrids } from "@/downloads/refresh";
+import { scheduleBackgroundTask } from "@/startup/backgroundTask";
+import { prepare } from "@/startup/prepare";
+
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+  getStatusAsync: jest.fn(),
+  registerTaskAsync: jest.fn(),
+}));
+jest.mock("@/alerts/refresh", () => ({ refreshAlerts: jest.fn() }));
+jest.mock("@/downloads/refresh", () => ({ refreshGrids: jest.fn() }));
+jest.mock("@/startup/prepare", () => ({ prepare: jest.fn() }));
+jest.mock("@/platform/logger");
+
+const [[name, runTask]] = defineTask.mock.calls;
+
+it("refreshes alerts and grids, but only once storage has opened", async () => {
+  prepare.mockRejectedValueOnce(new Error("disk full"));
+  expect(await runTask()).toBe(2);
+  expect(await runTask()).toBe(1);
+  expect([refreshAlerts.mock.calls.length, refreshGrids.mock.calls.length]).toEqual([1, 1]);
+});
+
+it("is scheduled only where the system runs background tasks", async () => {
+  getStatusAsync.mockResolvedValueOnce(1).mockResolvedValueOnce(2);
+  await scheduleBackgroundTask();
+  expect(registerTaskAsync).not.toHaveBeenCalled();
+  await scheduleBackgroundTask();
+  expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 180 });
+});
