@@ -39,7 +39,7 @@ test("a rule reads in Spanish with no signal, and leads to its species", async (
   await expect(sheet(page)).toContainText("Aún sin confirmar");
   await expect(sheet(page)).toContainText("Ley 489, artículo 76");
   await row(page, "Marlin azul").click();
-  await expect(sheet(page)).toContainText("Nombre local sin confirmar");
+  await expect(sheet(page)).toContainText("Nombre local en español sin confirmar");
   await expect(sheet(page)).toContainText("Meses de reproducciónSin registro");
 });
 

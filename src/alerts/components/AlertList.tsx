@@ -7,6 +7,7 @@ import { EmptyState } from "@/ui/EmptyState";
 import { Pending } from "@/ui/Pending";
 import { SheetList } from "@/ui/sheet/Sheet";
 import { useInboxState } from "../hooks/useInboxState";
+import { useManualCheck } from "../hooks/useManualCheck";
 import { alertsTable } from "../tables";
 import { AlertRow } from "./AlertRow";
 import { InboxToolbar } from "./InboxToolbar";
@@ -20,6 +21,7 @@ export function AlertList(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const state = useInboxState();
+  const check = useManualCheck();
   const { data, failed } = useRows(alertsTable);
   const alerts = useMemo(() => data && [...data].sort(newestFirst), [data]);
   const unreadIds = useMemo(() => new Set(state.unreadIds), [state.unreadIds]);
@@ -27,11 +29,13 @@ export function AlertList(): ReactNode {
   return (
     <SheetList
       data={alerts}
+      refreshing={check.status === "running"}
+      onRefresh={check.start}
       renderItem={({ item }) => <AlertRow alert={item} unread={unreadIds.has(item.id)} now={now} />}
       ListHeaderComponent={
         <>
           <PermissionBanner />
-          <InboxToolbar state={state} now={now} />
+          <InboxToolbar state={state} check={check} now={now} />
         </>
       }
       ListEmptyComponent={

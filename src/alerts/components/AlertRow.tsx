@@ -24,15 +24,14 @@ export const AlertRow = memo(function AlertRow({ alert, unread, now }: Props): R
       muted={ended}
       title={inLanguage(alert, language).title}
       subtitle={
-        <Text variant="detail">
-          {(ended || unread) && (
-            <Text variant="label" colour={ended ? "textMuted" : "accent"}>
-              {t(ended ? "alerts.ended" : "alerts.unread")}
-              {" · "}
-            </Text>
-          )}
-          {t(`alerts.types.${alert.type}`)} · {spellTime(alert.sentAt).replace(/ /g, "\u00A0")}
-        </Text>
+        <>
+          <Text variant="detail">
+            {unread && <Text variant="label" colour="accent">{`${t("alerts.unread")} · `}</Text>}
+            {ended && <Text variant="label" colour="textMuted">{`${t("alerts.ended")} · `}</Text>}
+            {t(`alerts.types.${alert.type}`)}
+          </Text>
+          <Text variant="detail">{spellTime(alert.sentAt)}</Text>
+        </>
       }
       onPress={() => router.push(`/inbox/${alert.id}`)}
     />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useOffline } from "@/api/offline";
@@ -8,34 +8,28 @@ import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import { useAlertTime } from "../hooks/useAlertTime";
+import type { ManualCheck } from "../hooks/useManualCheck";
 import { markRead } from "../inbox";
-import { refreshAlerts } from "../refresh";
 import type { InboxState } from "../tables";
 
-export function InboxToolbar({ state, now }: { state: InboxState; now: number }): ReactNode {
+type Props = { state: InboxState; check: ManualCheck; now: number };
+
+export function InboxToolbar({ state, check, now }: Props): ReactNode {
   const { t } = useTranslation();
   const spellTime = useAlertTime(now);
   const offline = useOffline();
-  const [check, setCheck] = useState<"idle" | "running" | "unsaved">("idle");
   const { checkedAt, unreadIds } = state;
   const lastCheck = checkedAt
     ? t("alerts.lastChecked", { time: spellTime(checkedAt) })
     : t("alerts.neverChecked");
-
-  function checkNow(): void {
-    setCheck("running");
-    refreshAlerts().then(
-      () => setCheck("idle"),
-      () => setCheck("unsaved"),
-    );
-  }
-
   return (
     <View style={styles.bar}>
       <View style={styles.status}>
-        <Text variant="detail">{check === "running" ? t("alerts.checking") : lastCheck}</Text>
+        <Text variant="detail">
+          {check.status === "running" ? t("alerts.checking") : lastCheck}
+        </Text>
         {offline && <Badge tone="warning" icon="cloud-offline" label={t("common.offline")} />}
-        {check === "unsaved" && <Notice tone="danger" text={t("common.saveFailed")} />}
+        {check.status === "unsaved" && <Notice tone="danger" text={t("common.saveFailed")} />}
       </View>
       {unreadIds.length > 0 && (
         <IconButton
@@ -49,8 +43,8 @@ export function InboxToolbar({ state, now }: { state: InboxState; now: number })
         icon="refresh"
         colour="accent"
         label={t("alerts.checkNow")}
-        disabled={check === "running"}
-        onPress={checkNow}
+        disabled={check.status === "running"}
+        onPress={check.start}
       />
     </View>
   );

@@ -5,10 +5,10 @@ export const regulations = defineStrings(
   {
     title: "Regulations",
     notSynced: "No regulations are stored yet. Connect once and they stay on the phone.",
-    removed: "This rule has been withdrawn.",
+    removed: "This rule is not on this phone. It may have been withdrawn.",
     unconfirmed: "Not yet confirmed",
     unconfirmedNotice: "Not yet confirmed. Check with the fishing authority before you rely on it.",
-    country: "Country",
+    noCountry: "Country not recorded",
     countries: COUNTRY_NAMES.en,
     effectiveFrom: "Effective date",
     relatedSpecies: "Related species",
@@ -16,11 +16,11 @@ export const regulations = defineStrings(
   {
     title: "Normativa",
     notSynced: "Aún no hay normas guardadas. Conéctese una vez y quedarán en el teléfono.",
-    removed: "Esta norma fue retirada.",
+    removed: "Esta norma no está en el teléfono. Puede que la hayan retirado.",
     unconfirmed: "Aún sin confirmar",
     unconfirmedNotice:
       "Aún sin confirmar. Consulte a la autoridad de pesca antes de guiarse por ella.",
-    country: "País",
+    noCountry: "País sin registro",
     countries: COUNTRY_NAMES.es,
     effectiveFrom: "Vigente desde",
     relatedSpecies: "Especies relacionadas",

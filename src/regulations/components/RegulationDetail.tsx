@@ -18,17 +18,17 @@ export function RegulationDetail({ regulation }: { regulation: Regulation }): Re
   const format = useFormat();
   const rule = inLanguage(regulation, format.language);
   const related = useSpeciesList().data?.filter(({ fish }) => rule.speciesIds.includes(fish.id));
+  const country = t(
+    rule.country ? `regulations.countries.${rule.country}` : "regulations.noCountry",
+  );
   const notRecorded = t("common.notRecorded");
   return (
-    <Sheet title={rule.topic}>
+    <Sheet title={rule.topic} subtitle={country}>
       <Text role="heading" aria-level={2} variant="title">
         {rule.title}
       </Text>
       <Text selectable>{rule.body}</Text>
       {!rule.confirmed && <Notice tone="warning" text={t("regulations.unconfirmedNotice")} />}
-      <Section title={t("regulations.country")}>
-        <Text>{rule.country ? t(`regulations.countries.${rule.country}`) : notRecorded}</Text>
-      </Section>
       <Section title={t("regulations.effectiveFrom")}>
         <Text>{rule.effectiveFrom ? format.date(rule.effectiveFrom, FULL_DATE) : notRecorded}</Text>
       </Section>

@@ -1,12 +1,11 @@
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useRows } from "@/platform/repository/hooks";
 import { useFormat } from "@/preferences/format";
 import { EmptyState } from "@/ui/EmptyState";
 import { Pending } from "@/ui/Pending";
-import { Section } from "@/ui/Section";
 import { SheetList } from "@/ui/sheet/Sheet";
+import { Text } from "@/ui/Text";
 import { useContentSync } from "../hooks/useContentSync";
 import { regulationsTable } from "../table";
 import { groupByTopic } from "../topics";
@@ -31,11 +30,20 @@ export function RegulationList(): ReactNode {
     <SheetList
       data={rows}
       renderItem={({ item: { rule, heading }, index }) => (
-        <View style={heading && index > 0 ? TOPIC_GAP : undefined}>
-          <Section rows title={heading}>
-            <RegulationRow rule={rule} />
-          </Section>
-        </View>
+        <>
+          {heading && (
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="title"
+              colour="accent"
+              style={index > 0 && TOPIC_GAP}
+            >
+              {heading}
+            </Text>
+          )}
+          <RegulationRow rule={rule} />
+        </>
       )}
       ListEmptyComponent={
         <EmptyState icon="document-text" text={t("regulations.notSynced")} action={retry} />

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import type { Species } from "@/ocean/api/content";
 import { inLanguage } from "@/ocean/api/records";
 import { useNow } from "@/platform/clock";
@@ -22,16 +21,17 @@ export function SpeciesDetail({ species }: { species: Species }): ReactNode {
   const fish = inLanguage(species, language);
   const otherName = inLanguage(species, language === "es" ? "en" : "es").commonName;
   const otherNameKey = language === "es" ? "species.englishName" : "species.spanishName";
+  const aboutNames = [
+    otherName !== fish.commonName && t(otherNameKey, { name: otherName }),
+    fish.localNameUnconfirmed && t("species.nameUnconfirmed"),
+  ].filter(Boolean);
   return (
     <Sheet title={fish.commonName} subtitle={fish.scientificName}>
       <SpeciesPicture fish={fish} size="large" />
       {isSpawning(fish, now) && (
         <Badge tone="warning" icon="egg" label={t("species.spawningSeason")} />
       )}
-      <View>
-        {otherName !== fish.commonName && <Text>{t(otherNameKey, { name: otherName })}</Text>}
-        {fish.localNameUnconfirmed && <Text variant="detail">{t("species.nameUnconfirmed")}</Text>}
-      </View>
+      {aboutNames.length > 0 && <Text variant="detail">{aboutNames.join("\n")}</Text>}
       <SpeciesSizes fish={fish} />
       <SpawningMonths fish={fish} />
       <Section title={t("species.methods")}>
