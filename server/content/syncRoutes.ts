@@ -2,10 +2,8 @@ import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { alertsQuerySchema, alertsReplySchema } from "@/ocean/api/alerts";
 import { contentReplySchema } from "@/ocean/api/content";
 import { syncQuerySchema } from "@/ocean/api/records";
+import { PHONE_CALL_RATE } from "./rate";
 import type { ContentStore } from "./store";
-
-// A mobile carrier puts thousands of phones behind one address.
-const config = { rateLimit: { max: 12_000, timeWindow: "1 minute" } };
 
 export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async (
   app,
@@ -28,7 +26,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async 
   app.get(
     "/content",
     {
-      config,
+      config: { rateLimit: PHONE_CALL_RATE },
       schema: {
         summary: "Species and regulations that changed since a cursor",
         querystring: syncQuerySchema,
@@ -51,7 +49,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async 
   app.get(
     "/alerts",
     {
-      config,
+      config: { rateLimit: PHONE_CALL_RATE },
       schema: {
         summary: "Alerts sent, edited or withdrawn since a cursor",
         querystring: alertsQuerySchema,

@@ -1,5 +1,6 @@
 import websocket from "@fastify/websocket";
 import type { FastifyPluginAsync } from "fastify";
+import { PHONE_CALL_RATE } from "@server/content/rate";
 import type { SocketPush } from "./socketPush";
 
 const MAX_MESSAGE_BYTES = 256;
@@ -18,9 +19,7 @@ export const pushRoutes: FastifyPluginAsync<{ push: SocketPush }> = async (app, 
     app.server.once("close", () => clearInterval(pings));
   });
 
-  app.get(
-    "/push",
-    { websocket: true, config: { rateLimit: { max: 12_000, timeWindow: "1 minute" } } },
-    (socket) => push.admit(socket),
+  app.get("/push", { websocket: true, config: { rateLimit: PHONE_CALL_RATE } }, (socket) =>
+    push.admit(socket),
   );
 };

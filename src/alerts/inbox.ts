@@ -2,6 +2,7 @@ import { hasEnded, type Alert, type AlertsReply } from "@/ocean/api/alerts";
 import { save } from "@/platform/repository/tables";
 import { createTurns } from "@/platform/turns";
 import { mirrorChanges } from "@/regulations/mirror";
+import { headlineChanges, readHeadlines } from "./headlines";
 import { alertsTable, inboxStateTable, readInboxState } from "./tables";
 
 export type News = { arrived: Alert[]; withdrawnIds: string[] };
@@ -9,7 +10,7 @@ export type News = { arrived: Alert[]; withdrawnIds: string[] };
 // Each change reads the inbox's state and writes it back.
 const inTurn = createTurns();
 
-const idsOf = (alerts: Alert[]): string[] => alerts.map(({ id }) => id);
+const idsOf = (alerts: { id: string }[]): string[] => alerts.map(({ id }) => id);
 
 function without(ids: string[], unwanted: string[]): string[] {
   const dropped = new Set(unwanted);
@@ -22,7 +23,9 @@ export function storeReply(reply: AlertsReply): Promise<News> {
   const now = Date.parse(reply.serverTime);
   return inTurn(async () => {
     const state = await readInboxState();
-    const heldIds = new Set(full || alerts.length > 0 ? idsOf(await alertsTable.all()) : []);
+    const quiet = !full && alerts.length + deleted.length + state.pushedIds.length === 0;
+    const held = quiet ? [] : await readHeadlines();
+    const heldIds = new Set(idsOf(held));
     const arrived = alerts.filter((alert) => !heldIds.has(alert.id) && !hasEnded(alert, now));
     // A reply repeats each pushed alert that still stands. One that it leaves out was withdrawn
     // while its push was on the way, or was lost when the server was restored.
@@ -31,6 +34,7 @@ export function storeReply(reply: AlertsReply): Promise<News> {
     const unreadIds = [...without(state.unreadIds, withdrawnIds), ...idsOf(arrived)];
     await save(
       ...mirrorChanges(alertsTable, { full, changed: alerts, deleted: withdrawnIds }),
+      ...headlineChanges(held, alerts, withdrawnIds),
       inboxStateTable.put([{ ...state, unreadIds, pushedIds: [], cursor, checkedAt: Date.now() }]),
     );
     // What was sent before the app was installed is not news.
@@ -40,22 +44,18 @@ export function storeReply(reply: AlertsReply): Promise<News> {
 
 export function storePushed(pushed: Alert[]): Promise<News> {
   return inTurn(async () => {
-    const unheld = new Map<string, Alert>();
-    for (const alert of pushed) {
-      if (!(await alertsTable.get(alert.id))) unheld.set(alert.id, alert);
-    }
-    const arrived = [...unheld.values()].filter(
-      (alert) => !hasEnded(alert, Date.parse(alert.sentAt)),
+    const [state, held] = [await readInboxState(), await readHeadlines()];
+    const byId = new Map(pushed.map((alert) => [alert.id, alert]));
+    held.forEach(({ id }) => byId.delete(id));
+    const unheld = [...byId.values()];
+    const arrived = unheld.filter((alert) => !hasEnded(alert, Date.parse(alert.sentAt)));
+    const unreadIds = [...state.unreadIds, ...idsOf(arrived)];
+    const pushedIds = [...state.pushedIds, ...idsOf(unheld)];
+    await save(
+      alertsTable.put(unheld),
+      ...headlineChanges(held, unheld, []),
+      inboxStateTable.put([{ ...state, unreadIds, pushedIds }]),
     );
-    if (unheld.size > 0) {
-      const state = await readInboxState();
-      const unreadIds = [...state.unreadIds, ...idsOf(arrived)];
-      const pushedIds = [...state.pushedIds, ...unheld.keys()];
-      await save(
-        alertsTable.put([...unheld.values()]),
-        inboxStateTable.put([{ ...state, unreadIds, pushedIds }]),
-      );
-    }
     return { arrived, withdrawnIds: [] };
   });
 }

@@ -24,5 +24,7 @@ export function refreshAlerts(): Promise<void> {
 
 export function receivePushed(alert: Alert): Promise<void> {
   pushed.push(alert);
-  return inTurn(async () => announce(await storePushed(pushed.splice(0))));
+  return inTurn(async () => {
+    if (pushed.length > 0) await announce(await storePushed(pushed.splice(0)));
+  });
 }

@@ -7,7 +7,7 @@ import type { Kind, Records } from "@server/content/store";
 import { IN_EDITOR_ZONE } from "../forms/controls";
 import type { Words } from "../words/en";
 
-type Summary = { id: string; title: string; detail: string; badge?: string; sentAt?: string };
+type Summary = { id: string; title: string; detail: string; badge?: string };
 
 function spellTime(instant: string, { dateLocale }: Words): string {
   return format(instant, "d MMM yyyy, HH:mm", { ...IN_EDITOR_ZONE, locale: dateLocale });
@@ -29,7 +29,6 @@ export function summarise(published: Records[Kind], words: Words): Summary {
     title: record.title,
     detail: `${words.alertTypes[record.type]} · ${spellTime(record.sentAt, words)}`,
     badge: hasEnded(record, Date.now()) ? words.ended : undefined,
-    sentAt: record.sentAt,
   };
 }
 

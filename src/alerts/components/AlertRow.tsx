@@ -1,15 +1,16 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { hasEnded, type Alert } from "@/ocean/api/alerts";
+import { hasEnded } from "@/ocean/api/alerts";
 import { inLanguage } from "@/ocean/api/records";
 import { useFormat } from "@/preferences/format";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import type { Headline } from "../headlines";
 import { useAlertTime } from "../hooks/useAlertTime";
 import { TYPE_LOOKS } from "../typeLooks";
 
-type Props = { alert: Alert; unread: boolean; now: number };
+type Props = { alert: Headline; unread: boolean; now: number };
 
 export const AlertRow = memo(function AlertRow({ alert, unread, now }: Props): ReactNode {
   const { t } = useTranslation();

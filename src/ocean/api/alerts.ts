@@ -41,6 +41,6 @@ export type Alert = z.infer<typeof alertSchema>;
 export type AlertsReply = z.infer<typeof alertsReplySchema>;
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
-export function hasEnded({ validTo }: Alert, now: number): boolean {
+export function hasEnded({ validTo }: Pick<Alert, "validTo">, now: number): boolean {
   return validTo !== null && Date.parse(validTo) < now;
 }

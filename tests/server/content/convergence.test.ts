@@ -3,6 +3,7 @@ import fc from "fast-check";
 import Fastify from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { expect, it, vi } from "vitest";
+import { readHeadlines } from "@/alerts/headlines";
 import { markRead } from "@/alerts/inbox";
 import { receivePushed, refreshAlerts } from "@/alerts/refresh";
 import { readInboxState } from "@/alerts/tables";
@@ -52,7 +53,7 @@ function startWorld() {
 
   const pick = (items, n) => items[n % items.length];
   const draft = (kind, n) =>
-    publisher.inputs[kind].parse({ ...DRAFTS[kind], body: `${n}`, notes: `${n}` });
+    publisher.inputs[kind].parse({ ...DRAFTS[kind], title: `${n}`, notes: `${n}` });
   const stored = () => Promise.all([...KINDS, "sync_state" as const].map(phone.all));
   const ifAny = (act) => (kind, n) => {
     const record = pick(publisher.store.list(kind), n);
@@ -75,6 +76,8 @@ function startWorld() {
       for (const kind of KINDS) {
         expect(new Set(await phone.all(kind))).toEqual(new Set(publisher.store.list(kind)));
       }
+      const listed = (alerts) => alerts.map(({ id, title }) => id + title).sort();
+      expect(listed(await readHeadlines())).toEqual(listed(publisher.store.list("alerts")));
       const { unreadIds } = await readInboxState();
       expect(unreadIds).toEqual(
         [...new Set(unreadIds)].filter((id) => publisher.store.find("alerts", id)),
