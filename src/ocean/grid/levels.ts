@@ -68,7 +68,11 @@ export function stripsOf(level: Level, rect: CellRect): CellRect[] {
 }
 
 /** The finest level that holds this many source cells in no more than `budget` of its own. */
-export function finestLevelWithin(levels: Level[], sourceCells: number, budget: number): Level {
+export function finestLevelWithin<L extends Pick<Level, "factor">>(
+  levels: L[],
+  sourceCells: number,
+  budget: number,
+): L {
   return (
     levels.find(({ factor }) => sourceCells / factor ** 2 <= budget) ?? levels[levels.length - 1]
   );

@@ -2,6 +2,7 @@ import { areaOf, clip, sizeOf, type Box, type Size } from "../grid/box";
 import { boundsOf } from "../grid/geometry";
 import { finestLevelWithin } from "../grid/levels";
 import type { Grid } from "../grid/open";
+import type { Geometry } from "../grid/types";
 import type { Bounds } from "../region";
 import { frameOf, onLattice, snapOutward, type Frame } from "./lattice";
 
@@ -23,7 +24,7 @@ const CELLS_PER_SCREEN_POINT = 2.1;
 const MAX_CELLS = 2_000_000;
 /** An interpolated pixel costs about this many copied ones. */
 const MAGNIFIED_PIXEL_COST = 2.5;
-const SMALLEST_MAGNIFIED_POINTS = 1.5;
+export const SMALLEST_MAGNIFIED_POINTS = 1.5;
 const BACKDROP_SIDE = 256;
 const SNAP_PIXELS = 32;
 
@@ -38,7 +39,12 @@ export function planFrames(grid: Grid, view: Bounds, screen: Screen): Frames {
 }
 
 /** What is drawn: cells, their overviews, where they end, and the backdrop's pixel in cells. */
-export type Canvas = Pick<Grid, "geometry" | "levels"> & { extent: Bounds; coarse: Size };
+export type Canvas = {
+  geometry: Geometry;
+  levels: { factor: number }[];
+  extent: Bounds;
+  coarse: Size;
+};
 
 export function planOn(
   { geometry, levels, extent, coarse }: Canvas,
@@ -85,7 +91,11 @@ function backdropPixel({ levels, geometry }: Grid): Size {
 
 /** The power of two at or above this share of a cell, and at most a whole cell. */
 function magnifiedSide(cells: number): number {
-  return Math.min(1, 2 ** Math.ceil(Math.log2(cells)));
+  return Math.min(1, powerOfTwoFrom(cells));
+}
+
+export function powerOfTwoFrom(least: number): number {
+  return 2 ** Math.ceil(Math.log2(least));
 }
 
 function withMargin(box: Box): Box {

@@ -5,7 +5,13 @@ import { latitudeOf, mercatorY } from "../mercator";
 import type { Bounds } from "../region";
 
 /** Pixels spaced evenly in Web Mercator. `bounds` are the outer pixels' outer edges. */
-export type Frame = { bounds: Bounds; width: number; height: number };
+export type Frame = {
+  bounds: Bounds;
+  width: number;
+  height: number;
+  /** Its pixels are so small on screen that one interpolated value can serve two by two. */
+  dense?: boolean;
+};
 
 /**
  * A grid's lattice starts at its north-west corner. A unit of x is one column. A unit of y is, in

@@ -1,6 +1,8 @@
 import type { LayerId } from "../api/layers";
+import type { Size } from "../grid/box";
 import { codingOf, type Coding } from "../grid/codes";
 import { columnAt, rowAt } from "../grid/geometry";
+import type { Level } from "../grid/levels";
 import type { Grid } from "../grid/open";
 import { readCells } from "../grid/read";
 import { hideOlder } from "../grid/shown";
@@ -29,18 +31,16 @@ export function* rasterize(
     geometry,
     info: { layerId },
   } = grid;
-  const degrees = pixelSize(frame);
-  const cellsAcross = degrees.x / geometry.cellWidth;
-  const cellsDown = degrees.y / geometry.cellHeight;
-  const reach = Math.sqrt(cellsAcross * cellsDown) * OVERVIEW_STRETCH;
-  const level = grid.levels.findLast(({ factor }) => factor <= reach) ?? grid.levels[0];
+  const { x: cellsAcross, y: cellsDown } = cellsPerPixel(grid, frame);
+  const level = levelFor(grid, frame);
+  const magnified = level.factor === 1 && Math.min(cellsAcross, cellsDown) < MAGNIFY_BELOW;
+  if (magnified && frame.dense) return yield* rasterizeDoubled(grid, frame, latestOnly);
 
   const firstColumn = columnAt(geometry, frame.bounds.west);
   const x = new Float64Array(frame.width).map(
     (_, column) => (firstColumn + (column + 0.5) * cellsAcross) / level.factor,
   );
   const y = rowLatitudes(frame).map((lat) => rowAt(geometry, lat) / level.factor);
-  const magnified = level.factor === 1 && Math.min(cellsAcross, cellsDown) < MAGNIFY_BELOW;
   const [left, width] = cellsUnder(x, level.width, magnified);
   const [top, height] = cellsUnder(y, level.height, magnified);
 
@@ -57,6 +57,27 @@ export function* rasterize(
   }
   const coding = codingOf(layerId, MAGNIFIED_CODES_PER_STEP);
   return { frame, layerId, coding, codes: yield* magnify(cells, centres, grid.coding, coding) };
+}
+
+function* rasterizeDoubled(grid: Grid, frame: Frame, latestOnly: boolean): Work<Raster> {
+  const half = { width: Math.ceil(frame.width / 2), height: Math.ceil(frame.height / 2) };
+  const raster = yield* rasterize(grid, { bounds: frame.bounds, ...half }, { latestOnly });
+  const pixels = { left: 0, top: 0, ...half, bands: [raster.codes], ages: null };
+  const halves = (count: number): Float64Array => new Float64Array(count).map((_, at) => at / 2);
+  const centres = { x: halves(frame.width), y: halves(frame.height) };
+  return { ...raster, frame, codes: yield* pickNearest(pixels, centres, raster.coding) };
+}
+
+/** The level that a frame's pixels are read from. */
+export function levelFor(grid: Grid, frame: Frame): Level {
+  const { x, y } = cellsPerPixel(grid, frame);
+  const reach = Math.sqrt(x * y) * OVERVIEW_STRETCH;
+  return grid.levels.findLast(({ factor }) => factor <= reach) ?? grid.levels[0];
+}
+
+function cellsPerPixel({ geometry }: Grid, frame: Frame): Size {
+  const { x, y } = pixelSize(frame);
+  return { x: x / geometry.cellWidth, y: y / geometry.cellHeight };
 }
 
 /** Along one axis, the cells that these pixel centres need, of those that the level has. */

@@ -22,6 +22,7 @@ function flatGrid(bounds: Bounds, cellWidth: number, cellHeight = cellWidth) {
 const sharp = flatGrid(REGION, 0.01);
 const oblong = flatGrid(REGION, 0.075, 0.04);
 const coarse = flatGrid(REGION, 0.5);
+const scene = flatGrid(OPEN_SEA, 0.0075);
 const anyView = fc
   .tuple(fc.nat(1900), fc.nat(1950), fc.nat(100))
   .map(([lat, lon, zoom]) =>
@@ -33,7 +34,9 @@ describe.each([
   ["1 km cells", (view) => planFrames(sharp, view, PHONE)],
   ["oblong cells", (view) => planFrames(oblong, view, PHONE)],
   ["0.5° cells", (view) => planFrames(coarse, view, PHONE)],
-  ["the region", (view) => planRegionFrames(view, PHONE)],
+  ["the region", (view) => planRegionFrames(view, PHONE, [])],
+  ["the region with grids", (view) => planRegionFrames(view, PHONE, [coarse, sharp, oblong])],
+  ["the region with a small scene", (view) => planRegionFrames(view, PHONE, [scene])],
 ])("any view of %s", (_, plan) => {
   test("is covered by a detail frame of bounded size", () => {
     const property = fc.property(anyView, (view) => {
