@@ -5,7 +5,7 @@ export type ContentLanguage = z.infer<typeof contentLanguageSchema>;
 
 /** What the server adds to everything an editor publishes. `updatedAt` is also its version. */
 export const recordSchema = z.object({ id: z.string(), updatedAt: z.iso.datetime() });
-export type PublishedRecord = z.infer<typeof recordSchema>;
+type PublishedRecord = z.infer<typeof recordSchema>;
 
 /** A record as an editor writes it. */
 export type Draft<T> = Omit<T, keyof PublishedRecord | "sentAt">;
@@ -19,7 +19,7 @@ export const syncReplySchema = z.object({
   full: z.boolean().describe("A whole snapshot, which replaces what the caller holds"),
 });
 
-export type Translated = { translation: Record<string, string | string[] | null> | null };
+type Translated = { translation: Record<string, string | string[] | null> | null };
 
 /** Each text comes from the translation if that is in `language` and has it. */
 export function inLanguage<T extends Translated>(record: T, language: ContentLanguage): T {
