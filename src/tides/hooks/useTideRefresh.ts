@@ -3,7 +3,7 @@ import { log } from "@/platform/logger";
 import { onConnectionChange } from "@/platform/network";
 import { refreshTides } from "../refresh";
 
-export type TideRefresh = { loading: boolean; retry(): void };
+type TideRefresh = { loading: boolean; retry(): void };
 
 /** Refreshes when the screen opens, and when `wanted` or the connection changes. */
 export function useTideRefresh(wanted = ""): TideRefresh {
