@@ -15,6 +15,10 @@ export default defineConfig({
     timezoneId: "America/Costa_Rica",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Whatever a page asks for, no test can reach another host.
+      args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1", "--no-proxy-server"],
+    },
   },
 });

@@ -30,7 +30,7 @@ export const test = base.extend<Fixtures>({
   page: async ({ page }, provide) => {
     const faults = [];
     page.on("pageerror", (error) => faults.push(error.stack ?? error.message));
-    page.on("request", (request) => {
+    page.context().on("request", (request) => {
       const { protocol, hostname } = new URL(request.url());
       if (protocol.startsWith("http") && hostname !== "127.0.0.1") faults.push(request.url());
     });
