@@ -1,18 +1,36 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { Grid } from "@/ocean/grid/open";
 import { LAYERS } from "@/ocean/layers";
+import type { Bounds } from "@/ocean/region";
 import { useFormat } from "@/preferences/format";
+import { Pending } from "@/ui/Pending";
 import { Section } from "@/ui/Section";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { Text } from "@/ui/Text";
 import { choose, useChoices } from "../choices";
 import { useDrawnScales } from "../drawn";
 import { useGridWords } from "../hooks/useGridWords";
+import { useSummary } from "../hooks/useSummary";
 
-export function CloudControls(): ReactNode {
+function ShareSeen({ grid, bounds }: { grid: Grid; bounds: Bounds }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const words = useGridWords();
+  const name = useGridWords().name(grid);
+  const summary = useSummary(grid, bounds);
+  if (!summary) return <Pending />;
+  const latest = format.percent(summary.shareLatest);
+  const earlier = format.percent(summary.shareWithData - summary.shareLatest);
+  return (
+    <Text>
+      {t("layers.seen", { name, latest, date: format.date(grid.info.dataDate!) })}
+      {earlier !== format.percent(0) && ` ${t("layers.seenEarlier", { earlier })}`}
+    </Text>
+  );
+}
+
+export function CloudControls({ bounds }: { bounds: Bounds }): ReactNode {
+  const { t } = useTranslation();
   const { latestOnly } = useChoices();
   const layers = useDrawnScales()
     .flat()
@@ -20,16 +38,8 @@ export function CloudControls(): ReactNode {
   if (layers.length === 0 && !latestOnly) return null;
   return (
     <Section title={t("layers.clouds")}>
-      {layers.map(({ grid, summary: { shareLatest, shareWithData } }) => (
-        <Text key={grid.id}>
-          {t("layers.seen", {
-            name: words.name(grid),
-            latest: format.percent(shareLatest),
-            date: format.date(grid.info.dataDate!),
-          })}
-          {shareWithData - shareLatest >= 0.005 &&
-            ` ${t("layers.seenEarlier", { earlier: format.percent(shareWithData - shareLatest) })}`}
-        </Text>
+      {layers.map(({ grid }) => (
+        <ShareSeen key={grid.id} grid={grid} bounds={bounds} />
       ))}
       <SwitchRow
         icon="cloudy"

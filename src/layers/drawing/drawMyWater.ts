@@ -24,17 +24,18 @@ export function* drawMyWater({
 }: Request): Work<LayerPictures | null> {
   if (wanted.length === 0) return null;
   const inputs = [latestOnly, wanted.map(({ grids, range }) => [grids.map(({ id }) => id), range])];
-  return yield* easel.draw(
-    planRegionFrames(view.bounds, view.screen),
-    inputs,
-    function* (frame, hole) {
-      const conditions: WaterCondition[] = [];
-      for (const { grids, range } of wanted) {
-        const rasters: Raster[] = [];
-        for (const grid of grids) rasters.push(yield* rasterOf(grid, frame, latestOnly));
-        conditions.push({ rasters, range });
-      }
-      return yield* paintMyWater(frame, conditions, { hole });
-    },
+  const frames = planRegionFrames(
+    view.bounds,
+    view.screen,
+    wanted.flatMap(({ grids }) => grids),
   );
+  return yield* easel.draw(frames, inputs, function* (frame, hole) {
+    const conditions: WaterCondition[] = [];
+    for (const { grids, range } of wanted) {
+      const rasters: Raster[] = [];
+      for (const grid of grids) rasters.push(yield* rasterOf(grid, frame, latestOnly));
+      conditions.push({ rasters, range });
+    }
+    return yield* paintMyWater(frame, conditions, { hole });
+  });
 }

@@ -1,38 +1,27 @@
-import { useCallback, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useHeldGrids, type HeldGrids } from "@/downloads/heldGrids";
+import { useHeldGrids } from "@/downloads/heldGrids";
 import { GRID_KEYS, type GridKey } from "@/downloads/keys";
 import { useChoices } from "@/layers/choices";
-import { summaryOf } from "@/layers/drawing/reuse";
 import { useGridWords } from "@/layers/hooks/useGridWords";
-import { useWork } from "@/layers/hooks/useWork";
+import { useSummary } from "@/layers/hooks/useSummary";
 import { useUncoveredBounds } from "@/map/stage";
 import type { Grid } from "@/ocean/grid/open";
-import type { Bounds } from "@/ocean/region";
-import type { Summary } from "@/ocean/summary";
-import type { Work } from "@/ocean/work";
 import { useFormat } from "@/preferences/format";
 import { Badge } from "@/ui/Badge";
 import { Pending } from "@/ui/Pending";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 
-type Area = { name: GridKey; grid: Grid; summary: Summary };
-
-function* summarizeAll(grids: HeldGrids, bounds: Bounds, latestOnly: boolean): Work<Area[]> {
-  const areas: Area[] = [];
-  for (const name of GRID_KEYS) {
-    const grid = grids[name];
-    if (grid) areas.push({ name, grid, summary: yield* summaryOf(grid, bounds, latestOnly) });
-  }
-  return areas;
-}
-
-function AreaRow({ name, grid, summary: { values, shareWithData } }: Area): ReactNode {
+function AreaRow({ name, grid }: { name: GridKey; grid: Grid }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useGridWords();
+  const summary = useSummary(grid, useUncoveredBounds(), useChoices().latestOnly);
+  if (!summary) return <Pending />;
+
+  const { values, shareWithData } = summary;
   const notes = [
     t("layers.withData", { share: format.percent(shareWithData) }),
     name === "bathy" ? t("common.notForNavigation") : words.origin(grid),
@@ -60,21 +49,15 @@ function AreaRow({ name, grid, summary: { values, shareWithData } }: Area): Reac
 export function AreaValues(): ReactNode {
   const { t } = useTranslation();
   const grids = useHeldGrids();
-  const bounds = useUncoveredBounds();
-  const { latestOnly } = useChoices();
-  const areas = useWork(
-    useCallback(() => summarizeAll(grids, bounds, latestOnly), [grids, bounds, latestOnly]),
-  );
-  if (!areas) return <Pending />;
   return (
     <View>
-      {areas.some(({ grid }) => grid.info.simulated) && (
+      {Object.values(grids).some(({ info }) => info.simulated) && (
         <Badge tone="warning" label={t("common.simulated")} />
       )}
       <Section rows>
-        {areas.map((area) => (
-          <AreaRow key={area.name} {...area} />
-        ))}
+        {GRID_KEYS.map(
+          (name) => grids[name] && <AreaRow key={grids[name].id} name={name} grid={grids[name]} />,
+        )}
       </Section>
     </View>
   );
