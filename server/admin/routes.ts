@@ -3,6 +3,7 @@ import formBody from "@fastify/formbody";
 import type { Database } from "better-sqlite3";
 import type { FastifyPluginAsync } from "fastify";
 import type { Publisher } from "@server/content/publisher";
+import { guardPages } from "@server/http/pageHeaders";
 import { EditorGate } from "./gate";
 import { pageRoutes } from "./pages/routes";
 import { scriptRoutes } from "./scriptRoutes";
@@ -17,6 +18,7 @@ type AdminOptions = { publisher: Publisher; secret: string; database: Database }
 
 export const adminRoutes: FastifyPluginAsync<AdminOptions> = async (app, options) => {
   const { publisher, secret, database } = options;
+  await guardPages(app);
   await app.register(cookie);
   await app.register(formBody);
   app.addHook("onRequest", async (_, reply) => {

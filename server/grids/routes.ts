@@ -11,8 +11,8 @@ import { forgetLostFiles, isChecksum } from "./files";
 const LARGE_READS = { highWaterMark: 256 * 1024 };
 const FOR_EVER = { maxAge: "1y", immutable: true };
 
-// A resume counts a grid's own bytes, and the headers that guard pages only slow a download.
-const AS_STORED = { compress: false, helmet: false } as const;
+// A resume counts a grid's own bytes.
+const AS_STORED = { compress: false } as const;
 
 export const gridRoutes: Routes = async (app, { data }) => {
   forgetLostFiles(data);

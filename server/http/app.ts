@@ -1,6 +1,5 @@
 import compress from "@fastify/compress";
 import etag from "@fastify/etag";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import Fastify, { type FastifyInstance } from "fastify";
@@ -36,8 +35,6 @@ export async function createApp(options: ServerOptions): Promise<FastifyInstance
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
 
-  // The admin page sets its own content policy, and HSTS is for the proxy that holds the certificate.
-  await app.register(helmet, { contentSecurityPolicy: false, strictTransportSecurity: false });
   await app.register(rateLimit, { global: false });
   await app.register(etag, { weak: true });
   await app.register(compress, { customTypes: /^application\/json/, globalDecompression: false });

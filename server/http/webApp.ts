@@ -2,10 +2,12 @@ import fastifyStatic from "@fastify/static";
 import type { FastifyPluginAsync } from "fastify";
 import { SERVER_PATHS } from "@/ocean/api/paths";
 import { packagePath } from "@server/paths";
+import { guardPages } from "./pageHeaders";
 
 const CONTENT_HASH = /[0-9a-f]{32}[^/\\]*$/;
 
 export const webApp: FastifyPluginAsync = async (app) => {
+  await guardPages(app);
   await app.register(fastifyStatic, {
     root: packagePath("dist/web"),
     preCompressed: true,
