@@ -18,8 +18,9 @@ export type Label = {
 // Labels are views that move with every frame of a pan, so there are few of them.
 const MOST = { point: 12, town: 8, depth: 5 };
 const MOST_TRIED = 60;
-const LETTER_WIDTH = 8.5;
-const BREATHING_ROOM = 16;
+const LETTER_WIDTH = 8.2;
+const BREATHING_ROOM = 12;
+const HALF_HEIGHT = 12;
 const DEPTH_LABELS_FROM_ZOOM = 5.5;
 const DEPTH_LABELS_APART = 220;
 
@@ -30,8 +31,8 @@ function boxOf(view: RestingView, { text, position, side }: Label): Box {
   return {
     left: left - 4,
     right: left + width + 4,
-    top: y - BREATHING_ROOM,
-    bottom: y + BREATHING_ROOM,
+    top: y - HALF_HEIGHT,
+    bottom: y + HALF_HEIGHT,
   };
 }
 

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { listenForAlerts } from "@/alerts/listen";
 import { refreshAlerts } from "@/alerts/refresh";
-import { setOffline } from "@/api/offline";
+import { setOffline, useOffline } from "@/api/offline";
 import { refreshGrids } from "@/downloads/refresh";
 import { followBoatIfAllowed } from "@/map/boat";
 import { log } from "@/platform/logger";
@@ -12,6 +12,7 @@ import { refreshTides } from "@/tides/refresh";
 import { scheduleBackgroundTask } from "./backgroundTask";
 
 const WHILE_OPEN_MS = 30 * 60_000;
+const WHILE_OFFLINE_MS = 2 * 60_000;
 
 const REFRESHES = [
   refreshGrids,
@@ -26,21 +27,25 @@ function refreshEverything(): void {
   for (const refresh of REFRESHES) refresh().catch((error) => log.error(refresh.name, error));
 }
 
+function refreshIfOpen(): void {
+  if (AppState.currentState === "active") refreshEverything();
+}
+
 /** Asks for news at each opening, when the network changes, and now and then while open. */
 export function useRefreshing(): void {
+  const offline = useOffline();
   useEffect(() => listenForAlerts(), []);
   useEffect(() => {
-    const refreshIfOpen = (): void => {
-      if (AppState.currentState === "active") refreshEverything();
-    };
+    const timer = setInterval(refreshIfOpen, offline ? WHILE_OFFLINE_MS : WHILE_OPEN_MS);
+    return () => clearInterval(timer);
+  }, [offline]);
+  useEffect(() => {
     refreshEverything();
-    const timer = setInterval(refreshIfOpen, WHILE_OPEN_MS);
     const appState = AppState.addEventListener("change", refreshIfOpen);
     const stopWatching = onConnectionChange((connection) =>
       connection === "none" ? setOffline(true) : refreshEverything(),
     );
     return () => {
-      clearInterval(timer);
       appState.remove();
       stopWatching();
     };

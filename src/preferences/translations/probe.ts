@@ -38,7 +38,7 @@ export const probe = defineStrings(
     course: "{{distance}} al {{bearing}} V",
     fromBoat: "Desde usted: {{course}}",
     fromHere: "Desde aquí: {{course}}",
-    water: { blue: "agua azul", mixed: "agua verde azulada", green: "agua verde" },
+    water: { blue: "agua azul", mixed: "agua verdosa", green: "agua verde" },
     save: "Guardar punto",
     saveThis: "Guardar este lugar",
     breakOf: { sst: "Frente de temperatura", chl: "Frente de color" },

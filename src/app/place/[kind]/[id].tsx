@@ -10,5 +10,8 @@ export default function PlaceRoute(): ReactNode {
   const position = selectedPosition(id);
   if (!position) return <Redirect href="/go-to" />;
   const save = (): void => router.push({ pathname: "/points/edit", params: position });
-  return <ProbeSheet kind={kind} position={position} onSave={save} />;
+  // A break's size is at the top of the sheet, so the key sends a scrolled sheet back there.
+  return (
+    <ProbeSheet key={kind === "water" ? kind : id} kind={kind} position={position} onSave={save} />
+  );
 }
