@@ -1,6 +1,6 @@
 import { MISSING } from "./grid/codes";
 import { columnAt, rowAt } from "./grid/geometry";
-import { stripsOf, type CellRect } from "./grid/levels";
+import { cutAtTileRows, type CellRect } from "./grid/levels";
 import type { Grid } from "./grid/open";
 import { readCells } from "./grid/read";
 import { hideOlder, turnToSpeed } from "./grid/shown";
@@ -16,7 +16,7 @@ export type Census = { seen: number; latest: number; values: Statistics };
 
 /**
  * Counts each source cell whose centre is at sea within the bounds, which must lie on the grid. It
- * holds one strip of tiles at a time. Null when no such cell has data.
+ * holds one row of tiles at a time. Null when no such cell has data.
  */
 export function* countEveryCell(
   grid: Grid,
@@ -31,14 +31,14 @@ export function* countEveryCell(
   let water = 0;
   let older = 0;
 
-  for (const strip of stripsOf(source, rect)) {
-    const cells = yield* readCells(grid, source, strip, peekTile);
+  for (const piece of cutAtTileRows(source, rect)) {
+    const cells = yield* readCells(grid, source, piece, peekTile);
     if (latestOnly) yield* hideOlder(cells);
     yield* turnToSpeed(cells, grid.coding);
     const ages = latestOnly ? null : cells.ages;
-    yield* eachRow(strip, (row) => {
-      const first = row * strip.width;
-      const lat = north - (strip.top + row + 0.5) * cellHeight;
+    yield* eachRow(piece, (row) => {
+      const first = row * piece.width;
+      const lat = north - (piece.top + row + 0.5) * cellHeight;
       for (const { start, end } of waterRuns(columns, lat)) {
         countCodes(histogram, cells.bands[0].subarray(first + start, first + end));
         if (ages) older += countOlder(ages.subarray(first + start, first + end));

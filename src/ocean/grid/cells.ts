@@ -1,11 +1,12 @@
-import type { CellRect } from "./levels";
+import { STRIP_ROWS, type CellRect } from "./levels";
 
 /** A block of cells as codes, row by row. `ages` is null when every cell is of the grid's date. */
 export type Cells = CellRect & { bands: Uint16Array[]; ages: Uint8Array | null };
 
 export function emptyCells(rect: CellRect, bandCount: number, withAges: boolean): Cells {
   const { left, top, width, height } = rect;
-  const bands = Array.from({ length: bandCount }, () => new Uint16Array(width * height));
+  const bands: Uint16Array[] = [];
+  while (bands.length < bandCount) bands.push(new Uint16Array(width * height));
   return {
     left,
     top,
@@ -33,4 +34,15 @@ export function copyCells(from: Cells, to: Cells): void {
 
   from.bands.forEach((band, index) => copyPlane(band, to.bands[index]));
   if (from.ages && to.ages) copyPlane(from.ages, to.ages);
+}
+
+export function cutStrips<Plane extends Uint8Array | Uint16Array>(
+  plane: Plane,
+  width: number,
+): Plane[] {
+  const size = width * STRIP_ROWS;
+  return Array.from(
+    { length: Math.ceil(plane.length / size) },
+    (_, strip) => plane.subarray(strip * size, (strip + 1) * size) as Plane,
+  );
 }

@@ -1,27 +1,63 @@
 import type { Cells } from "./cells";
 import { bandCount } from "./codes";
+import { decodeBand, type Band } from "./decodeBand";
 import { corrupt } from "./errors";
-import type { CellRect, TilePlace } from "./levels";
+import { STRIP_ROWS, type CellRect, type TilePlace } from "./levels";
 import type { Grid } from "./open";
-import { ESCAPE, LOWEST_STATE, slotTable } from "./rans";
+import { slotTable } from "./rans";
 import { decodeRuns } from "./runs";
 import { VarintReader } from "./varints";
 
-/** At least the first `rows` rows of a tile. One with no data has no bands. */
-export function decodeTile(grid: Grid, place: TilePlace, rows: number): Cells {
-  const { left, top, width, height } = place;
+/** Rows of a tile that include those of `wanted`. A tile with no data has no bands. */
+export function decodeTile(grid: Grid, place: TilePlace, wanted: CellRect): Cells {
   const reader = new VarintReader(grid.chunk(place.index));
-  if (reader.done) return { left, top, width, height, bands: [], ages: null };
+  if (reader.done) return { ...place, bands: [], ages: null };
 
-  const { valid, ages } = decodeRuns(reader, width * height, grid.oldestAge);
+  const { left, width } = place;
   const count = bandCount(grid.info.layerId);
-  // A second band can only be found by decoding all of the first.
-  const part = { left, top, width, height: count > 1 ? height : rows };
-  const bands: Uint16Array[] = [];
-  while (bands.length < count) {
-    bands.push(decodeBand(reader, tableOf(grid, reader.next()), part, valid));
+  const firstStrip = Math.floor(Math.max(0, wanted.top - place.top) / STRIP_ROWS);
+  const firstRow = firstStrip * STRIP_ROWS;
+  // A strip's second band can only be found by decoding all of its first.
+  const step = count > 1 ? STRIP_ROWS : 1;
+  const wantedEnd = wanted.top + wanted.height - place.top;
+  const endRow = Math.min(place.height, Math.ceil(wantedEnd / step) * step);
+  const height = endRow - firstRow;
+
+  const bands: Band[] = [];
+  while (bands.length < count) bands.push(openBand(grid, reader, width, height));
+  const codes = bands.map((band) => band.codes);
+  const cells: Cells = { left, top: place.top + firstRow, width, height, bands: codes, ages: null };
+  const starts = findStrips(reader, Math.ceil(endRow / STRIP_ROWS));
+  // From the south, so that the row over each strip is still missing, as it was for the encoder.
+  for (let strip = starts.length - 1; strip >= firstStrip; strip--) {
+    const start = starts[strip];
+    if (start === null) continue;
+    reader.position = start;
+    const from = (strip * STRIP_ROWS - firstRow) * width;
+    const to = (Math.min(place.height, (strip + 1) * STRIP_ROWS) - firstRow) * width;
+    const valid = decodeRuns(reader, cells, from, to, grid.oldestAge);
+    for (const band of bands) decodeBand(reader, band, valid);
   }
-  return { ...part, bands, ages };
+  return cells;
+}
+
+function openBand(grid: Grid, reader: VarintReader, width: number, height: number): Band {
+  const table = tableOf(grid, reader.next());
+  const weight = reader.next();
+  const firstCode = reader.next();
+  const above = new Uint16Array(width * (height + 1));
+  return { table, weight, firstCode, width, above, codes: above.subarray(width) };
+}
+
+/** Where each of the first strips starts in the chunk, or null if it has no data. */
+function findStrips(reader: VarintReader, count: number): (number | null)[] {
+  const starts = [];
+  while (starts.length < count) {
+    const length = reader.next();
+    starts.push(length > 0 ? reader.position : null);
+    reader.position += length;
+  }
+  return starts;
 }
 
 const slotTables = new WeakMap<Grid, Int32Array[]>();
@@ -31,59 +67,4 @@ function tableOf(grid: Grid, model: number): Int32Array {
   const tables = slotTables.get(grid) ?? [];
   slotTables.set(grid, tables);
   return (tables[model] ??= slotTable(grid.chunk(grid.tileCount + model)));
-}
-
-/**
- * Most of a new view's time is spent here. Phones have no JIT, so entropy decoding and prediction
- * are one loop that calls nothing and keeps everything in local variables.
- */
-function decodeBand(
-  reader: VarintReader,
-  table: Int32Array,
-  { width, height }: CellRect,
-  valid: number[],
-): Uint16Array {
-  const weight = reader.next();
-  const isPlanar = weight === 8;
-  let code = reader.next();
-  const { bytes } = reader;
-  let at = reader.position;
-  let state = (bytes[at++] << 24) | (bytes[at++] << 16) | (bytes[at++] << 8) | bytes[at++];
-  const lowestState = LOWEST_STATE;
-  const escape = ESCAPE;
-
-  // Two views of one array, a row apart, so that `above[cell]` is missing for the first row.
-  const above = new Uint16Array(width * (height + 1));
-  const codes = above.subarray(width);
-  for (let run = 0; run < valid.length && valid[run] < codes.length; run += 2) {
-    const runEnd = Math.min(valid[run + 1], codes.length);
-    for (let cell = valid[run]; cell < runEnd;) {
-      const rowEnd = cell + width - (cell % width);
-      const end = rowEnd < runEnd ? rowEnd : runEnd;
-      code = above[cell] || code;
-      for (let corner = 0; cell < end; cell++) {
-        const up = above[cell];
-        if (up) {
-          if (!corner) code = (code + up) >> 1;
-          else if (isPlanar) code = up - corner + code;
-          else code = (((code + up - corner - corner) * weight + 4) >> 3) + corner;
-        }
-        corner = up;
-
-        // `slotTable` gives the layout. Literals, because a named constant costs a load each time.
-        const entry = table[state & 2047];
-        state = (state >> 11) * (entry & 4095) + ((entry >> 12) & 2047);
-        if (state < lowestState) state = (state << 16) | (bytes[at++] << 8) | bytes[at++];
-        const residual = entry >> 23;
-        codes[cell] = code +=
-          residual === escape ? ((bytes[at++] << 24) >> 16) | bytes[at++] : residual;
-      }
-    }
-  }
-
-  const isWhole = valid[valid.length - 1] <= codes.length;
-  if ((isWhole && state !== lowestState) || at > bytes.length)
-    throw corrupt("a tile does not decode");
-  reader.position = at;
-  return codes;
 }

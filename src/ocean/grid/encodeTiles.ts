@@ -1,13 +1,10 @@
-import type { Cells } from "./cells";
-import { MISSING } from "./codes";
-import { encodeResiduals, fitModel } from "./rans";
+import { cutStrips, type Cells } from "./cells";
+import { predictBest, type PredictedBand } from "./predict";
+import { encodeResiduals, fitModel, type Model } from "./rans";
 import { encodeRuns } from "./runs";
-import { encodeVarints } from "./varints";
+import { encodeVarints, zigzag } from "./varints";
 
-/** In eighths: 4 predicts the mean of left and up, best for noise; 8 a plane, best when smooth. */
-const WEIGHTS = [4, 5, 6, 7, 8];
-
-type Predicted = { weight: number; first: number; residuals: Int16Array; meanMiss: number };
+type ModelledBand = PredictedBand & { modelIndex: number; model: Model };
 
 /** Tiles that are about equally hard to predict share one model of their residuals. */
 export function encodeTiles(
@@ -19,51 +16,45 @@ export function encodeTiles(
   );
   const all = predicted.flat();
   const grades = [...new Set(all.map(gradeOf))];
-  const models = grades.map((grade) =>
-    fitModel(all.filter((band) => gradeOf(band) === grade).map((band) => band.residuals)),
-  );
+  const models = grades.map((grade) => {
+    const strips = all.filter((band) => gradeOf(band) === grade).flatMap((band) => band.strips);
+    return fitModel(strips.map((strip) => strip.residuals));
+  });
 
-  const encodeBand = (band: Predicted): number[] => {
-    const model = grades.indexOf(gradeOf(band));
-    const opening = encodeVarints([model, band.weight, band.first]);
-    return [...opening, ...encodeResiduals(band.residuals, models[model])];
+  const withModel = (band: PredictedBand): ModelledBand => {
+    const modelIndex = grades.indexOf(gradeOf(band));
+    return { ...band, modelIndex, model: models[modelIndex] };
   };
   return {
-    tiles: predicted.map((bands, index) => {
-      const runs = bands.length > 0 ? encodeRuns(tiles[index], oldestAge) : [];
-      return new Uint8Array([...encodeVarints(runs)].concat(...bands.map(encodeBand)));
-    }),
+    tiles: tiles.map((tile, index) => encodeTile(tile, predicted[index].map(withModel), oldestAge)),
     models: models.map(encodeVarints),
   };
 }
 
-function gradeOf({ meanMiss }: Predicted): number {
+function encodeTile(tile: Cells, bands: ModelledBand[], oldestAge: number): Uint8Array {
+  if (bands.length === 0) return new Uint8Array();
+  const opening = bands.flatMap(({ modelIndex, weight, first }) => [modelIndex, weight, first]);
+  const ages = tile.ages && cutStrips(tile.ages, tile.width);
+  const bytes = [...encodeVarints(opening)];
+  cutStrips(tile.bands[0], tile.width).forEach((codes, strip) => {
+    const body = codes.some(Boolean)
+      ? [...encodeVarints(encodeRuns(codes, ages?.[strip], oldestAge))].concat(
+          ...bands.map((band) => encodeBand(band, strip)),
+        )
+      : [];
+    bytes.push(...encodeVarints([body.length]), ...body);
+  });
+  return new Uint8Array(bytes);
+}
+
+function encodeBand(band: ModelledBand, strip: number): number[] {
+  const { first, residuals } = band.strips[strip];
+  return [
+    ...encodeVarints([zigzag(first - band.first)]),
+    ...encodeResiduals(residuals, band.model),
+  ];
+}
+
+function gradeOf({ meanMiss }: PredictedBand): number {
   return Math.round(1.5 * Math.log2(meanMiss + 0.1));
-}
-
-function predictBest(codes: Uint16Array, width: number): Predicted {
-  return WEIGHTS.map((weight) => predict(codes, width, weight)).reduce((best, other) =>
-    other.meanMiss < best.meanMiss ? other : best,
-  );
-}
-
-/** `decodeBand` makes the same predictions, and the two must stay in step. */
-function predict(codes: Uint16Array, width: number, weight: number): Predicted {
-  const first = codes[codes.findIndex(Boolean)];
-  const residuals = new Int16Array(codes.length);
-  let count = 0;
-  let misses = 0;
-  for (let cell = 0, last = first; cell < codes.length; cell++) {
-    if (codes[cell] === MISSING) continue;
-    const up = cell < width ? MISSING : codes[cell - width];
-    let guess = up || last;
-    if (up && cell % width > 0 && codes[cell - 1]) {
-      const corner = codes[cell - width - 1];
-      guess = corner ? corner + ((weight * (last + up - 2 * corner) + 4) >> 3) : (last + up) >> 1;
-    }
-    last = codes[cell];
-    residuals[count++] = last - guess;
-    misses += Math.abs(last - guess);
-  }
-  return { weight, first, residuals: residuals.subarray(0, count), meanMiss: misses / count };
 }

@@ -1,6 +1,8 @@
 import type { Geometry } from "./types";
 
 const TILE_SIZE = 64;
+/** A tile is stored in strips of this many rows, which decode alone. */
+export const STRIP_ROWS = 8;
 const OVERVIEW_STEP = 4;
 const COARSEST_SIDE = 256;
 
@@ -59,8 +61,8 @@ export function tilesUnder(level: Level, rect: CellRect): TilePlace[] {
   return tiles;
 }
 
-/** Cuts a block between rows of tiles, so that reading it strip by strip decodes each tile once. */
-export function stripsOf(level: Level, rect: CellRect): CellRect[] {
+/** Cuts a block between rows of tiles, so that reading it piece by piece decodes each tile once. */
+export function cutAtTileRows(level: Level, rect: CellRect): CellRect[] {
   return tilesUnder(level, { ...rect, width: Math.min(1, rect.width) }).map((tile) => {
     const top = Math.max(rect.top, tile.top);
     return { ...rect, top, height: Math.min(rect.top + rect.height, tile.top + tile.height) - top };

@@ -21,9 +21,22 @@ let opened = 0;
 /** Throws `GridFormatError`, as does any later read that meets a damaged tile. */
 export function openGrid(bytes: Uint8Array): Grid {
   const { header, chunk, chunkCount } = readContainer(bytes);
-  const levels = levelsOf(header.geometry);
+  const { info, geometry, coding, oldestAge, modelCount } = header;
+  const levels = levelsOf(geometry);
   const tileCount = levels.reduce((sum, level) => sum + level.tileCount, 0);
-  if (chunkCount <= tileCount + header.modelCount) throw corrupt("tiles are missing");
-  const hasAges = header.oldestAge > 0;
-  return { ...header, id: opened++, levels, tileCount, hasAges, chunk, chunkCount };
+  if (chunkCount <= tileCount + modelCount) throw corrupt("tiles are missing");
+  const hasAges = oldestAge > 0;
+  return {
+    info,
+    geometry,
+    coding,
+    oldestAge,
+    modelCount,
+    id: opened++,
+    levels,
+    tileCount,
+    hasAges,
+    chunk,
+    chunkCount,
+  };
 }

@@ -64,17 +64,17 @@ export function encodeResiduals(residuals: Int16Array, model: Model): number[] {
   return reversed.reverse();
 }
 
-/** For each slot: its residual (9 bits), its place in its symbol (11) and that symbol's slots (12). */
+/** For each slot, its symbol's residual (9 bits), first slot (11) and count of others' slots (11). */
 export function slotTable(storedModel: Uint8Array): Int32Array {
   const reader = new VarintReader(storedModel);
   const table = new Int32Array(SLOTS);
-  let slot = 0;
-  for (let symbol = 0; symbol < SYMBOLS && !reader.done; symbol++) {
+  for (let symbol = 0, first = 0; first < SLOTS; symbol++) {
     const slots = reader.next();
-    if (slot + slots > SLOTS) throw corrupt("a model has too many slots");
-    let entry = ((symbol === 0 ? ESCAPE : unzigzag(symbol - 1)) << 23) | slots;
-    for (const end = slot + slots; slot < end; entry += 1 << 12) table[slot++] = entry;
+    if (symbol === SYMBOLS || first + slots > SLOTS)
+      throw corrupt("a model does not fit its slots");
+    if (slots === 0) continue;
+    const residual = symbol === 0 ? ESCAPE : unzigzag(symbol - 1);
+    table.fill((residual << 22) | (first << 11) | (SLOTS - slots), first, (first += slots));
   }
-  if (slot < SLOTS) throw corrupt("a model has too few slots");
   return table;
 }

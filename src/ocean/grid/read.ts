@@ -14,8 +14,7 @@ export function* readCells(
 ): Work<Cells> {
   const cells = emptyCells(rect, bandCount(grid.info.layerId), grid.hasAges);
   for (const place of tilesUnder(level, rect)) {
-    const rows = Math.min(place.height, rect.top + rect.height - place.top);
-    copyCells(tileAt(grid, place, rows), cells);
+    copyCells(tileAt(grid, place, rect), cells);
     yield;
   }
   return cells;

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import type { Cells } from "./cells";
 import { decodeTile } from "./decodeTile";
-import type { TilePlace } from "./levels";
+import type { CellRect, TilePlace } from "./levels";
 import type { Grid } from "./open";
 
 /** For all grids together: some fifteen phone screens of cells. */
@@ -14,20 +14,25 @@ const cache = new LRUCache<string, Cells>({
     bands.reduce((sum, band) => sum + band.byteLength, TILE_OVERHEAD_BYTES + (ages?.length ?? 0)),
 });
 
-/** A first read decodes only the rows asked for, and a later one that needs more decodes all. */
-export function readTile(grid: Grid, place: TilePlace, rows: number): Cells {
+/** A first read decodes only the strips wanted, and a later one that wants others decodes all. */
+export function readTile(grid: Grid, place: TilePlace, wanted: CellRect): Cells {
   const key = keyOf(grid, place);
   const held = cache.get(key);
-  if (held && held.height >= rows) return held;
-  const tile = decodeTile(grid, place, held ? place.height : rows);
+  if (held && suffices(held, place, wanted)) return held;
+  const tile = decodeTile(grid, place, held ? place : wanted);
   cache.set(key, tile);
   return tile;
 }
 
 /** As `readTile`, but leaves the cache as it is: a pass over a whole grid would empty it. */
-export function peekTile(grid: Grid, place: TilePlace, rows: number): Cells {
+export function peekTile(grid: Grid, place: TilePlace, wanted: CellRect): Cells {
   const held = cache.peek(keyOf(grid, place));
-  return held && held.height >= rows ? held : decodeTile(grid, place, rows);
+  return held && suffices(held, place, wanted) ? held : decodeTile(grid, place, wanted);
+}
+
+function suffices(held: CellRect, place: CellRect, wanted: CellRect): boolean {
+  const bottom = Math.min(place.top + place.height, wanted.top + wanted.height);
+  return held.top <= Math.max(place.top, wanted.top) && held.top + held.height >= bottom;
 }
 
 function keyOf(grid: Grid, place: TilePlace): string {

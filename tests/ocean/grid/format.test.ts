@@ -1,10 +1,14 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { LAYER_IDS } from "@/ocean/api/layers";
+import { copyCells, emptyCells } from "@/ocean/grid/cells";
 import { decodeField } from "@/ocean/grid/decode";
 import { encodeGrid } from "@/ocean/grid/encode";
+import { tilesUnder, wholeOf } from "@/ocean/grid/levels";
 import { openGrid } from "@/ocean/grid/open";
+import { readCells } from "@/ocean/grid/read";
 import { LAYERS } from "@/ocean/layers";
+import { finish } from "@/ocean/work";
 import {
   cellsOver,
   fieldOf,
@@ -55,6 +59,24 @@ describe("any field", () => {
           return error <= 0.501 * step && (ages?.[cell] ?? 0) === field.ages[cell];
         }),
       );
+    });
+    fc.assert(property, SEEDED);
+  });
+
+  test("gives the same cells in any blocks, whichever were read before", () => {
+    const size = fc.integer({ min: 1, max: 20 });
+    const place = fc.integer({ min: -5, max: 130 });
+    const blocks = fc.array(fc.record({ left: place, top: place, width: size, height: size }));
+    const property = fc.property(anyField, blocks, ({ layerId, field }, rects) => {
+      const bytes = encodeGrid(infoOf(layerId), field);
+      const grid = openGrid(bytes);
+      const [source] = grid.levels;
+      const whole = finish(readCells(openGrid(bytes), source, wholeOf(source)));
+      for (const rect of rects) {
+        const expected = emptyCells(rect, whole.bands.length, grid.hasAges);
+        if (tilesUnder(source, rect).length > 0) copyCells(whole, expected);
+        expect(finish(readCells(grid, source, rect))).toEqual(expected);
+      }
     });
     fc.assert(property, SEEDED);
   });
