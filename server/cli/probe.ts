@@ -5,7 +5,7 @@ import { probeGrids, type Probe, type Reading } from "@/ocean/probe";
 import type { Position } from "@/ocean/region";
 import { currentDirection } from "@/ocean/sample";
 import { openDataFolder } from "@server/dataFolder";
-import { pathOf, readCatalog } from "@server/grids/catalog";
+import { pathOf, listLayers } from "@server/grids/catalog";
 import { forgetLostFiles } from "@server/grids/files";
 
 type ProbeFlags = { at: Position[]; json?: boolean; data: string };
@@ -13,7 +13,7 @@ type ProbeFlags = { at: Position[]; json?: boolean; data: string };
 export function probe(flags: ProbeFlags): void {
   const data = openDataFolder(flags.data);
   forgetLostFiles(data);
-  const grids = readCatalog(data)
+  const grids = listLayers(data)
     .flatMap((layer) => layer.grids)
     .map(({ checksum }) => openGrid(readFileSync(pathOf(data, checksum))));
 

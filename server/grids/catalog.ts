@@ -7,7 +7,7 @@ import { currentGrids, type GridFile } from "./published";
 import { bundledRelief, RELIEF_PATH } from "./relief";
 
 /** The reply to `GET /layers`. */
-export function readCatalog(data: DataFolder): Catalog {
+export function listLayers(data: DataFolder): Catalog {
   const files = [...currentGrids(data), bundledRelief()];
   return LAYER_IDS.map((layerId) => {
     const { id, name, unit, min, max, palette, updateHours } = LAYERS[layerId];

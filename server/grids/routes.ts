@@ -5,7 +5,7 @@ import { z } from "zod";
 import { catalogSchema } from "@/ocean/api/layers";
 import { Refusal } from "@server/http/errors";
 import type { Routes } from "@server/http/routes";
-import { pathOf, readCatalog } from "./catalog";
+import { pathOf, listLayers } from "./catalog";
 import { forgetLostFiles, isChecksum } from "./files";
 
 const LARGE_READS = { highWaterMark: 256 * 1024 };
@@ -40,7 +40,7 @@ export const gridRoutes: Routes = async (app, { data }) => {
     { schema: { summary: "The layers and their latest grids", response: { 200: catalogSchema } } },
     (_request, reply) => {
       reply.header("cache-control", "no-cache");
-      return readCatalog(data);
+      return listLayers(data);
     },
   );
 
@@ -54,7 +54,7 @@ export const gridRoutes: Routes = async (app, { data }) => {
       },
     },
     ({ params }, reply) => {
-      const layer = readCatalog(data).find(({ id }) => id === params.id);
+      const layer = listLayers(data).find(({ id }) => id === params.id);
       if (!layer) throw new Refusal(404, "There is no such layer.");
       const grid = layer.grids.find(({ variant }) => variant === "standard");
       if (!grid) throw new Refusal(404, "This layer has no standard grid yet.");

@@ -28,7 +28,7 @@ function Home(): ReactNode {
   );
 }
 
-export default function RootLayout(): ReactNode {
+export default function AppFrame(): ReactNode {
   return (
     <GestureHandlerRootView>
       <ThemeAtMap>

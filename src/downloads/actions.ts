@@ -70,7 +70,7 @@ export async function requestDownloads(keys: readonly GridKey[]): Promise<void> 
 }
 
 /** A grid already on the phone skips this file and takes the next. Any other is no longer wanted. */
-export async function cancelDownload(key: GridKey): Promise<void> {
+export async function abandonDownload(key: GridKey): Promise<void> {
   activity.checking[key] = false;
   const [next] = missingFiles(getInventory(), key);
   await decide(key, ({ latest }) => ({
@@ -83,7 +83,7 @@ export async function cancelDownload(key: GridKey): Promise<void> {
 }
 
 /** Removes a grid with its history. It stays away until the user asks for it again. */
-export async function deleteDownload(key: GridKey): Promise<void> {
+export async function discardGrid(key: GridKey): Promise<void> {
   activity.checking[key] = false;
   const forget = (): Promise<boolean> =>
     decide(key, () => ({ ...emptyHolding(key), wanted: false }));

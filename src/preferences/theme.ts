@@ -65,7 +65,7 @@ const DARK: Theme = {
 
 export const ThemeContext = createContext<Theme>(LIGHT);
 
-export function useTheme(): Theme {
+export function useColours(): Theme {
   return use(ThemeContext);
 }
 

@@ -10,13 +10,13 @@ const toHundredthMinute = (degrees: number): number =>
   Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
 
 /** Degrees and minutes, as a boat's GPS shows them. */
-export function formatMinutes({ lat, lon }: Position, t: TFunction): string {
+export function writeMinutes({ lat, lon }: Position, t: TFunction): string {
   const [across, up] = MINUTES.format(toHundredthMinute(lon), toHundredthMinute(lat));
   return [up, across.replace("W", t("probe.west"))]
     .map((angle) => angle.replaceAll(" ", ""))
     .join(" ");
 }
 
-export function formatDegrees({ lat, lon }: Position): string {
+export function writeDegrees({ lat, lon }: Position): string {
   return `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
 }

@@ -4,7 +4,7 @@ import type { Position } from "@/ocean/region";
 import { useFormat } from "@/preferences/format";
 
 /** Three digits, as a bearing is spoken. */
-export function formatBearing(degrees: number): string {
+export function writeBearing(degrees: number): string {
   return `${String(Math.round(degrees) % 360).padStart(3, "0")}°`;
 }
 
@@ -15,6 +15,6 @@ export function useCourse(): (from: Position, to: Position) => string {
   return (from, to) =>
     t("probe.course", {
       distance: format.measure("seaDistance", getDistance(from, to) / 1000).text,
-      bearing: formatBearing(getRhumbLineBearing(from, to)),
+      bearing: writeBearing(getRhumbLineBearing(from, to)),
     });
 }

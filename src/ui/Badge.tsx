@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { TONES, type Tone } from "./tones";
@@ -9,7 +9,7 @@ type Props = { label: string; tone?: Tone; icon?: IconName };
 
 export function Badge({ label, tone = "neutral", icon }: Props): ReactNode {
   const { ink, fill } = TONES[tone];
-  const backgroundColor = useTheme()[fill];
+  const backgroundColor = useColours()[fill];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={16} colour={ink} />}

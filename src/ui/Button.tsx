@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -22,7 +22,7 @@ type Props = {
 
 export function Button({ label, kind = "primary", icon, style, ...props }: Props): ReactNode {
   const { fill, ink } = KINDS[kind];
-  const backgroundColor = useTheme()[fill];
+  const backgroundColor = useColours()[fill];
   return (
     <Touchable {...props} style={[styles.pill, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={20} colour={ink} />}

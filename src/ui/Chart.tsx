@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Text, type TextProps } from "react-native-svg";
-import { useTheme, type ColourRole } from "@/preferences/theme";
+import { useColours, type ColourRole } from "@/preferences/theme";
 import { REGULAR } from "./fonts";
 
 type Props = {
@@ -34,6 +34,6 @@ export function Chart({ label, height, children }: Props): ReactNode {
 type LabelProps = TextProps & { colour?: ColourRole };
 
 export function ChartLabel({ colour = "text", ...props }: LabelProps): ReactNode {
-  const fill = useTheme()[colour];
+  const fill = useColours()[colour];
   return <Text fill={fill} fontFamily={REGULAR} fontSize={15} textAnchor="middle" {...props} />;
 }

@@ -9,7 +9,7 @@ import { Text } from "./Text";
 
 export function ConfirmDialog(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { open } = useStore(dialog);
   if (!open) return null;
   const decline = (): void => open.answer(false);
@@ -35,7 +35,7 @@ export function ConfirmDialog(): ReactNode {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   scrim: {
     flex: 1,
     alignItems: "center",

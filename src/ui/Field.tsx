@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { REGULAR } from "./fonts";
 import { RADIUS, themedStyles } from "./styles";
 import { Text } from "./Text";
@@ -15,8 +15,8 @@ type Props = TextInputProps & {
 };
 
 export function Field({ label, search = false, hint, error, ...input }: Props): ReactNode {
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useColours();
+  const styles = useThemedStyles();
   return (
     <View style={styles.field}>
       {!search && <Text variant="label">{label}</Text>}
@@ -39,7 +39,7 @@ export function Field({ label, search = false, hint, error, ...input }: Props): 
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   field: { gap: 6 },
   input: {
     minHeight: 48,

@@ -1,13 +1,13 @@
 import { GlassView, isLiquidGlassAvailable } from "expo-glass-effect";
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { themedStyles, TOUCH_TARGET } from "./styles";
 
 /** A surface above the map: glass where the phone has it, a translucent fill elsewhere. */
 export function Floating({ style, ...props }: ViewProps): ReactNode {
-  const theme = useTheme();
-  const styles = useStyles();
+  const theme = useColours();
+  const styles = useThemedStyles();
   if (!isLiquidGlassAvailable())
     return <View {...props} style={[styles.shape, styles.fill, style]} />;
   return (
@@ -20,7 +20,7 @@ export function Floating({ style, ...props }: ViewProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   shape: { borderRadius: TOUCH_TARGET / 2 },
   fill: { backgroundColor: theme.floating, boxShadow: "0 1px 6px rgba(0, 0, 0, 0.28)" },
 }));

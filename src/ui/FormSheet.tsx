@@ -3,11 +3,11 @@ import { FormProvider, type FieldValues, type UseFormReturn } from "react-hook-f
 import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 import { Sheet } from "./sheet/Sheet";
-import type { SheetHeaderProps } from "./sheet/SheetHeader";
+import type { TitleBarProps } from "./sheet/TitleBar";
 import { useDiscardGuard } from "./useDiscardGuard";
 import { useWriteAttempt } from "./useWriteAttempt";
 
-type Props<Typed extends FieldValues, Checked> = SheetHeaderProps & {
+type Props<Typed extends FieldValues, Checked> = TitleBarProps & {
   form: UseFormReturn<Typed, unknown, Checked>;
   onSave: (values: Checked) => Promise<void>;
   onSaved: () => void;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { RADIUS } from "./styles";
@@ -21,7 +21,7 @@ export function Notice({
   action,
 }: Props): ReactNode {
   const { ink, fill } = TONES[tone];
-  const backgroundColor = useTheme()[fill];
+  const backgroundColor = useColours()[fill];
   return (
     <View role={tone === "danger" ? "alert" : undefined} style={[styles.box, { backgroundColor }]}>
       <View style={styles.line}>

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { Notice } from "./Notice";
 import { GUTTER } from "./styles";
 
 /** Stands in for stored data that is still being read, or could not be. */
 export function Pending({ failed = false }: { failed?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { accent } = useTheme();
+  const { accent } = useColours();
   if (failed) return <Notice tone="danger" icon="alert-circle" text={t("common.readFailed")} />;
   return (
     <ActivityIndicator

@@ -12,7 +12,7 @@ export function RoundButton({
   count = 0,
   ...props
 }: IconButtonProps & { count?: number }): ReactNode {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View>
       <Floating>
@@ -29,7 +29,7 @@ export function RoundButton({
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   count: {
     position: "absolute",
     top: -6,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type AccessibilityProps } from "react-native";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { TONES, type Tone } from "./tones";
@@ -32,7 +32,7 @@ export function Row({
   ...props
 }: Props): ReactNode {
   const { ink, fill } = TONES[tone];
-  const backgroundColor = useTheme()[fill];
+  const backgroundColor = useColours()[fill];
   const Frame = props.onPress ? Touchable : View;
   const chevron = props.onPress && <Icon name="chevron-forward" size={18} colour="textMuted" />;
   return (

@@ -1,10 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { Text } from "./Text";
 
 export function Divider(): ReactNode {
-  return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: useTheme().line }} />;
+  return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: useColours().line }} />;
 }
 
 type Props = {

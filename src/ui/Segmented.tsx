@@ -12,7 +12,7 @@ type Props<T> = {
 };
 
 export function Segmented<T>({ label, options, value, onChange }: Props<T>): ReactNode {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -35,7 +35,7 @@ export function Segmented<T>({ label, options, value, onChange }: Props<T>): Rea
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   track: { flexDirection: "row", borderRadius: RADIUS, backgroundColor: theme.card },
   segment: {
     flexGrow: 1,

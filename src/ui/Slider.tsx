@@ -23,7 +23,7 @@ const NUDGES: Record<string, number | undefined> = {
 const onTrack = (at: number): number => Math.min(1, Math.max(0, at));
 
 function Thumb({ label, at, spoken, onMove }: Handle): ReactNode {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const nudge = (by: string): void => void (NUDGES[by] && onMove(onTrack(at + NUDGES[by])));
   const browserKeys = { onKeyDown: ({ key }: { key: string }) => nudge(key) } as object;
   return (
@@ -48,7 +48,7 @@ type Props = { handles: Handle[]; testID?: string };
 
 /** With one handle the track is filled up to it, and with two between them. */
 export function Slider({ handles, testID }: Props): ReactNode {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const [length, setLength] = useState(1);
   const held = useSharedValue(0);
   const from = handles.length > 1 ? handles[0].at : 0;
@@ -82,7 +82,7 @@ export function Slider({ handles, testID }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   area: { height: TOUCH_TARGET, justifyContent: "center", paddingHorizontal: TOUCH_TARGET / 2 },
   track: { height: 6, borderRadius: 3, backgroundColor: theme.line },
   filled: { position: "absolute", height: 6, borderRadius: 3, backgroundColor: theme.accent },

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Switch, View } from "react-native";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import type { IconName } from "./Icon";
 import { Row } from "./Row";
 import type { Tone } from "./tones";
@@ -20,7 +20,7 @@ const WHITE_THUMB = { thumbColor: "#FFFFFF", activeThumbColor: "#FFFFFF" };
 
 /** The whole row takes the touch; screen readers and keyboards reach the switch itself. */
 export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
-  const theme = useTheme();
+  const theme = useColours();
   const toggle = (
     <View style={{ pointerEvents: "none" }}>
       <Switch

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
-import { useTheme, type ColourRole } from "@/preferences/theme";
+import { useColours, type ColourRole } from "@/preferences/theme";
 import { REGULAR, STRONG } from "./fonts";
 
 const variants = StyleSheet.create({
@@ -15,7 +15,7 @@ const variants = StyleSheet.create({
 type Props = TextProps & { variant?: keyof typeof variants; colour?: ColourRole };
 
 export function Text({ variant = "body", colour, style, ...props }: Props): ReactNode {
-  const color = useTheme()[colour ?? (variant === "detail" ? "textMuted" : "text")];
+  const color = useColours()[colour ?? (variant === "detail" ? "textMuted" : "text")];
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}

@@ -8,7 +8,7 @@ type Props = { label: string; value: string; unit?: string; notes?: string[]; te
 /** A number to be read at arm's length. Without a unit the value is words, and smaller. */
 export function Tile({ label, value, unit, notes = [], testID }: Props): ReactNode {
   return (
-    <View accessible testID={testID} style={useStyles().tile}>
+    <View accessible testID={testID} style={useThemedStyles().tile}>
       <Text variant="detail">{label}</Text>
       <Text variant={unit ? "value" : "title"}>
         {value}
@@ -25,10 +25,10 @@ export function Tile({ label, value, unit, notes = [], testID }: Props): ReactNo
 
 /** Lays tiles out two to a line. */
 export function Tiles({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().tiles}>{children}</View>;
+  return <View style={useThemedStyles().tiles}>{children}</View>;
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   tile: {
     flexGrow: 1,

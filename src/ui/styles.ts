@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { useTheme, type Theme } from "@/preferences/theme";
+import { useColours, type Theme } from "@/preferences/theme";
 
 export const TOUCH_TARGET = 44;
 export const GUTTER = 16;
@@ -14,7 +14,7 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
     if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
     return sheets.get(theme)!;
   };
-  return function useStyles() {
-    return sheetFor(useTheme());
+  return function useThemedStyles() {
+    return sheetFor(useColours());
   };
 }

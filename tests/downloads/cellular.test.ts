@@ -118,7 +118,7 @@ it("lets a tap be cancelled while a slow server is still being asked", async () 
   const app = await launch();
   const request = app.requestDownloads(["sst-high"]);
   expect(app.row("sst-high").state).toBe("downloading");
-  await app.cancelDownload("sst-high");
+  await app.abandonDownload("sst-high");
   expect(await fetchedBy(() => settle(request))).toEqual([]);
   expect(app.row("sst-high").state).toBe("none");
 });

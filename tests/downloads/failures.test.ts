@@ -120,7 +120,7 @@ describe.each(SYSTEMS)("with a good grid on %s and a newer one on the server", (
     setTimeout(() => (disk.capacity = disk.used()), 50);
     await app.refresh();
     await expectFailure("no-space");
-    await app.deleteDownload(KEY);
+    await app.discardGrid(KEY);
     expect(app.row(KEY).state).toBe("none");
     expect(gridFiles()).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { newDevice } from "./support/device";
 import { act, renderHook } from "@testing-library/react-native";
-import { deleteDownload } from "@/downloads/actions";
+import { discardGrid } from "@/downloads/actions";
 import { useHistoryGrids } from "@/downloads/history";
 import { refreshGrids } from "@/downloads/refresh";
 import { disk } from "@tests/support/disk";
@@ -31,6 +31,6 @@ it("gives the held days oldest first, opens each once, and follows every change"
   expect(shown()).toEqual([5, 4, 2, 1, 0].map(daysAgo));
   expect(result.current[0]).toBe(before[0]);
 
-  await act(() => deleteDownload("sst"));
+  await act(() => discardGrid("sst"));
   expect(shown()).toEqual([]);
 });

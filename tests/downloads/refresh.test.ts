@@ -55,7 +55,7 @@ describe("a later refresh", () => {
   });
 
   it("leaves a deleted layer away until it is asked for", async () => {
-    await app.deleteDownload("sst");
+    await app.discardGrid("sst");
     expect(gridFiles()).toEqual(fileNames(chl));
     app = await launch();
     await app.refresh();
@@ -69,7 +69,7 @@ describe("a later refresh", () => {
     breakGrids({ stallAt: 0.5 });
     void app.refreshGrids();
     await jest.advanceTimersByTimeAsync(1000);
-    await app.cancelDownload("sst");
+    await app.abandonDownload("sst");
     breakGrids(false);
     expect(await fetchedBy(app.refresh)).toEqual([]);
     expect(app.row("sst")).toMatchObject({ state: "ready", hasNewer: true });
@@ -128,7 +128,7 @@ describe("bathymetry", () => {
     await app.refresh();
     app = await launch();
     expect(app.held("bathy")).toBe(better.source);
-    await app.deleteDownload("bathy");
+    await app.discardGrid("bathy");
     await app.refresh();
     expect(app.held("bathy")).toBe(BUNDLED_RELIEF.source);
   });

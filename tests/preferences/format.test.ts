@@ -6,7 +6,7 @@ import { startTranslations } from "@/preferences/language";
 import { setPreferences } from "@/preferences/preferences";
 import { useChosenTheme } from "@/preferences/theme";
 import { stringsIn } from "@/preferences/translations";
-import { formatMinutes } from "@/probe/coordinates";
+import { writeMinutes } from "@/probe/coordinates";
 
 jest.mock("expo-localization", () => ({ getLocales: jest.fn() }));
 
@@ -49,7 +49,7 @@ it("writes a calendar date as that day, with the year unless it is this one", ()
 
 it("never writes sixty minutes", () => {
   formatOn("es-CR");
-  expect(formatMinutes({ lat: 9.99999, lon: -84.5 }, t)).toBe("10°0.00′N 84°30.00′O");
+  expect(writeMinutes({ lat: 9.99999, lon: -84.5 }, t)).toBe("10°0.00′N 84°30.00′O");
 });
 
 it("has the same blanks to fill in Spanish as in English", () => {

@@ -5,7 +5,7 @@ import { Button } from "@/ui/Button";
 import { confirm } from "@/ui/confirm";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Row";
-import { cancelDownload, deleteDownload, requestDownloads } from "../actions";
+import { abandonDownload, discardGrid, requestDownloads } from "../actions";
 import { formatSize } from "../sizes";
 import type { Download } from "../status";
 import { DownloadNote } from "./DownloadNote";
@@ -34,12 +34,12 @@ export function DownloadRow({ download }: { download: Download }): ReactNode {
       confirmLabel: t("common.delete"),
       destructive: true,
     });
-    if (agreed) await deleteDownload(key);
+    if (agreed) await discardGrid(key);
   }
 
   const buttons = {
     download: { icon: "download-outline", colour: "accent", onPress: request },
-    cancel: { icon: "close", colour: "textMuted", onPress: () => cancelDownload(key) },
+    cancel: { icon: "close", colour: "textMuted", onPress: () => abandonDownload(key) },
     delete: { icon: "trash-outline", colour: "textMuted", onPress: askAndDelete },
   } as const;
   const action = mainAction(download);

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { themedStyles } from "@/ui/styles";
 
 export function ProgressBar({ label, share }: { label: string; share: number }): ReactNode {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const percent = Math.round(share * 100);
   return (
     <View
@@ -19,7 +19,7 @@ export function ProgressBar({ label, share }: { label: string; share: number }):
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   track: { marginVertical: 4, borderRadius: 3, overflow: "hidden", backgroundColor: theme.line },
   done: { height: 6, backgroundColor: theme.accent },
 }));

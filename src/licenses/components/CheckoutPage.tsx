@@ -12,7 +12,7 @@ type Props = { url: string; onNavigate: (url: string) => void };
 /** The authority's own pages. No script is put into them, so the app cannot see card data. */
 export function CheckoutPage({ url, onNavigate }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const page = useRef<WebView>(null);
   const [canGoBack, setCanGoBack] = useState(false);
 
@@ -56,6 +56,6 @@ export function CheckoutPage({ url, onNavigate }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   cover: { ...StyleSheet.absoluteFill, backgroundColor: theme.sheet },
 }));

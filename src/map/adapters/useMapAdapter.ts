@@ -1,6 +1,6 @@
 import { useImperativeHandle, useMemo, useState, type Ref } from "react";
 import type { Position } from "@/ocean/region";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import type { Camera, OceanMap } from "../oceanMap";
 import { describeMap, type Scene } from "../style/describeMap";
 import type { StylePart } from "../style/types";
@@ -36,7 +36,7 @@ export function useMapAdapter(
   moveTo: OceanMap["moveTo"],
   withStreets = false,
 ): { parts: StylePart[]; events: MapEvents } {
-  const theme = useTheme();
+  const theme = useColours();
   const [scene, setScene] = useState(EMPTY);
   const [events] = useState<MapEvents>(() => ({
     tap: createChannel(),

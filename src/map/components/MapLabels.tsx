@@ -14,7 +14,7 @@ import { useShapes } from "../shapes";
 import { stage, useRestingView } from "../stage";
 
 const Words = memo(function Words({ label: { kind, text, side } }: { label: Label }): ReactNode {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <>
       {kind === "town" && <View style={styles.dot} />}
@@ -49,7 +49,7 @@ function underControls({ width, height }: Screen, legendBottom: number): Box[] {
 
 /** Drawn as views, because the map libraries fetch their lettering from the network. */
 export function MapLabels(): ReactNode {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const format = useFormat();
   const view = useRestingView();
   const camera = useMovingCamera();
@@ -80,7 +80,7 @@ export function MapLabels(): ReactNode {
 
 const ROOM = 240;
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   anchor: { position: "absolute" },
   dot: {
     position: "absolute",

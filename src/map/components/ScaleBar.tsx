@@ -13,7 +13,7 @@ const MILES_PER_DEGREE = 60;
 
 export function ScaleBar(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { lat, zoom } = useRestingCamera();
   const pointsPerMile = pointsPerDegree(zoom) / (MILES_PER_DEGREE * Math.cos(lat * RADIANS));
   const miles = ROUND_MILES.find((length) => length * pointsPerMile <= LONGEST_POINTS) ?? 1;
@@ -26,7 +26,7 @@ export function ScaleBar(): ReactNode {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   bar: {
     alignItems: "center",
     borderBottomWidth: 3,

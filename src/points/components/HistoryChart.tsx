@@ -5,7 +5,7 @@ import { useHistoryGrids } from "@/downloads/history";
 import { LAYERS } from "@/ocean/layers";
 import type { Position } from "@/ocean/region";
 import { useFormat } from "@/preferences/format";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { Chart, ChartLabel } from "@/ui/Chart";
 import { Section } from "@/ui/Section";
 import { chartLevels, historyAt, type HistoryDay } from "../history";
@@ -40,7 +40,7 @@ export function HistoryChart({ layerId, position }: Props): ReactNode {
 type DrawingProps = Pick<Props, "layerId"> & { days: HistoryDay[]; width: number };
 
 function Drawing({ layerId, days, width }: DrawingProps): ReactNode {
-  const { accent, line } = useTheme();
+  const { accent, line } = useColours();
   const format = useFormat();
   const step = width / days.length;
   const ys = chartLevels(days, LAYERS[layerId]).map((level) =>

@@ -8,7 +8,7 @@ import { useBoatPosition } from "@/map/boat";
 import { useSelectionMark } from "@/map/hooks/useSelectionMark";
 import { log } from "@/platform/logger";
 import { ReadingList } from "@/probe/components/ReadingList";
-import { formatDegrees, formatMinutes } from "@/probe/coordinates";
+import { writeDegrees, writeMinutes } from "@/probe/coordinates";
 import { useCourse } from "@/probe/course";
 import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
@@ -32,7 +32,7 @@ function Whereabouts({ point }: { point: SavedPoint }): ReactNode {
   const boat = useBoatPosition();
   const course = useCourse();
   const fromBoat = boat && t("probe.fromBoat", { course: course(boat, point) });
-  return <Row icon="navigate" title={formatMinutes(point, t)} subtitle={fromBoat} />;
+  return <Row icon="navigate" title={writeMinutes(point, t)} subtitle={fromBoat} />;
 }
 
 function PointSheet({ point }: { point: SavedPoint }): ReactNode {
@@ -56,7 +56,7 @@ function PointSheet({ point }: { point: SavedPoint }): ReactNode {
     <Sheet
       size="half"
       title={name}
-      subtitle={formatDegrees(point)}
+      subtitle={writeDegrees(point)}
       action={
         <IconButton icon="create-outline" colour="accent" label={t("points.edit")} onPress={edit} />
       }

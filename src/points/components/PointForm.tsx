@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { formatDegrees } from "@/probe/coordinates";
+import { writeDegrees } from "@/probe/coordinates";
 import { FormField } from "@/ui/FormField";
 import { FormSheet } from "@/ui/FormSheet";
 import { pointRules, savePoint, type PointDraft } from "../points";
@@ -18,7 +18,7 @@ export function PointForm({ point, ...sheet }: Props): ReactNode {
   return (
     <FormSheet
       {...sheet}
-      subtitle={formatDegrees(point)}
+      subtitle={writeDegrees(point)}
       form={form}
       onSave={(words) => savePoint({ ...point, ...words })}
     >

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { hrefOf } from "@/map/selection";
 import { useFormat } from "@/preferences/format";
-import { formatDegrees } from "@/probe/coordinates";
+import { writeDegrees } from "@/probe/coordinates";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { useReading } from "../hooks/useReading";
@@ -31,7 +31,7 @@ export const PointRow = memo(function PointRow({ point }: { point: SavedPoint })
       testID="point"
       icon="bookmark"
       title={point.name}
-      subtitle={formatDegrees(point)}
+      subtitle={writeDegrees(point)}
       trailing={<Temperature point={point} />}
       onPress={() => router.navigate(hrefOf({ kind: "point", id: point.id }))}
     />

@@ -11,7 +11,7 @@ import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Row";
 import { Sheet } from "@/ui/sheet/Sheet";
-import { formatDegrees, formatMinutes } from "../coordinates";
+import { writeDegrees, writeMinutes } from "../coordinates";
 import { useCourse } from "../course";
 import { useNearbyBreaks } from "../nearbyBreaks";
 import { NearestBreaks, SelectedBreak } from "./Breaks";
@@ -29,10 +29,10 @@ export function ProbeSheet({ position, kind, onSave }: Props): ReactNode {
 
   const header = {
     size: "half",
-    title: formatMinutes(position, t),
+    title: writeMinutes(position, t),
     subtitle: boat
       ? t("probe.fromBoat", { course: course(boat, position) })
-      : formatDegrees(position),
+      : writeDegrees(position),
   } as const;
 
   if (!contains(REGION, position)) {

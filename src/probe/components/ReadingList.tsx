@@ -11,7 +11,7 @@ import { currentDirection } from "@/ocean/sample";
 import { useFormat } from "@/preferences/format";
 import { Badge } from "@/ui/Badge";
 import { Tile, Tiles } from "@/ui/Tile";
-import { formatBearing } from "../course";
+import { writeBearing } from "../course";
 import { waterColour } from "../waterColour";
 
 const ORDER: GridKey[] = [
@@ -43,7 +43,7 @@ function ReadingTile({ grid, reading, ashore }: TileProps): ReactNode {
     layerId === "chl" && t(`probe.water.${waterColour(value)}`),
     u !== null &&
       v !== null &&
-      t("probe.toward", { bearing: formatBearing(currentDirection(u, v)) }),
+      t("probe.toward", { bearing: writeBearing(currentDirection(u, v)) }),
     layerId === "bathy" && t("common.notForNavigation"),
     words.origin(grid, dataDate),
     words.staleness(grid),

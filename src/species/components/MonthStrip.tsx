@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { G, Rect, Text } from "react-native-svg";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { REGULAR, STRONG } from "@/ui/fonts";
 import { MONTHS } from "../spawning";
 
@@ -13,7 +13,7 @@ const across = (cells: number): string => `${(cells / MONTHS.length) * 100}%`;
 
 /** Peak months are underlined. The words beside the strip say the same to a screen reader. */
 export function MonthStrip({ shaded, peak, nameOf }: Props): ReactNode {
-  const theme = useTheme();
+  const theme = useColours();
   return (
     <View aria-hidden testID="month-strip">
       <Svg width="100%" height={CELL_HEIGHT + 7}>

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import Svg, { Circle, Path } from "react-native-svg";
 import type { BodyShape } from "@/ocean/api/content";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { CANVAS, SILHOUETTES } from "../silhouettes";
 
 export function Silhouette({ shape }: { shape: BodyShape }): ReactNode {
-  const { accent, sheet } = useTheme();
+  const { accent, sheet } = useColours();
   const { body, fins, marks, eye } = SILHOUETTES[shape];
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>

@@ -22,7 +22,7 @@ type Props = {
 export function DateStrip({ zone, today, value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <ScrollView
       horizontal
@@ -52,7 +52,7 @@ export function DateStrip({ zone, today, value, onChange }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   strip: { flexGrow: 0, marginHorizontal: -GUTTER },
   days: { gap: 6, paddingHorizontal: GUTTER },
   day: {

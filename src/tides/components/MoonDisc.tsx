@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import Svg, { Circle, Path } from "react-native-svg";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import type { Moon } from "../moon";
 
 // The lit side is the lighter one in either theme.
@@ -9,7 +9,7 @@ const UNLIT = "#10161D";
 
 /** The moon as seen from north of the equator, where it waxes from the right. */
 export function MoonDisc({ moon, size }: { moon: Moon; size: number }): ReactNode {
-  const { track } = useTheme();
+  const { track } = useColours();
   const { illumination, waxing } = moon;
   const gibbous = illumination > 0.5;
   const limb = `A 10 10 0 0 ${Number(waxing)} 0 10`;

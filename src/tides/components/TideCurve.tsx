@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Circle, Line, Polygon, Polyline } from "react-native-svg";
 import { DAY_MS } from "@/ocean/calendar";
 import { useFormat } from "@/preferences/format";
-import { useTheme } from "@/preferences/theme";
+import { useColours } from "@/preferences/theme";
 import { Chart, ChartLabel } from "@/ui/Chart";
 import { plotCurve } from "../curve";
 import { CURVE_DAYS, waterAt, type Tide } from "../forecast";
@@ -22,7 +22,7 @@ export function TideCurve(props: Props): ReactNode {
 }
 
 function Drawing({ tides, start, now, width }: Props & { width: number }): ReactNode {
-  const theme = useTheme();
+  const theme = useColours();
   const format = useFormat();
   const { xAt, yAt, line, marks } = plotCurve(tides, start, width, HEIGHT);
   const midnights = Array.from({ length: CURVE_DAYS - 1 }, (_, i) => xAt(start + (i + 1) * DAY_MS));

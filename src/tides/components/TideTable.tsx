@@ -12,7 +12,7 @@ type Props = { tides: Tide[]; zone: Zone; date: CalendarDate };
 
 /** A column of highs and lows beneath each day of the curve. */
 export function TideTable({ tides, zone, date }: Props): ReactNode {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View style={styles.table}>
       {datesFrom(date, CURVE_DAYS).map((day) => (
@@ -25,7 +25,7 @@ export function TideTable({ tides, zone, date }: Props): ReactNode {
 function TideDay({ tides, zone, date }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View testID="tide-day" style={styles.day}>
       <Text role="heading" aria-level={2} variant="heading" style={styles.heading}>
@@ -51,7 +51,7 @@ function TideDay({ tides, zone, date }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   table: { flexDirection: "row" },
   day: { flex: 1 },
   heading: { textAlign: "center", paddingVertical: 6 },

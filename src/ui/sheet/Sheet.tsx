@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Divider } from "../Section";
 import { GUTTER } from "../styles";
 import { resizeSheet } from "./layout";
-import { SheetHeader, type SheetHeaderProps } from "./SheetHeader";
+import { TitleBar, type TitleBarProps } from "./TitleBar";
 
-type Props = SheetHeaderProps & {
+type Props = TitleBarProps & {
   /** The height at which it opens. */
   size?: "half" | "full";
   /** Off for content that scrolls itself, such as a SheetList. */
@@ -28,7 +28,7 @@ export function Sheet({
   useFocusEffect(useCallback(() => resizeSheet(size), [size]));
   return (
     <View testID="sheet" style={[styles.fill, { paddingBottom: bottom }]}>
-      <SheetHeader {...header} />
+      <TitleBar {...header} />
       {scroll ? (
         <ScrollView {...SCROLLING} contentContainerStyle={[styles.content, styles.spaced]}>
           {children}

@@ -19,7 +19,7 @@ export const SheetHeightContext = createContext<SharedValue<number> | null>(null
  * Android and browsers in whether the map behind them still takes touches, and the probe needs that.
  */
 export function SheetFrame({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const insets = useSafeAreaInsets();
   const { size, beside, heights, covers } = useSheetLayout();
   const target = heights[size];
@@ -56,7 +56,7 @@ export function SheetFrame({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   stage: { ...StyleSheet.absoluteFill, justifyContent: "flex-end", pointerEvents: "box-none" },
   panel: { flexShrink: 1, overflow: "hidden", backgroundColor: theme.sheet },
   raised: { boxShadow: "0 0 14px rgba(0, 0, 0, 0.3)" },

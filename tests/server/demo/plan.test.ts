@@ -2,7 +2,7 @@ import { afterEach, expect, onTestFinished, test, vi } from "vitest";
 import { decodeField } from "@/ocean/grid/decode";
 import { FIRST_PAGE, unmetOrders, WHOLE_DEMO } from "@server/demo/plan";
 import { publishDemo } from "@server/demo/publish";
-import { readCatalog } from "@server/grids/catalog";
+import { listLayers } from "@server/grids/catalog";
 import { seaShareOf } from "@server/grids/seaShare";
 import { serveCli } from "@tests/support/cli";
 import { emptyFolder, latestGrid, listed, publishDay, readingAt } from "../grids/folder";
@@ -13,7 +13,7 @@ test("a first start has every layer at once, and history and the sharp layers fo
   const data = emptyFolder();
   const server = await serveCli(data.path);
   onTestFinished(() => server.stop());
-  for (const { id, grids } of readCatalog(data)) expect(grids[0].simulated).toBe(id !== "bathy");
+  for (const { id, grids } of listLayers(data)) expect(grids[0].simulated).toBe(id !== "bathy");
 
   await vi.waitFor(() => expect(listed(data, "chl").grids).toHaveLength(2), {
     timeout: 110_000,
@@ -50,7 +50,8 @@ test("after one real day nothing is simulated, not even what was under way", asy
   publishDay(data, 1, [28]);
   await publishDemo(data, underWay);
   expect(unmetOrders(data, WHOLE_DEMO)).toEqual([]);
-  expect(readCatalog(data).flatMap(({ grids }) => grids.map(({ simulated }) => simulated))).toEqual(
-    [false, false],
-  );
+  expect(listLayers(data).flatMap(({ grids }) => grids.map(({ simulated }) => simulated))).toEqual([
+    false,
+    false,
+  ]);
 });

@@ -4,7 +4,7 @@ import { openGrid } from "@/ocean/grid/open";
 import type { Field, Geometry, GridInfo } from "@/ocean/grid/types";
 import { probeGrids } from "@/ocean/probe";
 import { openDataFolder, type DataFolder } from "@server/dataFolder";
-import { pathOf, readCatalog } from "@server/grids/catalog";
+import { pathOf, listLayers } from "@server/grids/catalog";
 import type { Series } from "@server/grids/days";
 import { publishArrivals, toArrival } from "@server/grids/publish";
 import { temporaryFolder } from "@tests/support/cli";
@@ -42,7 +42,7 @@ export function publishDay(
 }
 
 export function listed(data: DataFolder, layerId = "sst") {
-  return readCatalog(data).find(({ id }) => id === layerId)!;
+  return listLayers(data).find(({ id }) => id === layerId)!;
 }
 
 export function latestGrid(data: DataFolder, { layerId, variant } = SST) {

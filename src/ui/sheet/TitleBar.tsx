@@ -11,7 +11,7 @@ import { resizeSheet, useSheetLayout } from "./layout";
 import { closeSheets } from "./navigation";
 import { SETTLE, SheetHeightContext } from "./SheetFrame";
 
-export type SheetHeaderProps = {
+export type TitleBarProps = {
   title: string;
   subtitle?: string;
   /** An IconButton for the sheet's second action. */
@@ -39,9 +39,9 @@ function useSheetDrag(): ReturnType<typeof Gesture.Pan> {
     });
 }
 
-export function SheetHeader({ title, subtitle, action }: SheetHeaderProps): ReactNode {
+export function TitleBar({ title, subtitle, action }: TitleBarProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { beside } = useSheetLayout();
   const navigation = useNavigation();
   // The first route is the map, so a third has a sheet to go back to.
@@ -76,7 +76,7 @@ export function SheetHeader({ title, subtitle, action }: SheetHeaderProps): Reac
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const useThemedStyles = themedStyles((theme) => ({
   header: { padding: 6, gap: 2 },
   grabber: {
     alignSelf: "center",
