@@ -17,6 +17,10 @@ export function useHeldGrids(): HeldGrids {
   return useStore(store).grids;
 }
 
+export function useHoldsSimulated(): boolean {
+  return Object.values(useHeldGrids()).some(({ info }) => info.simulated);
+}
+
 /** With null, the key falls back to its bundled grid or to none. */
 export function holdGrid(key: GridKey, downloaded: Grid | null): void {
   const { [key]: before, ...others } = getHeldGrids();

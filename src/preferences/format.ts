@@ -6,7 +6,7 @@ import { usePreferences, type Preferences } from "./preferences";
 import type { Language } from "./translations/define";
 import { unitsOf, type Quantity } from "./units";
 
-export type Measure = { number: string; unit: string; text: string };
+type Measure = { number: string; unit: string; text: string };
 
 export type Format = {
   language: Language;

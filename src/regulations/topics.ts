@@ -1,6 +1,6 @@
 import { COUNTRIES, type Regulation } from "@/ocean/api/content";
 import { inLanguage, type ContentLanguage } from "@/ocean/api/records";
-import { foldName, sortByName } from "@/points/names";
+import { foldName, sortByName } from "@/preferences/names";
 
 type Topic = { name: string; rules: Regulation[] };
 

@@ -1,6 +1,6 @@
 import type { Species } from "@/ocean/api/content";
 import { inLanguage, type ContentLanguage } from "@/ocean/api/records";
-import { foldName, sortByName } from "@/points/names";
+import { foldName, sortByName } from "@/preferences/names";
 
 export type ListedSpecies = { fish: Species; name: string; searchText: string };
 

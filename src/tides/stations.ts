@@ -2,7 +2,7 @@ import { getDistance } from "geolib";
 import type { TFunction } from "i18next";
 import type { TideStation } from "@/ocean/api/tides";
 import type { Position } from "@/ocean/region";
-import { foldName, sortByName } from "@/points/names";
+import { foldName, sortByName } from "@/preferences/names";
 
 export type ListedStation = TideStation & { distanceKm?: number };
 

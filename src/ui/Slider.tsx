@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { themedStyles, TOUCH_TARGET } from "./styles";
 
-export type Handle = {
+type Handle = {
   label: string;
   /** Along the track, from 0 to 1. */
   at: number;

@@ -1,4 +1,4 @@
-import { sortByName } from "@/points/names";
+import { sortByName } from "@/preferences/names";
 
 test("names sort as a Spanish dictionary would, with numbers by value", () => {
   const names = [

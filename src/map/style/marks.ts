@@ -21,7 +21,7 @@ function line(id: string, colour: string, width: Width, paint = {}): StyleLayer 
   };
 }
 
-function dot(id: string, radius: number, fill: string, stroke: string, width: number): StyleLayer {
+function dot(id: string, radius: Width, fill: string, stroke: string, width: Width): StyleLayer {
   return {
     id,
     type: "circle",
@@ -37,6 +37,16 @@ function dot(id: string, radius: number, fill: string, stroke: string, width: nu
 
 const byStrength = (base: number): Width => ["+", base, ["*", 0.6, ["get", "strength"]]];
 
+const smallerFromAfar = (size: number): Width => [
+  "interpolate",
+  ["linear"],
+  ["zoom"],
+  4,
+  size / 2,
+  7,
+  size,
+];
+
 export const MARK_LAYERS: Record<ShapeKind, StyleLayer[]> = {
   depth: [
     line("depth-casing", INK, 2.4, { "line-opacity": 0.3 }),
@@ -51,7 +61,7 @@ export const MARK_LAYERS: Record<ShapeKind, StyleLayer[]> = {
     line("area-casing", CASING, 6),
     line("area", ALERT, 3),
   ],
-  points: [dot("points", 6, SAVED, INK, 2)],
+  points: [dot("points", smallerFromAfar(6), SAVED, INK, smallerFromAfar(2))],
   boat: [dot("boat", 7, BOAT, CASING, 3)],
   selection: [
     line("selected-break-casing", INK, 7),

@@ -18,8 +18,8 @@ export type StyleLayer = Sourceless<
 
 export type ImageSource = ImageSourceSpecification & { url: string };
 
-export type StyleSource =
+type PartSource =
   ImageSource | { type: "geojson"; data: FeatureCollection } | { type: "vector"; url: string };
 
 /** A source and the layers drawn from it, as style-spec data that both map libraries take. */
-export type StylePart = { id: string; source: StyleSource | null; layers: StyleLayer[] };
+export type StylePart = { id: string; source: PartSource | null; layers: StyleLayer[] };

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { SimulatedBadge } from "@/downloads/components/SimulatedBadge";
 import { useHeldGrids } from "@/downloads/heldGrids";
 import { GRID_KEYS, type GridKey } from "@/downloads/keys";
 import { useChoices } from "@/layers/choices";
@@ -9,7 +10,6 @@ import { useSummary } from "@/layers/hooks/useSummary";
 import { useUncoveredBounds } from "@/map/stage";
 import type { Grid } from "@/ocean/grid/open";
 import { useFormat } from "@/preferences/format";
-import { Badge } from "@/ui/Badge";
 import { Pending } from "@/ui/Pending";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
@@ -47,13 +47,10 @@ function AreaRow({ name, grid }: { name: GridKey; grid: Grid }): ReactNode {
 
 /** Each downloaded grid over the water that the sheet leaves in sight. */
 export function AreaValues(): ReactNode {
-  const { t } = useTranslation();
   const grids = useHeldGrids();
   return (
     <View>
-      {Object.values(grids).some(({ info }) => info.simulated) && (
-        <Badge tone="warning" label={t("common.simulated")} />
-      )}
+      <SimulatedBadge />
       <Section rows>
         {GRID_KEYS.map(
           (name) => grids[name] && <AreaRow key={grids[name].id} name={name} grid={grids[name]} />,

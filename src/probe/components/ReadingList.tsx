@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { SimulatedBadge } from "@/downloads/components/SimulatedBadge";
 import { useHeldGrids } from "@/downloads/heldGrids";
 import { gridKey, type GridKey } from "@/downloads/keys";
 import { useGridWords } from "@/layers/hooks/useGridWords";
@@ -9,7 +10,6 @@ import { probeGrids, type Reading } from "@/ocean/probe";
 import type { Position } from "@/ocean/region";
 import { currentDirection } from "@/ocean/sample";
 import { useFormat } from "@/preferences/format";
-import { Badge } from "@/ui/Badge";
 import { Tile, Tiles } from "@/ui/Tile";
 import { writeBearing } from "../course";
 import { waterColour } from "../waterColour";
@@ -60,7 +60,6 @@ function ReadingTile({ grid, reading, ashore }: TileProps): ReactNode {
 
 /** The value of every downloaded grid at a position in the region. */
 export function ReadingList({ position: { lat, lon } }: { position: Position }): ReactNode {
-  const { t } = useTranslation();
   const held = useHeldGrids();
   const tiles = useMemo(() => {
     const grids = ORDER.flatMap((key) => held[key] ?? []);
@@ -78,9 +77,7 @@ export function ReadingList({ position: { lat, lon } }: { position: Position }):
 
   return (
     <View style={{ gap: 8 }}>
-      {tiles.some(({ grid }) => grid.info.simulated) && (
-        <Badge tone="warning" label={t("common.simulated")} />
-      )}
+      <SimulatedBadge />
       <Tiles>
         {tiles.map((tile) => (
           <ReadingTile key={tile.grid.id} {...tile} />
