@@ -1,7 +1,7 @@
 import { strFromU8, strToU8 } from "fflate";
 import { MAX_GRID_BYTES } from "../api/layers";
 import { corrupt, GridFormatError } from "./errors";
-import { describeFault, headerSchema, type Header } from "./header";
+import { checkHeader, type Header } from "./header";
 
 const MAGIC = 0x5247434f; // "OCGR"
 const VERSION = 1;
@@ -17,10 +17,7 @@ export type Container = {
 };
 
 export function writeContainer(header: Header, chunks: Uint8Array[]): Uint8Array {
-  // Parsing also puts the keys in one order and drops any others, so equal headers are equal bytes.
-  const { data, error } = headerSchema.safeParse(header);
-  if (error) throw new RangeError(`The grid cannot be stored: ${describeFault(error)}.`);
-  const text = strToU8(JSON.stringify(data));
+  const text = strToU8(JSON.stringify(checkHeader(header)));
   const indexAt = HEADER_AT + text.length;
   let end = indexAt + 4 * chunks.length;
   const length = chunks.reduce((sum, chunk) => sum + chunk.length, end);
@@ -80,13 +77,9 @@ function checkVersion(version: number): void {
 }
 
 function parseHeader(text: Uint8Array): Header {
-  let json: unknown;
   try {
-    json = JSON.parse(strFromU8(text));
-  } catch {
-    throw corrupt("its header is not JSON");
+    return checkHeader(JSON.parse(strFromU8(text)));
+  } catch (error) {
+    throw corrupt(error instanceof RangeError ? error.message : "its header is not JSON");
   }
-  const { data, error } = headerSchema.safeParse(json);
-  if (error) throw corrupt(describeFault(error));
-  return data;
 }
