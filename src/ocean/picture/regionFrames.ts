@@ -22,11 +22,7 @@ const CELLS_PER_PIXEL = Array.from({ length: 11 }, (_, power) => ({ factor: 2 **
  * As `planFrames`, for one picture of several grids that covers the whole region. It takes the
  * pixels of the sharpest grid that is drawn from source cells, so its edges follow the colours'.
  */
-export function planRegionFrames(
-  view: Bounds,
-  screen: Screen,
-  grids: readonly Grid[] = [],
-): Frames {
+export function planRegionFrames(view: Bounds, screen: Screen, grids: readonly Grid[]): Frames {
   const [geometry = PLAIN_CELLS] = grids
     .filter((grid) => showsEveryCell(grid, view, screen))
     .map((grid) => grid.geometry)
