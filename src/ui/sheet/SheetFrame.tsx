@@ -43,7 +43,7 @@ export function SheetFrame({ children }: { children: ReactNode }): ReactNode {
       <Animated.View
         style={[
           styles.panel,
-          size !== "closed" && styles.raised,
+          size === "closed" ? styles.leaving : styles.raised,
           beside
             ? { width: covers.left, paddingTop: insets.top, paddingLeft: insets.left }
             : styles.rounded,
@@ -60,5 +60,6 @@ const useThemedStyles = themedStyles((theme) => ({
   stage: { ...StyleSheet.absoluteFill, justifyContent: "flex-end", pointerEvents: "box-none" },
   panel: { flexShrink: 1, overflow: "hidden", backgroundColor: theme.sheet },
   raised: { boxShadow: "0 0 14px rgba(0, 0, 0, 0.3)" },
+  leaving: { pointerEvents: "none" },
   rounded: { borderTopLeftRadius: 24, borderTopRightRadius: 24 },
 }));
