@@ -13,9 +13,9 @@ export class EditorSessions {
 
   start(): string {
     const session = randomBytes(32).toString("base64url");
-    this.database.prepare("DELETE FROM editor_sessions WHERE expires_at < ?").run(Date.now());
+    this.database.prepare("DELETE FROM editorSessions WHERE expiresAt < ?").run(Date.now());
     this.database
-      .prepare("INSERT INTO editor_sessions (digest, expires_at) VALUES (?, ?)")
+      .prepare("INSERT INTO editorSessions (digest, expiresAt) VALUES (?, ?)")
       .run(this.digest("session", session), Date.now() + SESSION_IDLE_MS);
     return session;
   }
@@ -23,14 +23,14 @@ export class EditorSessions {
   /** False when the session is unknown or has lapsed. */
   renew(session: string): boolean {
     const { changes } = this.database
-      .prepare("UPDATE editor_sessions SET expires_at = ? WHERE digest = ? AND expires_at >= ?")
+      .prepare("UPDATE editorSessions SET expiresAt = ? WHERE digest = ? AND expiresAt >= ?")
       .run(Date.now() + SESSION_IDLE_MS, this.digest("session", session), Date.now());
     return changes > 0;
   }
 
   end(session: string): void {
     const digest = this.digest("session", session);
-    this.database.prepare("DELETE FROM editor_sessions WHERE digest = ?").run(digest);
+    this.database.prepare("DELETE FROM editorSessions WHERE digest = ?").run(digest);
   }
 
   /** Every form carries this, and a page on another site cannot know it. */

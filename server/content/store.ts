@@ -30,7 +30,7 @@ export class ContentStore {
   /** Null for a deleted record, undefined for one that never was. */
   find<K extends Kind>(kind: K, id: string): Records[K] | null | undefined {
     const row = this.database
-      .prepare<string[], Row>("SELECT id, document FROM content_records WHERE kind = ? AND id = ?")
+      .prepare<string[], Row>("SELECT id, document FROM contentRecords WHERE kind = ? AND id = ?")
       .get(kind, id);
     return row?.document && JSON.parse(row.document);
   }
@@ -41,21 +41,21 @@ export class ContentStore {
 
   /** Null deletes the record. */
   put<K extends Kind>(kind: K, id: string, record: Records[K] | null): void {
-    const revision = this.database.prepare("INSERT INTO content_revisions DEFAULT VALUES").run();
+    const revision = this.database.prepare("INSERT INTO contentRevisions DEFAULT VALUES").run();
     this.database
-      .prepare("REPLACE INTO content_records (kind, id, revision, document) VALUES (?, ?, ?, ?)")
+      .prepare("REPLACE INTO contentRecords (kind, id, revision, document) VALUES (?, ?, ?, ?)")
       .run(kind, id, revision.lastInsertRowid, record && JSON.stringify(record));
   }
 
   /** Empty until something is stored. */
   latestCursor(): string {
-    const latest = "SELECT cursor FROM content_revisions ORDER BY revision DESC LIMIT 1";
+    const latest = "SELECT cursor FROM contentRevisions ORDER BY revision DESC LIMIT 1";
     return this.database.prepare<[], string>(latest).pluck().get() ?? "";
   }
 
   /** Zero, which comes before everything, for a cursor that this database did not issue. */
   revisionAt(cursor = ""): number {
-    const issued = "SELECT revision FROM content_revisions WHERE cursor = ?";
+    const issued = "SELECT revision FROM contentRevisions WHERE cursor = ?";
     return this.database.prepare<[string], number>(issued).pluck().get(cursor) ?? 0;
   }
 
@@ -63,7 +63,7 @@ export class ContentStore {
   changesAfter<K extends Kind>(kind: K, revision: number, limit = NO_LIMIT): Changes<K> {
     const rows = this.database
       .prepare<[string, number, number], Row & { cursor: string }>(
-        `SELECT id, document, cursor FROM content_records JOIN content_revisions USING (revision)
+        `SELECT id, document, cursor FROM contentRecords JOIN contentRevisions USING (revision)
          WHERE kind = ? AND revision > ? ORDER BY revision LIMIT ?`,
       )
       .all(kind, revision, limit)

@@ -13,7 +13,7 @@ import { syncContent } from "@/regulations/sync";
 import { Publisher } from "@server/content/publisher";
 import { ContentStore, KINDS } from "@server/content/store";
 import { syncRoutes } from "@server/content/syncRoutes";
-import { CONTENT_TABLES } from "@server/content/tables";
+import { migrate } from "@server/database/migrations";
 import { DRAFTS } from "@tests/support/drafts";
 
 // The phone's own sync code runs against the server's. Only what needs a phone is left out.
@@ -30,8 +30,10 @@ function startWorld() {
     send: (sent) => pushesOnTheWay.push(sent),
     announceRevision() {},
   };
-  let database, publisher, app;
-  let backup = new Sqlite().exec(CONTENT_TABLES).serialize();
+  let publisher, app;
+  let database = new Sqlite();
+  migrate(database);
+  let backup = database.serialize();
 
   function restore() {
     database = new Sqlite(backup);
