@@ -1,8 +1,8 @@
 import Sqlite from "better-sqlite3";
 
 /** Real SQLite behind the calls that the app makes on expo-sqlite, which does not run in Jest. */
-export function openTestDatabase(path = ":memory:") {
-  const sqlite = new Sqlite(path);
+export function openTestDatabase(file: string | Buffer = ":memory:") {
+  const sqlite = new Sqlite(file);
   return {
     execAsync: async (sql) => void sqlite.exec(sql),
     runAsync: async (sql, params) => sqlite.prepare(sql).run(...params),

@@ -1,0 +1,23 @@
+import { render, screen } from "@testing-library/react-native";
+import { openDatabaseAsync } from "expo-sqlite";
+import { Text } from "react-native";
+import { StartupGate } from "@/startup/StartupGate";
+import { openTestDatabase } from "@tests/support/sqlite";
+
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock("@/platform/logger");
+
+test("a database from a newer release asks for an update, and is left as it was", async () => {
+  const database = openTestDatabase();
+  await database.execAsync("PRAGMA user_version = 999");
+  openDatabaseAsync.mockResolvedValue(database);
+  render(
+    <StartupGate>
+      <Text>The map</Text>
+    </StartupGate>,
+  );
+
+  expect(await screen.findByText("Update the app")).toBeVisible();
+  expect(screen.queryByText("The map")).toBeNull();
+  expect(await database.getAllAsync("PRAGMA user_version", [])).toEqual([{ user_version: 999 }]);
+});
