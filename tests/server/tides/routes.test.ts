@@ -129,3 +129,12 @@ test.each([
   expect(reply.status).toBe(status);
   expect((await reply.json()).error).toContain(cause);
 });
+
+test("an address is refused after 3,000 forecasts in a minute, and no other is", async () => {
+  const askFrom = async (remoteAddress) =>
+    (await app.inject({ url: "/tides/noaa%2F9684403?days=1", remoteAddress })).statusCode;
+  const allowed = await Promise.all(Array.from({ length: 3000 }, () => askFrom("127.0.0.2")));
+
+  expect(new Set(allowed)).toEqual(new Set([200]));
+  expect([await askFrom("127.0.0.2"), await askFrom("127.0.0.3")]).toEqual([429, 200]);
+});
