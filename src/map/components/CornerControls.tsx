@@ -71,5 +71,12 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   column: { alignItems: "flex-start", gap: GAP, pointerEvents: "box-none" },
-  layers: { paddingHorizontal: 14, paddingVertical: 0, boxShadow: "0 1px 6px rgba(0, 0, 0, 0.35)" },
+  layers: {
+    paddingHorizontal: 12,
+    paddingVertical: 0,
+    // Without a rim, the blue button is lost on blue water.
+    borderWidth: 2,
+    borderColor: "white",
+    boxShadow: "0 1px 6px rgba(0, 0, 0, 0.35)",
+  },
 });
