@@ -1,9 +1,12 @@
 const HATCH_SPACING = 8;
 
-/** Draws one row's share of thin rising diagonals, on the pixels that hold `ground` only. */
-export function hatchRow(pixels: Uint8Array, row: number, ground: number, ink: number): void {
-  const first = HATCH_SPACING - 1 - (row % HATCH_SPACING);
-  for (let at = first, end = pixels.length, spacing = HATCH_SPACING; at < end; at += spacing) {
-    if (pixels[at] === ground) pixels[at] = ink;
-  }
+/** One row's share of thin rising diagonals, in each ink by turns, on `ground` pixels only. */
+export function hatchRow(pixels: Uint8Array, row: number, ground: number, inks: number[]): void {
+  inks.forEach((ink, turn) => {
+    const period = HATCH_SPACING * inks.length;
+    const first = period - 1 - ((row + turn * HATCH_SPACING) % period);
+    for (let at = first, end = pixels.length; at < end; at += period) {
+      if (pixels[at] === ground) pixels[at] = ink;
+    }
+  });
 }

@@ -47,7 +47,7 @@ export function* paintMyWater(
       }
       keepWorse(verdicts, pixels);
     }
-    hatchRow(pixels, row, UNKNOWN, UNKNOWN_HATCH);
+    hatchRow(pixels, row, UNKNOWN, [UNKNOWN_HATCH]);
   });
 }
 

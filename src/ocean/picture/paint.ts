@@ -16,10 +16,12 @@ export type PaintOptions = {
 };
 
 const CLEAR = 0;
-const HATCH = 1;
+/** Light and dark, since either alone is lost on some of the colours beneath. */
+const HATCH_INKS = [1, 2];
 const GAP_COLOURS: Rgba[] = [
   [0, 0, 0, 0],
-  [255, 255, 255, 150],
+  [255, 255, 255, 170],
+  [16, 22, 29, 130],
 ];
 
 const palettes: Partial<Record<LayerId, PngPalette>> = {};
@@ -36,11 +38,11 @@ export function* paint(
   yield;
   return yield* drawPng(frame, { palette, hole }, (pixels, row) => {
     colourRow(codes.subarray(row * frame.width), colourOfCode, pixels);
-    if (hatchGaps) hatchRow(pixels, row, CLEAR, HATCH);
+    if (hatchGaps) hatchRow(pixels, row, CLEAR, HATCH_INKS);
   });
 }
 
-/** Filled a colour at a time, so a log scale costs 254 logarithms and not one for each code. */
+/** Filled a colour at a time, so a log scale costs a logarithm a colour, not one a code. */
 function colourLookup({ layerId, coding }: Raster, range: ColourRange): Uint8Array {
   const lookup = new Uint8Array(CODE_COUNT);
   const last = COLOUR_COUNT - 1;

@@ -8,8 +8,8 @@ import {
 import type { LayerId } from "../api/layers";
 import type { Rgba } from "./png";
 
-/** A PNG palette's 256 places, less one for gaps and one for their hatching. */
-export const COLOUR_COUNT = 254;
+/** A PNG palette's 256 places, less one for gaps and two for their hatching. */
+export const COLOUR_COUNT = 253;
 
 /** The water as it looks from the boat: deep blue offshore, then teal, then green. */
 const BLUE_TO_GREEN = [

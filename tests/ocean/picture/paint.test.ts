@@ -78,6 +78,12 @@ test("gaps are clear, or thinly hatched, and data is never hatched", () => {
   expect(data).toEqual(Array(8).fill(255));
 });
 
+test("hatching is light and dark by turns, so that it shows on any colour", () => {
+  const pixel = pixelsOf(finish(paint(stripes("sst", [NaN], 32), WARM, { hatchGaps: true })));
+  const inked = Array.from({ length: 32 }, (_, y) => pixel(0, y)).filter(([, , , alpha]) => alpha);
+  expect(inked.map(([red]) => red > 128)).toEqual([false, true, false, true]);
+});
+
 test("a hole is left clear, in colours and in my water", () => {
   const raster = stripes("sst", [20, 20, 20, 20], 4);
   const hole = { west: -94, east: -92, south: 3, north: 6 };
