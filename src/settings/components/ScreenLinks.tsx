@@ -20,7 +20,12 @@ export function ScreenLinks(): ReactNode {
   return (
     <Section rows>
       {SCREENS.map(({ name, icon }) => (
-        <Row key={name} icon={icon} title={t(`settings.links.${name}`)} onPress={() => router.push(`/${name}`)} />
+        <Row
+          key={name}
+          icon={icon}
+          title={t(`settings.links.${name}`)}
+          onPress={() => router.push(`/${name}`)}
+        />
       ))}
     </Section>
   );
