@@ -25,6 +25,11 @@ function isSameSecret(given: string, expected: string): boolean {
   return timingSafeEqual(digest(given), digest(expected));
 }
 
+function postedText({ body }: FastifyRequest, name: string): string {
+  const posted = (body as Record<string, unknown> | null | undefined)?.[name];
+  return typeof posted === "string" ? posted : "";
+}
+
 /** Decides who is an editor: a script with the secret, or a browser that signed in with it. */
 export class EditorGate {
   private readonly countGuess: ReturnType<FastifyInstance["createRateLimit"]>;
@@ -38,19 +43,18 @@ export class EditorGate {
     this.countGuess = app.createRateLimit(WRONG_SECRETS);
   }
 
-  /** Closes every route of `scope` to everyone else, before any body is read. */
+  /** Closes every route of `scope` to everyone else. */
   guard(scope: FastifyInstance): void {
-    scope.addHook("onRequest", async (request, reply) => {
+    scope.addHook("preValidation", async (request, reply) => {
       const bearer = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? "");
       if (bearer) return this.checkSecret(request, reply, bearer[1]);
+      // A form that outlived its session is sent again with the secret.
+      if (postedText(request, "secret")) return this.signIn(request, reply);
       if (!this.recognise(request, reply)) {
         throw new Refusal(401, "Send the editor's secret as Authorization: Bearer");
       }
-    });
-    scope.addHook("preValidation", async ({ method, formToken, body }) => {
-      if (method !== "POST" || !formToken) return;
-      const posted = (body as { formToken?: unknown } | null | undefined)?.formToken;
-      if (typeof posted !== "string" || !isSameSecret(posted, formToken)) {
+      const formToken = postedText(request, "formToken");
+      if (request.method === "POST" && !isSameSecret(formToken, request.formToken)) {
         throw new Refusal(403, "This form did not come from the editor's page");
       }
     });
@@ -59,19 +63,23 @@ export class EditorGate {
   recognise(request: FastifyRequest, reply: FastifyReply): boolean {
     const session = request.cookies[SESSION_COOKIE];
     if (!session || !this.sessions.renew(session)) return false;
-    reply.setCookie(SESSION_COOKIE, session, COOKIE_OPTIONS);
-    request.formToken = this.sessions.formToken(session);
+    this.admit(request, reply, session);
     return true;
   }
 
-  async signIn(request: FastifyRequest, reply: FastifyReply, secret: string): Promise<void> {
-    await this.checkSecret(request, reply, secret);
-    reply.setCookie(SESSION_COOKIE, this.sessions.start(), COOKIE_OPTIONS);
+  async signIn(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    await this.checkSecret(request, reply, postedText(request, "secret"));
+    this.admit(request, reply, this.sessions.start());
   }
 
   signOut(request: FastifyRequest, reply: FastifyReply): void {
     this.sessions.end(request.cookies[SESSION_COOKIE] ?? "");
     reply.clearCookie(SESSION_COOKIE, COOKIE_OPTIONS);
+  }
+
+  private admit(request: FastifyRequest, reply: FastifyReply, session: string): void {
+    reply.setCookie(SESSION_COOKIE, session, COOKIE_OPTIONS);
+    request.formToken = this.sessions.formToken(session);
   }
 
   private async checkSecret(

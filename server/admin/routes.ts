@@ -21,6 +21,7 @@ export const adminRoutes: FastifyPluginAsync<AdminOptions> = async (app, options
   await guardPages(app);
   await app.register(cookie);
   await app.register(formBody);
+  app.removeContentTypeParser("text/plain");
   app.addHook("onRequest", async (_, reply) => {
     reply.headers({ "content-security-policy": CONTENT_POLICY, "cache-control": "no-store" });
   });

@@ -1,9 +1,10 @@
 import AxeBuilder from "@axe-core/playwright";
 import { NICOYA_RING } from "@tests/support/drafts";
+import { ADMIN_TOKEN } from "@tests/support/fixtureServer";
 import { draftAlert, field, fillIn, scriptFor, signInAsEditor } from "./support/editor";
+import { press } from "./support/press";
 import { expect, test } from "./support/test";
 
-const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
 const follow = (page, name) => page.getByRole("link", { name }).click();
 
 test("a wrong alert keeps what was typed, and a right one is sent once", async ({
@@ -91,6 +92,29 @@ test("a second editor sees the first one's change before replacing it", async ({
   await expect(page.getByRole("status")).toBeVisible();
   const [wahoo] = await scriptFor(server).list("species");
   expect(wahoo).toMatchObject({ typicalCm: 150, notes: "Fast." });
+});
+
+test("a form that outlives its session is saved after signing in again", async ({
+  page,
+  server,
+}) => {
+  const notes = 'Fast, "striped" <b>\nand toothy.';
+  await signInAsEditor(page, server);
+  await follow(page, "Species");
+  await follow(page, "Wahoo");
+  await fillIn(page, { Notes: notes });
+  await page.context().clearCookies();
+  await press(page, "Save");
+  await expect(page.getByRole("alert")).toContainText("go on with what you typed");
+
+  await fillIn(page, { "Editor's secret": "mistyped" });
+  await press(page, "Sign in");
+  await expect(page.getByRole("alert")).toContainText("not the editor's secret");
+  await fillIn(page, { "Editor's secret": ADMIN_TOKEN });
+  await press(page, "Sign in");
+  await expect(page.getByRole("status")).toBeVisible();
+  await follow(page, "Wahoo");
+  await expect(field(page, "Notes")).toHaveValue(notes);
 });
 
 for (const colorScheme of ["light", "dark"] as const) {

@@ -78,6 +78,7 @@ export const ENGLISH = {
     back: "Back to the lists",
     wrongSecret: "That is not the editor's secret.",
     signedOut: "You are signed out, so nothing was saved. Sign in and try again.",
+    signInToSave: "Your session ended. Sign in here to go on with what you typed.",
     tooManyGuesses: "Too many wrong secrets. Wait five minutes and try again.",
     foreignForm: "This form did not come from your current session, so nothing was changed.",
     missing: "This no longer exists. Someone may have deleted it.",

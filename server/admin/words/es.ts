@@ -76,6 +76,7 @@ export const SPANISH: Words = {
     back: "Volver a las listas",
     wrongSecret: "Esa no es la clave de edición.",
     signedOut: "Su sesión terminó y no se guardó nada. Entre e intente de nuevo.",
+    signInToSave: "Su sesión terminó. Entre aquí para seguir con lo que escribió.",
     tooManyGuesses: "Demasiadas claves incorrectas. Espere cinco minutos e intente de nuevo.",
     foreignForm: "Este formulario no viene de su sesión actual, así que no se cambió nada.",
     missing: "Esto ya no existe. Puede que alguien lo haya eliminado.",

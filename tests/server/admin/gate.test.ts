@@ -15,10 +15,26 @@ it("refuses every change without the secret, or with a session but not its form"
       const url = `/admin/${kind}${path}`;
       const foreign = { ...payload, formToken: otherEditor.formToken };
       expect((await server.app.inject({ method: "POST", url, payload })).statusCode).toBe(401);
+      expect((await server.submit(url, { ...payload, secret: "" })).statusCode).toBe(401);
       expect((await server.submit(url, payload, editor.headers)).statusCode).toBe(403);
       expect((await server.submit(url, foreign, editor.headers)).statusCode).toBe(403);
     }
     expect((await server.get("/alerts")).cursor).toBe(cursor);
+  }
+});
+
+it("offers to save a signed-out form only if it came from the editor's page", async () => {
+  const server = await openContentServer();
+  const laterSession = await server.signIn();
+  for (const session of [{}, laterSession.headers]) {
+    const postFrom = async (site) => {
+      const headers = { ...session, "sec-fetch-site": site };
+      return (await server.submit("/admin/alerts/new", { title: "Veda" }, headers)).body;
+    };
+    expect(await postFrom("same-origin")).toContain('name="title" value="Veda"');
+    for (const site of ["cross-site", "same-site", ""]) {
+      expect(await postFrom(site)).not.toContain("Veda");
+    }
   }
 });
 
