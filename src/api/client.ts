@@ -1,6 +1,6 @@
 import type { ZodType } from "zod";
 import { serverAddress } from "@/platform/serverAddress";
-import { setOffline } from "./offline";
+import { reportCall } from "./offline";
 
 export const TIME_LIMIT_MS = 15_000;
 
@@ -34,14 +34,15 @@ async function request<T>(path: string, schema: ZodType<T>, signal: AbortSignal)
 
 /** Resolves only with a whole, valid reply. Anything else is an `ApiError` and shows the badge. */
 export async function getJson<T>(path: string, schema: ZodType<T>): Promise<T> {
+  const [, service] = path.split(/[/?]/);
   const limit = new AbortController();
   const timer = setTimeout(() => limit.abort(), TIME_LIMIT_MS);
   try {
     const reply = await request(path, schema, limit.signal);
-    setOffline(false);
+    reportCall(service, "answered");
     return reply;
   } catch (error) {
-    setOffline(true);
+    reportCall(service, "failed");
     throw error instanceof ApiError ? error : new ApiError("unreachable", path);
   } finally {
     clearTimeout(timer);

@@ -1,5 +1,5 @@
 import { AppState } from "react-native";
-import { setOffline } from "@/api/offline";
+import { reportCall } from "@/api/offline";
 import { log } from "@/platform/logger";
 import { getConnection } from "@/platform/network";
 import { preferences } from "@/preferences/preferences";
@@ -42,7 +42,7 @@ async function recordFailure(file: MissingFile, failure: Failure): Promise<void>
   triesLeft.set(checksum, left);
   if (left > 0) return;
   if (file.isLatest) activity.failures[key] = failure;
-  if (file.isLatest && SERVER_FAILURES.includes(failure)) setOffline(true);
+  if (file.isLatest && SERVER_FAILURES.includes(failure)) reportCall("grids", "failed");
   if (failure === "corrupt" || failure === "newer-version") {
     await changeHolding(key, (held) => ({
       requested: false,
@@ -72,7 +72,7 @@ async function run(file: MissingFile, signal: AbortSignal): Promise<void> {
   if (signal.aborted) return tidyFiles();
   if (failure) return recordFailure(file, failure);
   triesLeft.delete(file.checksum);
-  setOffline(false);
+  reportCall("grids", "answered");
 }
 
 function start(file: MissingFile): void {

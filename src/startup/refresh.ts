@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { listenForAlerts } from "@/alerts/listen";
 import { refreshAlerts } from "@/alerts/refresh";
-import { setOffline, useOffline } from "@/api/offline";
+import { forgetFailures, setOffline, useOffline } from "@/api/offline";
 import { refreshGrids } from "@/downloads/refresh";
 import { followBoatIfAllowed } from "@/map/boat";
 import { log } from "@/platform/logger";
@@ -24,6 +24,7 @@ const REFRESHES = [
 ];
 
 function refreshEverything(): void {
+  forgetFailures();
   for (const refresh of REFRESHES) refresh().catch((error) => log.error(refresh.name, error));
 }
 

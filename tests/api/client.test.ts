@@ -1,7 +1,7 @@
 import { act, renderHook } from "@testing-library/react-native";
 import { z } from "zod";
-import { getJson } from "@/api/client";
-import { useOffline } from "@/api/offline";
+import { getJson, tryGetJson } from "@/api/client";
+import { forgetFailures, useOffline } from "@/api/offline";
 
 const schema = z.object({ fine: z.boolean() });
 const answer = (status, body) => async () => ({
@@ -37,5 +37,21 @@ it.each([
 
   global.fetch = answer(200, '{"fine":true}');
   await act(async () => expect(await getJson("/layers", schema)).toEqual({ fine: true }));
+  expect(offline.current).toBe(false);
+});
+
+it.each([
+  ["one of them answers", () => getJson("/content?since=2", schema)],
+  ["a new round is answered", () => (forgetFailures(), getJson("/alerts", schema))],
+])("stays offline after two calls fail, though a third is answered, until %s", async (_, mend) => {
+  const { result: offline } = renderHook(useOffline);
+  global.fetch = answer(503, "");
+  await act(() => tryGetJson("/layers", schema));
+  await act(() => tryGetJson("/content?since=1", schema));
+  global.fetch = answer(200, '{"fine":true}');
+  await act(() => getJson("/alerts", schema));
+  expect(offline.current).toBe(true);
+
+  await act(mend);
   expect(offline.current).toBe(false);
 });

@@ -2,12 +2,12 @@ import type { Page } from "@playwright/test";
 import { shiftDate, utcDate } from "@/ocean/calendar";
 import { runCli } from "@tests/support/cli";
 import { saveFile } from "@tests/support/netcdf";
+import { press } from "./support/press";
 import { expect, goOffline, sheet, test, toggle } from "./support/test";
 
 const GRID_FILES = /\/grids\//;
 
 const row = (page: Page, key) => page.getByTestId(`download-${key}`);
-const press = (page: Page, name) => page.getByRole("button", { name, exact: true }).click();
 const badge = (page: Page) => page.getByText("offline", { exact: true });
 const requestsFor = (server, layer) =>
   server.requests.filter(({ url }) => url.startsWith(`/layers/${layer}/`));

@@ -18,7 +18,7 @@ import { DRAFTS } from "@tests/support/drafts";
 
 // The phone's own sync code runs against the server's. Only what needs a phone is left out.
 vi.mock("@/alerts/announce", () => ({ announce: async () => {} }));
-vi.mock("@/api/offline", () => ({ setOffline: () => {} }));
+vi.mock("@/api/offline", () => ({ reportCall: () => {} }));
 vi.mock("@/platform/logger", () => ({ log: console }));
 vi.mock("@/species/pictures", () => ({ keepPicturesOffline: async () => {} }));
 
