@@ -18,10 +18,15 @@ export function onScreen(camera, { lat, lon }) {
   };
 }
 
-/** Opens the app again, which must have been opened once, with this remembered view. */
+/** Opens the app afresh with this remembered view. */
 export async function lookAt(page: Page, camera, path = "/") {
-  await page.evaluate((view) => localStorage.setItem("map-camera", JSON.stringify(view)), camera);
+  // Stored as the new page starts: the old one saves its own view whenever its map comes to rest.
+  const storing = await page.addInitScript(
+    (json) => localStorage.setItem("map-camera", json),
+    JSON.stringify(camera),
+  );
   await page.goto(path);
+  await storing.dispose();
   await expect(legend(page).getByTestId("tick").first()).toBeVisible();
 }
 
