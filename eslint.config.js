@@ -1,34 +1,52 @@
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 
-// A folder may import only those listed before it.
-const IMPORT_ORDER = [
-  "ocean",
-  "platform",
-  "api",
-  "preferences",
-  "ui",
-  "downloads",
-  "layers",
-  "map",
-  "probe",
-  "points",
-  "tides",
-  "species",
-  "regulations",
-  "alerts",
-  "licenses",
-  "settings",
-  "startup",
-  "app",
-].map((folder) => `./src/${folder}`);
+// A folder may import only from earlier lines. Folders on one line may not import each other.
+const APP_TIERS = [
+  ["ocean"],
+  ["platform"],
+  ["api"],
+  ["preferences"],
+  ["ui"],
+  ["boat"],
+  ["downloads", "content"],
+  ["water"],
+  ["layers"],
+  ["map"],
+  ["probe", "points", "tides", "species", "regulations", "alerts", "licenses", "settings"],
+  ["startup"],
+  ["app"],
+];
+const SERVER_TIERS = [
+  ["database"],
+  ["http", "jobs", "lines"],
+  ["grids", "push", "tides", "licenses"],
+  ["ingest", "content"],
+  ["feeds", "demo"],
+  ["admin"],
+  ["app"],
+  ["cli"],
+];
+
+function zonesOf(root, tiers, barred) {
+  return tiers.flatMap((tier, index) =>
+    tier.map((folder) => {
+      const others = tiers
+        .slice(index)
+        .flat()
+        .filter((other) => other !== folder);
+      return {
+        target: `${root}/${folder}`,
+        from: [...others.map((other) => `${root}/${other}`), ...barred],
+      };
+    }),
+  );
+}
 
 const zones = [
-  ...IMPORT_ORDER.map((target, index) => ({
-    target,
-    from: [...IMPORT_ORDER.slice(index + 1), "./server"],
-  })),
-  { target: "./server", from: IMPORT_ORDER.slice(1) },
+  ...zonesOf("./src", APP_TIERS, ["./server"]),
+  ...zonesOf("./server", SERVER_TIERS, ["./tests"]),
+  { target: "./server", from: "./src", except: ["./ocean"] },
 ];
 
 export default defineConfig([

@@ -21,7 +21,7 @@ export default {
   resolver: "react-native-worklets/jest/resolver.js",
   roots: ["<rootDir>/tests", "<rootDir>/src"],
   testMatch: ["**/*.test.ts?(x)"],
-  testPathIgnorePatterns: ["<rootDir>/tests/(ocean|server|e2e)/"],
+  testPathIgnorePatterns: ["<rootDir>/tests/(ocean|water|layers/drawing|server|e2e)/"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.ts"],
   transform: { "\\.mjs$": expo.transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join("|")})`],

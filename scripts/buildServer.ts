@@ -3,7 +3,7 @@ import { readdirSync, rmSync } from "node:fs";
 
 export async function buildServer(): Promise<void> {
   const { metafile } = await build({
-    entryPoints: { cli: "server/cli/main.ts", job: "server/jobs/child.ts" },
+    entryPoints: { cli: "server/cli/main.ts", job: "server/cli/job.ts" },
     outdir: "dist",
     // Flat, since packagePath looks one folder up from whichever chunk holds it.
     chunkNames: "server-[name]-[hash]",

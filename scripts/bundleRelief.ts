@@ -1,6 +1,6 @@
 import { writeFileSync } from "node:fs";
-import { encodeGrid } from "@/ocean/grid/encode";
 import type { GridInfo } from "@/ocean/grid/types";
+import { encodeGrid } from "@/ocean/grid/writer";
 import { RELIEF_PATH } from "@server/grids/relief";
 import { creditOf } from "@server/ingest/ingestFile";
 import { withDataset } from "@server/ingest/netcdf/open";

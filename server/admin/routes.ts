@@ -3,7 +3,7 @@ import formBody from "@fastify/formbody";
 import type { Database } from "better-sqlite3";
 import type { FastifyPluginAsync } from "fastify";
 import type { Publisher } from "@server/content/publisher";
-import { guardPages } from "@server/http/pageHeaders";
+import { guardPages } from "@server/http/routes";
 import { EditorGate } from "./gate";
 import { pageRoutes } from "./pages/routes";
 import { scriptRoutes } from "./scriptRoutes";

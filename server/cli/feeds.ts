@@ -1,6 +1,5 @@
 import { readFileSync } from "node:fs";
-import { decodeField } from "@/ocean/grid/decode";
-import { openGrid } from "@/ocean/grid/open";
+import { decodeField, openGrid } from "@/ocean/grid/reader";
 import { openDataFolder, type DataFolder } from "@server/dataFolder";
 import { feedName, readFeedList } from "@server/feeds/list";
 import { runFeedsOnce } from "@server/feeds/start";

@@ -1,11 +1,11 @@
 import { readFileSync } from "node:fs";
-import { openGrid, type Grid } from "@/ocean/grid/open";
+import { openGrid, type Grid } from "@/ocean/grid/reader";
 import { LAYERS } from "@/ocean/layers";
 import { probeGrids, type Probe, type Reading } from "@/ocean/probe";
 import type { Position } from "@/ocean/region";
 import { currentDirection } from "@/ocean/sample";
 import { openDataFolder } from "@server/dataFolder";
-import { pathOf, listLayers } from "@server/grids/catalog";
+import { listLayers, pathOf } from "@server/grids/catalog";
 import { forgetLostFiles } from "@server/grids/files";
 
 type ProbeFlags = { at: Position[]; json?: boolean; data: string };
@@ -41,7 +41,7 @@ function describePosition(grids: Grid[], position: Position): string {
 }
 
 function describeValue({ layerId, value, u, v }: Reading, place: Probe["place"]): string {
-  if (value === null) return place === "land" && layerId === "bathy" ? "Land" : "No data";
+  if (value === null) return place === "land" && !LAYERS[layerId].dated ? "Land" : "No data";
   const { unit, step, log } = LAYERS[layerId];
   const number = log ? value.toPrecision(3) : value.toFixed(Math.round(-Math.log10(step)));
   if (u === null || v === null) return `${number} ${unit}`;

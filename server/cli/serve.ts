@@ -1,11 +1,11 @@
 import type { FastifyInstance } from "fastify";
 import { setTimeout as sleep } from "node:timers/promises";
+import { createApp } from "@server/app/createApp";
 import { openDataFolder } from "@server/dataFolder";
 import { startDemo } from "@server/demo/start";
 import { readFeedList } from "@server/feeds/list";
 import { keepFresh } from "@server/feeds/start";
 import { hasRealData } from "@server/grids/simulated";
-import { createApp } from "@server/http/app";
 import { jobsEnded } from "@server/jobs/run";
 
 /** How long requests under way may take to finish. Phones resume a download that is cut. */

@@ -2,12 +2,12 @@ import { createHash, randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { z } from "zod";
 import type { Alert } from "@/ocean/api/alerts";
-import { alertInput } from "@/ocean/api/inputs/alert";
-import { regulationInput } from "@/ocean/api/inputs/regulation";
-import { speciesInput } from "@/ocean/api/inputs/species";
 import type { Draft } from "@/ocean/api/records";
 import { Refusal } from "@server/http/errors";
 import type { Push } from "@server/push/push";
+import { alertInput } from "./inputs/alert";
+import { regulationInput } from "./inputs/regulation";
+import { speciesInput } from "./inputs/species";
 import type { ContentStore, Kind, Records } from "./store";
 
 export type Drafts = { [K in Kind]: Draft<Records[K]> };

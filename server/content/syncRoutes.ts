@@ -2,7 +2,7 @@ import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { alertsQuerySchema, alertsReplySchema } from "@/ocean/api/alerts";
 import { contentReplySchema } from "@/ocean/api/content";
 import { syncQuerySchema } from "@/ocean/api/records";
-import { PHONE_CALL_RATE } from "./rate";
+import { PHONE_CALL_RATE } from "@server/http/routes";
 import type { ContentStore } from "./store";
 
 export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async (

@@ -1,7 +1,8 @@
 import { readFileSync, statSync } from "node:fs";
 import { z } from "zod";
 import { layerIdSchema, variantSchema } from "@/ocean/api/layers";
-import { isSatelliteLayer, type Series } from "@server/grids/days";
+import { LAYERS } from "@/ocean/layers";
+import type { Series } from "@server/grids/days";
 import { messageOf } from "@server/messageOf";
 
 export const DATE_MARK = "{date}";
@@ -35,7 +36,7 @@ const feedSchema = sourceSchema
     variant: word.pipe(variantSchema).default("standard"),
     fallback: sourceSchema.optional(),
   })
-  .refine(({ layer, variant }) => variant === "standard" || isSatelliteLayer(layer), {
+  .refine(({ layer, variant }) => LAYERS[layer].variants.includes(variant), {
     path: ["variant"],
     error: "only sst and chl have a high variant",
   })

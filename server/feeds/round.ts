@@ -1,14 +1,15 @@
 import { rmSync } from "node:fs";
 import { join } from "node:path";
+import { LAYERS } from "@/ocean/layers";
 import type { DataFolder } from "@server/dataFolder";
 import { lockFolder } from "@server/folderLock";
 import { hasHistory } from "@server/grids/days";
 import type { FeedClient } from "./client";
+import type { FeedContext } from "./context";
 import { fetchEarlier } from "./earlier";
 import { fetchLatest } from "./latest";
 import { feedName, type Feed } from "./list";
 import { recordCheck } from "./status";
-import type { Visit } from "./visit";
 
 /** Runs each feed once: the newest days first, the most wanted ahead, and then the earlier days. */
 export async function runRound(
@@ -20,16 +21,16 @@ export async function runRound(
   const path = join(data.path, "feed-reply.part");
   const turns = feeds
     .toSorted((a, b) => urgency(b) - urgency(a))
-    .map((feed) => createTurn({ data, feed, client, path, signal }));
+    .map((feed) => createContext({ data, feed, client, path, signal }));
 
   // Providers bar addresses that ask twice at once, so only one process fetches for a folder.
   const release = lockFolder(data, "fetching", 0);
   try {
-    for (const { visit, problems } of turns) {
-      await fetchLatest(visit);
-      recordCheck(data, visit.feed, problems);
+    for (const { context, problems } of turns) {
+      await fetchLatest(context);
+      recordCheck(data, context.feed, problems);
     }
-    for (const { visit } of turns) await fetchEarlier(visit);
+    for (const { context } of turns) await fetchEarlier(context);
   } finally {
     rmSync(path, { force: true });
     release();
@@ -39,25 +40,25 @@ export async function runRound(
 /** A phone's first start needs standard SST and chlorophyll. Large files wait for the small ones. */
 function urgency(feed: Feed): number {
   if (hasHistory(feed)) return 2;
-  return feed.variant === "high" || feed.layerId === "bathy" ? 0 : 1;
+  return feed.variant === "high" || !LAYERS[feed.layerId].dated ? 0 : 1;
 }
 
-function createTurn(parts: Omit<Visit, "progress" | "complain">): {
-  visit: Visit;
+function createContext(parts: Omit<FeedContext, "progress" | "reportError">): {
+  context: FeedContext;
   problems: string[];
 } {
   const { data, feed, signal } = parts;
   const problems: string[] = [];
-  const visit: Visit = {
+  const context: FeedContext = {
     ...parts,
     progress: ({ credit }, news) => console.log(`${feedName(feed)}, ${credit}: ${news}`),
-    complain(source, problem) {
+    reportError(source, problem) {
       // Being shut down is no fault of the source.
       signal.throwIfAborted();
-      visit.progress(source, problem);
+      context.progress(source, problem);
       problems.push(`${source.credit}: ${problem}`);
       recordCheck(data, feed, problems);
     },
   };
-  return { visit, problems };
+  return { context, problems };
 }

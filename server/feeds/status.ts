@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { layerIdSchema, variantSchema } from "@/ocean/api/layers";
-import { HOUR_MS } from "@/ocean/calendar";
-import { isStale } from "@/ocean/freshness";
+import { HOUR_MS, isStale } from "@/ocean/calendar";
 import type { DataFolder } from "@server/dataFolder";
 import type { Series } from "@server/grids/days";
 import { currentGrids } from "@server/grids/published";

@@ -1,10 +1,9 @@
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { MAX_GRID_BYTES } from "@/ocean/api/layers";
-import { decodeField } from "@/ocean/grid/decode";
-import { encodeGrid } from "@/ocean/grid/encode";
-import { openGrid } from "@/ocean/grid/open";
+import { decodeField, openGrid } from "@/ocean/grid/reader";
 import type { Field } from "@/ocean/grid/types";
+import { encodeGrid } from "@/ocean/grid/writer";
 import type { DataFolder } from "@server/dataFolder";
 import { findLines } from "@server/lines/findLines";
 import { fillGaps } from "./clouds";

@@ -1,10 +1,7 @@
-import type { LayerId } from "@/ocean/api/layers";
 import { daysBetween } from "@/ocean/calendar";
 import type { GridInfo } from "@/ocean/grid/types";
-import { LAYERS } from "@/ocean/layers";
+import { HISTORY_DAYS, LAYERS } from "@/ocean/layers";
 import type { DataFolder } from "@server/dataFolder";
-
-export const DATES_KEPT = 7;
 
 export type Series = Pick<GridInfo, "layerId" | "variant">;
 
@@ -33,13 +30,8 @@ export function replaceStoredDays({ database }: DataFolder, days: ObservedDay[])
   for (const day of days) insert.run({ ...day, simulated: Number(day.simulated) });
 }
 
-/** These two have a history and a high variant. */
-export function isSatelliteLayer(layerId: LayerId): boolean {
-  return layerId === "sst" || layerId === "chl";
-}
-
 export function hasHistory({ layerId, variant }: Series): boolean {
-  return variant === "standard" && isSatelliteLayer(layerId);
+  return variant === "standard" && LAYERS[layerId].history;
 }
 
 /** How many days before `day` the other was. Relief has no date, so any two are of one day. */
@@ -57,6 +49,6 @@ export function drawsOn(day: GridInfo, other: GridInfo): boolean {
 export function daysToKeep(stored: ObservedDay[], arrivals: ObservedDay[]): ObservedDay[] {
   const unrevised = stored.filter((day) => arrivals.every((arrival) => ageOn(day, arrival) !== 0));
   const days = [...unrevised, ...arrivals].sort((a, b) => ageOn(b, a));
-  const newest = days.slice(0, DATES_KEPT);
+  const newest = days.slice(0, HISTORY_DAYS);
   return days.filter((day) => newest.some((kept) => drawsOn(kept, day)));
 }

@@ -1,10 +1,10 @@
 import type { CalendarDate } from "@/ocean/calendar";
-import { encodeGrid } from "@/ocean/grid/encode";
 import type { Field, GridInfo } from "@/ocean/grid/types";
+import { encodeGrid } from "@/ocean/grid/writer";
+import { HISTORY_DAYS } from "@/ocean/layers";
 import type { DataFolder } from "@server/dataFolder";
 import { buildGrid } from "./build";
 import {
-  DATES_KEPT,
   daysToKeep,
   drawsOn,
   hasHistory,
@@ -49,7 +49,7 @@ export function publishArrivals(data: DataFolder, arrivals: Arrival[]): Publicat
     if (day.simulated && hasRealData(data)) {
       return { outcome: "refused", dataDate, bytes: 0, seaShare };
     }
-    const outcome = takeIn(data, arrivals);
+    const outcome = storeDays(data, arrivals);
     forgetSupersededGrids(data);
     removeUnusedFiles(data);
     const bytes = currentGrids(data, day).find((grid) => grid.dataDate === dataDate)?.bytes ?? 0;
@@ -58,7 +58,7 @@ export function publishArrivals(data: DataFolder, arrivals: Arrival[]): Publicat
 }
 
 // Files are written first and one transaction then names them, so a kill leaves the old state.
-function takeIn(data: DataFolder, arrivals: Arrival[]): Publication["outcome"] {
+function storeDays(data: DataFolder, arrivals: Arrival[]): Publication["outcome"] {
   const [{ day: series }] = arrivals;
   const isSameKind = ({ simulated }: GridInfo): boolean => simulated === series.simulated;
   const stored = storedDays(data, series).filter(isSameKind);
@@ -68,7 +68,7 @@ function takeIn(data: DataFolder, arrivals: Arrival[]): Publication["outcome"] {
   const freshDays = fresh.map(({ day }) => day);
   const days = daysToKeep(stored, freshDays);
   const before = currentGrids(data, series).filter(isSameKind);
-  const after = days.slice(0, DATES_KEPT).flatMap((day, index) => {
+  const after = days.slice(0, HISTORY_DAYS).flatMap((day, index) => {
     const previous = before.find(({ dataDate }) => dataDate === day.dataDate);
     const isListed = index === 0 || hasHistory(series);
     const isAffected = !previous || freshDays.some((other) => drawsOn(day, other));

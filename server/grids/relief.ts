@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { openGrid } from "@/ocean/grid/open";
+import { openGrid } from "@/ocean/grid/reader";
 import { packagePath } from "@server/paths";
 import { checksumOf } from "./files";
 import { resolutionOf, type GridFile } from "./published";

@@ -1,5 +1,5 @@
 import { DAY_MS, daysBetween, utcDate, type CalendarDate } from "@/ocean/calendar";
-import { DATES_KEPT } from "@server/grids/days";
+import { HISTORY_DAYS } from "@/ocean/layers";
 import { readAxis } from "./cf/packing";
 import { parseInstant, timeDecoder } from "./cf/time";
 import { textOf, type Dataset, type Variable } from "./netcdf/dataset";
@@ -29,7 +29,7 @@ export function daysIn(dataset: Dataset, time?: Variable, givenDate?: CalendarDa
   for (const { instant, step } of moments) {
     const date = utcDate(instant);
     const age = daysBetween(date, newest);
-    if (age >= 0 && age < DATES_KEPT && !steps.has(date)) steps.set(date, step);
+    if (age >= 0 && age < HISTORY_DAYS && !steps.has(date)) steps.set(date, step);
   }
   return [...steps].map(([dataDate, step]) => ({ dataDate, step }));
 }

@@ -2,7 +2,6 @@ import type { Variant } from "@/ocean/api/layers";
 import type { CalendarDate } from "@/ocean/calendar";
 import { LAYERS } from "@/ocean/layers";
 import type { DataFolder } from "@server/dataFolder";
-import { isSatelliteLayer } from "@server/grids/days";
 import { publishArrivals, toArrival, type Arrival, type Publication } from "@server/grids/publish";
 import { textOf, type Dataset } from "./netcdf/dataset";
 import { withDataset } from "./netcdf/open";
@@ -28,7 +27,7 @@ export async function ingestFile(
   path: string,
   options: IngestOptions,
 ): Promise<Publication> {
-  if (options.variant === "high" && !isSatelliteLayer(options.layerId)) {
+  if (!LAYERS[options.layerId].variants.includes(options.variant)) {
     throw new Error(`${options.layerId} has no high variant: only sst and chl do`);
   }
   const arrivals = await withDataset(path, (dataset) => readArrivals(dataset, options));

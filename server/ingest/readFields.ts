@@ -1,6 +1,7 @@
 import type { LayerId } from "@/ocean/api/layers";
 import type { CalendarDate } from "@/ocean/calendar";
 import type { Field } from "@/ocean/grid/types";
+import { LAYERS } from "@/ocean/layers";
 import { BAND_READERS } from "./bands";
 import { findAxes } from "./cf/axes";
 import { cutToRegion } from "./cut";
@@ -35,7 +36,7 @@ export function findLayer(
   const cut = cutToRegion(axes);
   return {
     days: (givenDate) =>
-      layerId === "bathy" ? [{ dataDate: null, step: 0 }] : daysIn(dataset, axes.time, givenDate),
+      LAYERS[layerId].dated ? daysIn(dataset, axes.time, givenDate) : [{ dataDate: null, step: 0 }],
     readStep(step) {
       const bands = variables.map((variable) =>
         BAND_READERS[layerId](variable, { axes, cut, step }),
@@ -44,7 +45,7 @@ export function findLayer(
       keepPossible(
         field,
         layerId,
-        layerId === "thermocline" ? `the 20 °C depth of ${names}` : names,
+        LAYERS[layerId].note === "isotherm" ? `the 20 °C depth of ${names}` : names,
       );
       return field;
     },

@@ -1,7 +1,15 @@
 import { fork, type ChildProcess } from "node:child_process";
 import type { DataFolder } from "@server/dataFolder";
 import { packagePath } from "@server/paths";
-import type { JobInput, JobName, JobReply, JobRequest, JobResult } from "./messages";
+
+/** Work for a child process, listed in `cli/job.ts`. Input and result must survive `structuredClone`. */
+export type Job<Input, Result> = {
+  name: string;
+  run(data: DataFolder, input: Input): Promise<Result>;
+};
+
+export type JobRequest = { dataDir: string; name: string; input: unknown };
+export type JobReply = { result: unknown } | { error: string };
 
 const running = new Set<ChildProcess>();
 
@@ -9,12 +17,12 @@ const running = new Set<ChildProcess>();
 process.on("exit", () => running.forEach((child) => child.kill("SIGKILL")));
 
 /** Runs heavy work in a process of its own, so that HTTP never stalls and its memory is given back. */
-export async function runJob<Name extends JobName>(
+export async function runJob<Input, Result>(
   data: DataFolder,
-  name: Name,
-  input: JobInput<Name>,
+  { name }: Job<Input, Result>,
+  input: Input,
   signal?: AbortSignal,
-): Promise<JobResult<Name>> {
+): Promise<Result> {
   signal?.throwIfAborted();
   const child = fork(packagePath("dist/job.js"), {
     execArgv: [],
@@ -35,7 +43,7 @@ export async function runJob<Name extends JobName>(
   if (!reply)
     throw new Error(`the ${name} job was stopped (${child.signalCode ?? child.exitCode})`);
   if ("error" in reply) throw new Error(reply.error);
-  return reply.result as JobResult<Name>;
+  return reply.result as Result;
 }
 
 /** Resolves once the jobs now running have ended. Exiting sooner would leave them as orphans. */

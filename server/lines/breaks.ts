@@ -1,10 +1,11 @@
 import type { BreakLine, Field } from "@/ocean/grid/types";
 import { landMask } from "@/ocean/land";
+import { LAYERS, type BreakLayer } from "@/ocean/layers";
 import { traceCrests, type Crest } from "./crests";
 import { measureBreak } from "./crossSection";
 import { despike, smooth } from "./filters";
 import { toCoordinates } from "./path";
-import { scalesFor, type BreakLayer } from "./scales";
+import { scalesFor } from "./scales";
 import { createSurface, offsetKm, type Surface } from "./surface";
 
 /** A line that has begun runs on down to this share of the slope that began it. */
@@ -17,7 +18,7 @@ const MAX_PIECE_POINTS = 60;
 
 export function findBreaks(layerId: BreakLayer, field: Field): BreakLine[] {
   const { geometry } = field;
-  const levels = seaLevels(field, layerId === "chl");
+  const levels = seaLevels(field, LAYERS[layerId].log);
   const water = createSurface(despike(levels, geometry.width, field.ages), geometry);
   const { sigmaCells, toleranceCells, startSlope, strengthOf } = scalesFor(
     layerId,

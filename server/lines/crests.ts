@@ -1,8 +1,8 @@
-import type { GridPoint } from "./path";
+import type { XY } from "@/ocean/grid/geometry";
 import { offsetKm, type Surface } from "./surface";
 
 /** A place where the water changes faster than on either side of it. */
-export type Crest = GridPoint & {
+export type Crest = XY & {
   cell: number;
   /** Change per kilometre. */
   slope: number;

@@ -1,7 +1,8 @@
 import { contours } from "d3-contour";
+import type { XY } from "@/ocean/grid/geometry";
 import type { DepthLine, Field } from "@/ocean/grid/types";
 import { DEPTH_LINES_M } from "@/ocean/measures";
-import { toCoordinates, type GridPoint } from "./path";
+import { toCoordinates } from "./path";
 
 /** A ring around a single cell has five. */
 const MIN_POINTS = 6;
@@ -23,12 +24,12 @@ export function findDepthLines(field: Field): DepthLine[] {
 }
 
 /** Rings are closed along the grid's rim and the coast, where the bottom is not at their depth. */
-function soundedStretches(ring: GridPoint[], field: Field, depthM: number): GridPoint[][] {
+function soundedStretches(ring: XY[], field: Field, depthM: number): XY[][] {
   const { width } = field.geometry;
   const excess = (x: number, y: number): number =>
     x < 0 || x >= width ? NaN : field.bands[0][y * width + x] - depthM;
 
-  const stretches: GridPoint[][] = [[]];
+  const stretches: XY[][] = [[]];
   for (const point of ring) {
     const before = excess(Math.floor(point.x), Math.floor(point.y));
     const after = excess(Math.ceil(point.x), Math.ceil(point.y));

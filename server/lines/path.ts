@@ -1,12 +1,13 @@
 import simplify from "simplify-js";
+import type { XY } from "@/ocean/grid/geometry";
 import type { Geometry, LonLat } from "@/ocean/grid/types";
 
-/** A place in a grid, in cells east and south of the first cell's centre. */
-export type GridPoint = { x: number; y: number };
-
-/** Few points, since they count against the file's size, yet within `tolerance` cells of the path. */
+/**
+ * `path` is in cells east and south of the first cell's centre. Few points are kept, since they count
+ * against the file's size, yet within `tolerance` cells of it.
+ */
 export function toCoordinates(
-  path: GridPoint[],
+  path: XY[],
   { west, north, cellWidth, cellHeight }: Geometry,
   tolerance: number,
 ): LonLat[] {

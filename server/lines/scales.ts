@@ -1,10 +1,11 @@
 import type { BreakStrength } from "@/ocean/grid/types";
+import type { BreakLayer } from "@/ocean/layers";
 
 /**
  * A typical weak, clear and strong break on cells of about 1 km: its smoothed slope per km and its
  * step, in °C or in log10 of mg/m³.
  */
-const GRADES = {
+const GRADES: Record<BreakLayer, { slope: number; step: number }[]> = {
   sst: [
     { slope: 0.04, step: 0.3 },
     { slope: 0.07, step: 0.45 },
@@ -20,8 +21,6 @@ const SHARP_CELL_KM = 1.2;
 /** Larger cells flatten a front: less than in proportion, as it is already some km wide. */
 const FLATTENING = 0.6;
 const SMOOTHING_KM = 1.7;
-
-export type BreakLayer = keyof typeof GRADES;
 
 type Scales = {
   sigmaCells: number;

@@ -1,6 +1,6 @@
+import type { XY } from "@/ocean/grid/geometry";
 import type { Geometry } from "@/ocean/grid/types";
 import { KM_PER_DEGREE } from "@/ocean/measures";
-import type { GridPoint } from "./path";
 
 /** A grid's values with the true size of its cells, which narrow away from the equator. */
 export type Surface = {
@@ -20,7 +20,7 @@ export function createSurface(values: Float32Array, geometry: Geometry): Surface
 }
 
 /** Kilometres east and south from one point to a nearby one. */
-export function offsetKm(surface: Surface, from: GridPoint, to: GridPoint): [number, number] {
+export function offsetKm(surface: Surface, from: XY, to: XY): [number, number] {
   return [
     (to.x - from.x) * surface.cellWidthsKm[Math.round(from.y)],
     (to.y - from.y) * surface.cellHeightKm,

@@ -1,6 +1,6 @@
 import websocket from "@fastify/websocket";
 import type { FastifyPluginAsync } from "fastify";
-import { PHONE_CALL_RATE } from "@server/content/rate";
+import { PHONE_CALL_RATE } from "@server/http/routes";
 import type { SocketPush } from "./socketPush";
 
 const MAX_MESSAGE_BYTES = 256;

@@ -1,5 +1,6 @@
 import { tryGetJson } from "@/api/client";
-import { alertsReplySchema, type Alert, type AlertsReply } from "@/ocean/api/alerts";
+import { alertsReply } from "@/api/replies";
+import type { Alert, AlertsReply } from "@/ocean/api/alerts";
 
 // About 50 KB, which a weak signal carries well inside one request's time limit.
 const PAGE_SIZE = 100;
@@ -11,7 +12,7 @@ export async function fetchChanges(cursor = ""): Promise<AlertsReply | null> {
   let full: boolean | undefined;
   for (;;) {
     const path = `/alerts?since=${encodeURIComponent(cursor)}&limit=${PAGE_SIZE}`;
-    const page = await tryGetJson(path, alertsReplySchema);
+    const page = await tryGetJson(path, alertsReply);
     // A later page starts over only if the server's database was swapped in between.
     if (!page || (page.full && full !== undefined)) return null;
     full ??= page.full;

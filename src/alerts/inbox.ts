@@ -1,14 +1,14 @@
+import { mirrorChanges } from "@/content/tables";
 import { hasEnded, type Alert, type AlertsReply } from "@/ocean/api/alerts";
+import { createMutex } from "@/platform/mutex";
 import { save } from "@/platform/repository/tables";
-import { createTurns } from "@/platform/turns";
-import { mirrorChanges } from "@/regulations/mirror";
 import { headlineChanges, readHeadlines } from "./headlines";
 import { alertsTable, inboxStateTable, readInboxState } from "./tables";
 
 export type News = { arrived: Alert[]; withdrawnIds: string[] };
 
 // Each change reads the inbox's state and writes it back.
-const inTurn = createTurns();
+const withLock = createMutex();
 
 const idsOf = (alerts: { id: string }[]): string[] => alerts.map(({ id }) => id);
 
@@ -21,7 +21,7 @@ export function storeReply(reply: AlertsReply): Promise<News> {
   const { alerts, deleted, full, cursor } = reply;
   // By the server's clock: a phone that runs a day fast must still hear of tonight's storm.
   const now = Date.parse(reply.serverTime);
-  return inTurn(async () => {
+  return withLock(async () => {
     const state = await readInboxState();
     const quiet = !full && alerts.length + deleted.length + state.pushedIds.length === 0;
     const held = quiet ? [] : await readHeadlines();
@@ -43,7 +43,7 @@ export function storeReply(reply: AlertsReply): Promise<News> {
 }
 
 export function storePushed(pushed: Alert[]): Promise<News> {
-  return inTurn(async () => {
+  return withLock(async () => {
     const [state, held] = [await readInboxState(), await readHeadlines()];
     const byId = new Map(pushed.map((alert) => [alert.id, alert]));
     held.forEach(({ id }) => byId.delete(id));
@@ -61,7 +61,7 @@ export function storePushed(pushed: Alert[]): Promise<News> {
 }
 
 export function markRead(ids: string[]): Promise<void> {
-  return inTurn(async () => {
+  return withLock(async () => {
     const state = await readInboxState();
     await save(inboxStateTable.put([{ ...state, unreadIds: without(state.unreadIds, ids) }]));
   });

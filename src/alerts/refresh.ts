@@ -1,12 +1,12 @@
 import type { Alert } from "@/ocean/api/alerts";
-import { createTurns } from "@/platform/turns";
+import { createMutex } from "@/platform/mutex";
 import { announce } from "./announce";
 import { fetchChanges } from "./changes";
 import { storePushed, storeReply } from "./inbox";
 import { readInboxState } from "./tables";
 
 // A push waits for any refresh under way, whose reply may have been made before that alert.
-const inTurn = createTurns();
+const withLock = createMutex();
 
 // A burst from the server is answered by one more request, or one write, not one for each.
 let nextRefresh: Promise<void> | undefined;
@@ -14,7 +14,7 @@ const pushed: Alert[] = [];
 
 /** Fetches what was sent, edited or withdrawn. With no answer the inbox stays as it is. */
 export function refreshAlerts(): Promise<void> {
-  return (nextRefresh ??= inTurn(async () => {
+  return (nextRefresh ??= withLock(async () => {
     nextRefresh = undefined;
     const { cursor } = await readInboxState();
     const reply = await fetchChanges(cursor);
@@ -24,7 +24,7 @@ export function refreshAlerts(): Promise<void> {
 
 export function receivePushed(alert: Alert): Promise<void> {
   pushed.push(alert);
-  return inTurn(async () => {
+  return withLock(async () => {
     if (pushed.length > 0) await announce(await storePushed(pushed.splice(0)));
   });
 }

@@ -1,10 +1,11 @@
 import { serverUrl, TIME_LIMIT_MS } from "@/api/client";
-import { pushMessageSchema, type PushMessage } from "@/ocean/api/alerts";
+import { pushMessage } from "@/api/replies";
+import type { PushMessage } from "@/ocean/api/alerts";
 import type { PushProvider } from "./push";
 
 function readMessage(text: string): PushMessage | undefined {
   try {
-    return pushMessageSchema.parse(JSON.parse(text));
+    return pushMessage.parse(JSON.parse(text));
   } catch {
     // A newer server may say things that this app does not know.
     return undefined;

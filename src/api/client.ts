@@ -32,7 +32,10 @@ async function request<T>(path: string, schema: ZodType<T>, signal: AbortSignal)
   }
 }
 
-/** Resolves only with a whole, valid reply. Anything else is an `ApiError` and shows the badge. */
+/** What a proxy answers for a server that is gone. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
+/** Resolves only with a whole, valid reply. Anything else is an `ApiError`. */
 export async function getJson<T>(path: string, schema: ZodType<T>): Promise<T> {
   const [, service] = path.split(/[/?]/);
   const limit = new AbortController();
@@ -42,7 +45,9 @@ export async function getJson<T>(path: string, schema: ZodType<T>): Promise<T> {
     reportCall(service, "answered");
     return reply;
   } catch (error) {
-    reportCall(service, "failed");
+    const status = error instanceof ApiError && error.status;
+    // A server that refuses one call is still within reach.
+    reportCall(service, status && !GATEWAY_STATUSES.includes(status) ? "answered" : "failed");
     throw error instanceof ApiError ? error : new ApiError("unreachable", path);
   } finally {
     clearTimeout(timer);

@@ -4,7 +4,7 @@ import { useStore } from "@/platform/stores";
 const reachability = proxy({ offline: false });
 const failingServices = new Set<string>();
 
-/** Offline means no network, or a server that is silent, gone or refusing. */
+/** Offline means no network, or a server that is silent or gone. */
 export function setOffline(offline: boolean): void {
   reachability.offline = offline;
 }

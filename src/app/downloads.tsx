@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { downloader, useEveryDownload } from "@/downloads/appDownloader";
 import { DownloadAllButton } from "@/downloads/components/DownloadAllButton";
 import { DownloadRow } from "@/downloads/components/DownloadRow";
 import { DownloadSummary } from "@/downloads/components/DownloadSummary";
-import { useEveryDownload } from "@/downloads/hooks/useDownload";
 import { variantOf } from "@/downloads/keys";
 import { VARIANTS } from "@/ocean/api/layers";
 import { setPreferences, usePreferences } from "@/preferences/preferences";
@@ -16,6 +16,7 @@ export default function DownloadsScreen(): ReactNode {
   const { t } = useTranslation();
   const { wifiOnly } = usePreferences();
   const downloads = useEveryDownload();
+  useEffect(() => void downloader.refresh(), []);
   return (
     <Sheet title={t("downloads.title")} footer={<DownloadAllButton downloads={downloads} />}>
       <DownloadSummary downloads={downloads} />

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { WATER_VARIABLES } from "@/layers/choices";
 import { WantedWater } from "@/layers/components/WantedWater";
+import { BREAK_LAYERS } from "@/ocean/layers";
 import { Sheet } from "@/ui/sheet/Sheet";
 import { Text } from "@/ui/Text";
 
@@ -11,7 +11,7 @@ export default function MyWaterRoute(): ReactNode {
   return (
     <Sheet title={t("layers.myWater")} size="half">
       <View>
-        {WATER_VARIABLES.map((variable) => (
+        {BREAK_LAYERS.map((variable) => (
           <WantedWater key={variable} variable={variable} />
         ))}
         <Text variant="detail">{t("layers.myWaterKey")}</Text>

@@ -1,18 +1,13 @@
-import type { LayerId, Variant } from "@/ocean/api/layers";
+import { LAYER_IDS, type LayerId, type Variant } from "@/ocean/api/layers";
+import type { Grid } from "@/ocean/grid/reader";
+import { LAYERS, type BreakLayer } from "@/ocean/layers";
+
+export type GridKey = LayerId | `${BreakLayer}-high`;
 
 /** Everything that can be downloaded and deleted on its own, in the order that screens list it. */
-export const GRID_KEYS = [
-  "sst",
-  "sst-high",
-  "chl",
-  "chl-high",
-  "currents",
-  "sla",
-  "thermocline",
-  "bathy",
-] as const;
-
-export type GridKey = (typeof GRID_KEYS)[number];
+export const GRID_KEYS = LAYER_IDS.flatMap((id) =>
+  LAYERS[id].variants.map((variant) => gridKey(id, variant)),
+);
 
 export function gridKey(layerId: LayerId, variant: Variant): GridKey {
   return (variant === "high" ? `${layerId}-high` : layerId) as GridKey;
@@ -24,4 +19,13 @@ export function layerOf(key: GridKey): LayerId {
 
 export function variantOf(key: GridKey): Variant {
   return key.endsWith("-high") ? "high" : "standard";
+}
+
+/** These come at the first start, keep a week of history, and make a phone ready for a trip. */
+export function isEssential(key: GridKey): boolean {
+  return LAYERS[layerOf(key)].history && variantOf(key) === "standard";
+}
+
+export function keyOfGrid({ info }: Grid): GridKey {
+  return gridKey(info.layerId, info.variant);
 }

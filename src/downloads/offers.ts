@@ -1,7 +1,8 @@
 import type { Catalog, PublishedGrid } from "@/ocean/api/layers";
-import { dayOf, EARLIER_DAYS, ESSENTIAL_KEYS, filesOf } from "./holding";
-import type { Inventory } from "./inventory";
-import { GRID_KEYS, layerOf, variantOf, type GridKey } from "./keys";
+import { LAYERS } from "@/ocean/layers";
+import { GRID_KEYS, isEssential, layerOf, variantOf, type GridKey } from "./keys";
+import { dayOf, EARLIER_DAYS, filesOf } from "./records";
+import type { DownloadSnapshot } from "./snapshot";
 
 /** A file on the server that the phone lacks. */
 export type MissingFile = PublishedGrid & { key: GridKey; isLatest: boolean };
@@ -21,32 +22,34 @@ export function isDemo(catalog: Catalog): boolean {
   return grids.some(({ simulated }) => simulated) && !grids.some(isRealDay);
 }
 
-function listing({ catalog }: Inventory, key: GridKey): Catalog[number] | undefined {
+function listing({ catalog }: DownloadSnapshot, key: GridKey): Catalog[number] | undefined {
   return catalog?.find(({ id }) => id === layerOf(key));
 }
 
 /** The server's latest grid, unless taking it would mix simulated data with real. */
-export function offeredGrid(inventory: Inventory, key: GridKey): PublishedGrid | null {
-  const grid = listing(inventory, key)?.grids.find(({ variant }) => variant === variantOf(key));
+export function offeredGrid(snapshot: DownloadSnapshot, key: GridKey): PublishedGrid | null {
+  const grid = listing(snapshot, key)?.grids.find(({ variant }) => variant === variantOf(key));
   if (!grid?.simulated) return grid ?? null;
-  const holdsRealData = Object.values(inventory.holdings).flatMap(filesOf).some(isRealDay);
-  return isDemo(inventory.catalog ?? []) && !holdsRealData ? grid : null;
+  const holdsRealData = Object.values(snapshot.records).flatMap(filesOf).some(isRealDay);
+  return isDemo(snapshot.catalog ?? []) && !holdsRealData ? grid : null;
 }
 
-function isStepBack(inventory: Inventory, key: GridKey, offered: PublishedGrid): boolean {
-  const { holdings, bundledRelief } = inventory;
-  const { latest } = holdings[key];
-  if (key !== "bathy") return latest !== null && dayOf(latest) > dayOf(offered);
-  const finest = (latest ?? bundledRelief)?.resolutionDeg ?? Infinity;
-  return (
-    offered.checksum === bundledRelief?.checksum || offered.resolutionDeg > finest * SAME_RESOLUTION
-  );
+function isStepBack(snapshot: DownloadSnapshot, key: GridKey, offered: PublishedGrid): boolean {
+  const { latest } = snapshot.records[key];
+  if (LAYERS[layerOf(key)].dated) return latest !== null && dayOf(latest) > dayOf(offered);
+  const bundled = snapshot.bundled[key];
+  const finest = latest?.resolutionDeg ?? bundled?.grid.geometry.cellHeight ?? Infinity;
+  return offered.checksum === bundled?.checksum || offered.resolutionDeg > finest * SAME_RESOLUTION;
 }
 
 /** Newest first, less any day too old to be kept beside those already held. */
-function offeredHistory(inventory: Inventory, key: GridKey, latest: MissingFile): MissingFile[] {
-  const listed = (ESSENTIAL_KEYS.includes(key) && listing(inventory, key)?.history) || [];
-  const days = new Set([...listed, ...filesOf(inventory.holdings[key])].map(dayOf));
+function offeredHistory(
+  snapshot: DownloadSnapshot,
+  key: GridKey,
+  latest: MissingFile,
+): MissingFile[] {
+  const listed = (isEssential(key) && listing(snapshot, key)?.history) || [];
+  const days = new Set([...listed, ...filesOf(snapshot.records[key])].map(dayOf));
   return [...days]
     .filter((day) => day < dayOf(latest))
     .sort()
@@ -57,22 +60,56 @@ function offeredHistory(inventory: Inventory, key: GridKey, latest: MissingFile)
 }
 
 /** What it takes to bring one grid up to date: its latest file first, then its history. */
-export function missingFiles(inventory: Inventory, key: GridKey): MissingFile[] {
-  const offered = offeredGrid(inventory, key);
-  if (!offered || isStepBack(inventory, key, offered)) return [];
+export function missingFiles(snapshot: DownloadSnapshot, key: GridKey): MissingFile[] {
+  const offered = offeredGrid(snapshot, key);
+  if (!offered || isStepBack(snapshot, key, offered)) return [];
   const latest = { ...offered, key, isLatest: true };
-  const holding = inventory.holdings[key];
-  return [latest, ...offeredHistory(inventory, key, latest)].filter(({ checksum, isLatest }) =>
-    (isLatest ? [holding.latest] : filesOf(holding)).every((held) => held?.checksum !== checksum),
+  const record = snapshot.records[key];
+  return [latest, ...offeredHistory(snapshot, key, latest)].filter(({ checksum, isLatest }) =>
+    (isLatest ? [record.latest] : filesOf(record)).every((held) => held?.checksum !== checksum),
   );
 }
 
 /** The files to fetch as soon as the connection allows. A grid's history waits for its latest. */
-export function pendingFiles(inventory: Inventory): MissingFile[] {
+export function pendingFiles(snapshot: DownloadSnapshot): MissingFile[] {
   return GRID_KEYS.flatMap((key) => {
-    const { wanted, setAside } = inventory.holdings[key];
-    const missing = wanted ? missingFiles(inventory, key) : [];
+    const { wanted, skippedFiles } = snapshot.records[key];
+    const missing = wanted ? missingFiles(snapshot, key) : [];
     const next = missing[0]?.isLatest ? [missing[0]] : missing;
-    return next.filter(({ checksum }) => !setAside[checksum]);
+    return next.filter(({ checksum }) => !skippedFiles[checksum]);
   });
+}
+
+/** A file up to this size, a fraction of one photo, may come unasked on mobile data. */
+export const UNASKED_CELLULAR_BYTES = 500_000;
+
+export function mayUseCellular(
+  { records, wifiOnly }: DownloadSnapshot,
+  { key, checksum, bytes }: MissingFile,
+): boolean {
+  const { allowedOnCellular, tappedFiles } = records[key];
+  if (allowedOnCellular.includes(checksum)) return true;
+  return !wifiOnly && (bytes <= UNASKED_CELLULAR_BYTES || tappedFiles.includes(checksum));
+}
+
+export function connectionAllows(snapshot: DownloadSnapshot, file: MissingFile): boolean {
+  return snapshot.connection === "wifi" || mayUseCellular(snapshot, file);
+}
+
+/** The files to be fetching now, the large ones last. */
+export function dueFiles(snapshot: DownloadSnapshot): MissingFile[] {
+  const isLarge = ({ bytes }: MissingFile): number => Number(bytes > UNASKED_CELLULAR_BYTES);
+  return pendingFiles(snapshot)
+    .filter(
+      (file) => snapshot.attempts[file.checksum]?.triesLeft && connectionAllows(snapshot, file),
+    )
+    .sort((a, b) => isLarge(a) - isLarge(b));
+}
+
+/** What these files still cost, less the pieces on disk. */
+export function bytesToFetch({ partBytes }: DownloadSnapshot, files: MissingFile[]): number {
+  return files.reduce(
+    (sum, { bytes, checksum }) => sum + Math.max(0, bytes - (partBytes[checksum] ?? 0)),
+    0,
+  );
 }

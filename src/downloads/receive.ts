@@ -1,14 +1,38 @@
-import { serverUrl, TIME_LIMIT_MS } from "@/api/client";
+import { TIME_LIMIT_MS } from "@/api/client";
 import type { PublishedGrid } from "@/ocean/api/layers";
 import { sha256 } from "@/platform/files/sha256";
-import { transfer } from "@/platform/files/transfer";
-import { TransferRefused, type Bytes, type Transfer } from "@/platform/files/types";
-import { DownloadError, type Failure } from "./failures";
-import { findReceived, joinPieces, pieceName, removePieces } from "./pieces";
+import {
+  TransferRefused,
+  type Bytes,
+  type GridFolder,
+  type Transfer,
+} from "@/platform/files/types";
+
+export type Failure =
+  /** No connection, or one that broke. */
+  | "unreachable"
+  /** No bytes within the time limit. */
+  | "stalled"
+  | "refused"
+  /** Something other than the file came back, such as a Wi-Fi login page. */
+  | "unreadable"
+  | "corrupt"
+  | "newer-version"
+  | "no-space"
+  | "storage";
+
+export class DownloadError extends Error {
+  constructor(readonly failure: Failure) {
+    super(`The download failed: ${failure}`);
+  }
+}
 
 type Remote = Pick<PublishedGrid, "url" | "bytes" | "checksum">;
 
-export type Supervision = Pick<Transfer, "signal" | "mayRunUnattended"> & {
+export type TransferOptions = Pick<Transfer, "signal" | "mayRunUnattended"> & {
+  folder: GridFolder;
+  /** Takes a path on the server as its `url`. */
+  transfer(request: Transfer): Promise<void>;
   onProgress(share: number): void;
 };
 
@@ -17,7 +41,7 @@ const RANGE_NOT_SATISFIABLE = 416;
 // Silence is counted in ticks, so that the time an app spends suspended is not taken for a stall.
 const TICK_MS = 500;
 
-async function receiveFrom(from: number, file: Remote, supervision: Supervision): Promise<void> {
+async function receiveFrom(from: number, file: Remote, options: TransferOptions): Promise<void> {
   const stop = new AbortController();
   let failure: Failure = "unreachable";
   let silentMs = 0;
@@ -30,17 +54,17 @@ async function receiveFrom(from: number, file: Remote, supervision: Supervision)
     if (silentMs > TIME_LIMIT_MS) giveUp("stalled");
   }, TICK_MS);
   try {
-    await transfer({
-      url: serverUrl(file.url),
+    await options.transfer({
+      url: file.url,
       from,
       size: file.bytes,
       pieceName: (offset) => pieceName(file.checksum, offset),
-      mayRunUnattended: supervision.mayRunUnattended,
-      signal: AbortSignal.any([supervision.signal, stop.signal]),
+      mayRunUnattended: options.mayRunUnattended,
+      signal: AbortSignal.any([options.signal, stop.signal]),
       onProgress(received) {
         silentMs = 0;
         if (received > file.bytes) giveUp("unreadable");
-        supervision.onProgress(Math.min(1, (from + received) / file.bytes));
+        options.onProgress(Math.min(1, (from + received) / file.bytes));
       },
     });
   } catch (error) {
@@ -52,8 +76,8 @@ async function receiveFrom(from: number, file: Remote, supervision: Supervision)
   }
 }
 
-async function verifyPieces({ checksum, bytes }: Remote): Promise<Bytes> {
-  const joined = await joinPieces(await findReceived(checksum));
+async function verifyPieces(folder: GridFolder, { checksum, bytes }: Remote): Promise<Bytes> {
+  const joined = await joinPieces(folder, await findReceived(folder, checksum));
   // A server that ignores `Range` sends the whole file, which then follows the earlier pieces.
   const whole = joined.length > bytes ? joined.slice(-bytes) : joined;
   if ((await sha256(whole)) === checksum) return whole;
@@ -61,20 +85,61 @@ async function verifyPieces({ checksum, bytes }: Remote): Promise<Bytes> {
 }
 
 /** Downloads what is not on disk yet, and resolves only with bytes that match the checksum. */
-export async function receive(file: Remote, supervision: Supervision): Promise<Bytes> {
+export async function receive(file: Remote, options: TransferOptions): Promise<Bytes> {
+  const { folder } = options;
   async function attempt(from: number): Promise<Bytes> {
-    supervision.onProgress(Math.min(1, from / file.bytes));
+    options.onProgress(Math.min(1, from / file.bytes));
     try {
-      if (from < file.bytes) await receiveFrom(from, file, supervision);
-      return await verifyPieces(file);
+      if (from < file.bytes) await receiveFrom(from, file, options);
+      return await verifyPieces(folder, file);
     } catch (error) {
       const failure = error instanceof DownloadError && error.failure;
       if (failure !== "corrupt" && failure !== "unreadable") throw error;
-      await removePieces(file.checksum);
+      await removePieces(folder, file.checksum);
       // The fault may lie in the old pieces or in how the range was served.
       if (from > 0) return attempt(0);
       throw error;
     }
   }
-  return attempt((await findReceived(file.checksum)).length);
+  return attempt((await findReceived(folder, file.checksum)).length);
+}
+
+type Piece = { name: string; offset: number; size: number };
+
+/** The part of a download that is on disk: an unbroken run of pieces from its first byte. */
+type Received = { pieces: Piece[]; length: number };
+
+function pieceName(checksum: string, offset: number): string {
+  return `${checksum}.${offset}.part`;
+}
+
+async function piecesOf(folder: GridFolder, checksum: string): Promise<Omit<Piece, "size">[]> {
+  return (await folder.listFiles())
+    .filter((name) => name.startsWith(checksum) && name.endsWith(".part"))
+    .map((name) => ({ name, offset: Number(name.split(".")[1]) }))
+    .sort((a, b) => a.offset - b.offset);
+}
+
+export async function findReceived(folder: GridFolder, checksum: string): Promise<Received> {
+  const received: Received = { pieces: [], length: 0 };
+  for (const piece of await piecesOf(folder, checksum)) {
+    if (piece.offset > received.length) break;
+    const size = await folder.fileSize(piece.name);
+    received.pieces.push({ ...piece, size });
+    // Pieces can overlap: a cancelled native task may write once more after its successor starts.
+    received.length = Math.max(received.length, piece.offset + size);
+  }
+  return received;
+}
+
+async function joinPieces(folder: GridFolder, { pieces, length }: Received): Promise<Bytes> {
+  const joined = new Uint8Array(length);
+  for (const { name, offset, size } of pieces) {
+    joined.set((await folder.readFile(name)).subarray(0, size), offset);
+  }
+  return joined;
+}
+
+async function removePieces(folder: GridFolder, checksum: string): Promise<void> {
+  for (const { name } of await piecesOf(folder, checksum)) await folder.removeFile(name);
 }

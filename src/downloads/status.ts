@@ -1,14 +1,17 @@
 import type { PublishedGrid } from "@/ocean/api/layers";
-import type { CalendarDate } from "@/ocean/calendar";
-import { isStale } from "@/ocean/freshness";
-import type { Activity } from "./activity";
-import { mayUseCellular } from "./cellular";
-import type { Failure } from "./failures";
-import type { HeldGrids } from "./heldGrids";
-import { filesOf, totalBytes } from "./holding";
-import type { Inventory } from "./inventory";
-import type { GridKey } from "./keys";
-import { missingFiles, offeredGrid } from "./offers";
+import { isStale, type CalendarDate } from "@/ocean/calendar";
+import { LAYERS } from "@/ocean/layers";
+import { isEssential, layerOf, variantOf, type GridKey } from "./keys";
+import {
+  bytesToFetch,
+  connectionAllows,
+  missingFiles,
+  offeredGrid,
+  type MissingFile,
+} from "./offers";
+import type { Failure } from "./receive";
+import { filesOf, totalBytes } from "./records";
+import type { DownloadSnapshot } from "./snapshot";
 
 export type Download = {
   key: GridKey;
@@ -16,10 +19,14 @@ export type Download = {
   /** From 0 to 1 while downloading. */
   progress: number;
   failure: Failure | null;
+  /** Why one of its earlier days did not come. */
+  historyFailure: Failure | null;
   /** The server's latest, whether or not the phone has it. */
   offered: PublishedGrid | null;
   /** A server has answered, and has no such grid for this phone. */
   unavailable: boolean;
+  /** There is no network, or the server could not be reached when it was last asked. */
+  offline: boolean;
   /** A grid is on the phone. It stays usable while its successor downloads or fails. */
   usable: boolean;
   /** Kept up to date unasked. */
@@ -29,33 +36,47 @@ export type Download = {
   /** The server's latest is worth downloading. */
   hasNewer: boolean;
   waitingForWifi: boolean;
+  /** Its latest file is under way, paused or failed, and would be tried again. */
+  cancellable: boolean;
   /** What a download would cost now, history included. */
   missingBytes: number;
-  /** What deleting would free. The bundled bathymetry counts for nothing. */
+  /** What deleting would free, unfinished files included. The bundled bathymetry counts for nothing. */
   storedBytes: number;
 };
 
-export type Situation = {
-  inventory: Inventory;
-  grids: HeldGrids;
-  activity: Activity;
-  wifiOnly: boolean;
-  now: number;
-};
-
-export function describeDownload(key: GridKey, situation: Situation): Download {
-  const { inventory, grids, activity, wifiOnly, now } = situation;
-  const holding = inventory.holdings[key];
-  const info = grids[key]?.info;
-  const offered = offeredGrid(inventory, key);
-  const missing = missingFiles(inventory, key);
+export function describeDownload(snapshot: DownloadSnapshot, key: GridKey, now: number): Download {
+  const { attempts, checkFailure } = snapshot;
+  const record = snapshot.records[key];
+  const info = snapshot.openGrids[key]?.[0].info;
+  const offered = offeredGrid(snapshot, key);
+  const missing = missingFiles(snapshot, key);
+  const missingBytes = bytesToFetch(snapshot, missing);
   const newer = missing.find(({ isLatest }) => isLatest);
-  const setAside = newer && holding.setAside[newer.checksum];
-  const stale = info !== undefined && isStale(info, now);
+  const pending = newer && record.wanted && !record.skippedFiles[newer.checksum] ? newer : null;
+  const waitingForWifi = pending !== null && !connectionAllows(snapshot, pending);
   const lacking = newer !== undefined || info === undefined;
-  const progress = activity.progress[key] ?? (lacking && activity.checking[key] ? 0 : null);
-  const lastFailure = setAside === "cancelled" ? null : (setAside ?? activity.failures[key]);
-  const failure = (progress === null && lacking && lastFailure) || null;
+  const stale = info !== undefined && isStale(info, now);
+
+  function progressNow(): number | null {
+    const attempt = pending && !waitingForWifi && attempts[pending.checksum];
+    if (!attempt || attempt.triesLeft === 0)
+      return lacking && snapshot.checking.includes(key) ? 0 : null;
+    return attempt.progress ?? 1 - bytesToFetch(snapshot, [pending]) / pending.bytes;
+  }
+
+  function failureOf({ checksum }: MissingFile): Failure | null {
+    const skipped = record.skippedFiles[checksum];
+    if (skipped === "cancelled" || !record.wanted) return null;
+    return skipped ?? attempts[checksum]?.failure ?? null;
+  }
+
+  function lastFailure(): Failure | null {
+    if (snapshot.unsaved.includes(key)) return "storage";
+    return (record.requested && checkFailure) || (newer ? failureOf(newer) : null);
+  }
+
+  const progress = progressNow();
+  const failure = progress === null && lacking ? lastFailure() : null;
 
   function state(): Download["state"] {
     if (progress !== null) return "downloading";
@@ -64,25 +85,53 @@ export function describeDownload(key: GridKey, situation: Situation): Download {
     return stale ? "stale" : "ready";
   }
 
-  const pending = newer !== undefined && holding.wanted && !setAside;
   return {
     key,
     state: state(),
     progress: progress ?? 0,
     failure,
+    historyFailure: (!newer && missing.map(failureOf).find(Boolean)) || null,
     offered,
-    unavailable: inventory.catalog !== null && !offered,
+    unavailable: snapshot.catalog !== null && !offered,
+    offline: snapshot.connection === "none" || checkFailure === "unreachable",
     usable: info !== undefined,
-    wanted: holding.wanted,
+    wanted: record.wanted,
     dataDate: info?.dataDate ?? null,
     stale,
     hasNewer: newer !== undefined,
-    waitingForWifi:
-      pending &&
-      progress === null &&
-      activity.connection !== "wifi" &&
-      !mayUseCellular(holding, newer.checksum, wifiOnly),
-    missingBytes: totalBytes(missing),
-    storedBytes: totalBytes(filesOf(holding)),
+    waitingForWifi: waitingForWifi && progress === null,
+    cancellable:
+      progress !== null ||
+      failure !== null ||
+      (pending !== null && (record.requested || missingBytes < totalBytes(missing))),
+    missingBytes,
+    storedBytes: totalBytes([...filesOf(record), ...missing]) - missingBytes,
   };
+}
+
+export type Readiness = {
+  verdict: "downloading" | "lacking" | "behind" | "stale" | "ready";
+  /** The grids that the verdict is about. */
+  grids: Download[];
+};
+
+/** Whether the phone can leave coverage now, and if not, the first thing in the way. */
+export function judgeReadiness(downloads: Download[]): Readiness {
+  const obstacles: [Readiness["verdict"], (download: Download) => boolean][] = [
+    ["downloading", ({ state }) => state === "downloading"],
+    ["lacking", ({ key, usable }) => !usable && isEssential(key)],
+    // The bundled depths will do for any trip.
+    ["behind", ({ key, wanted, hasNewer }) => wanted && hasNewer && LAYERS[layerOf(key)].dated],
+    ["stale", ({ stale }) => stale],
+  ];
+  for (const [verdict, applies] of obstacles) {
+    const grids = downloads.filter(applies);
+    if (grids.length > 0) return { verdict, grids };
+  }
+  return { verdict: "ready", grids: downloads.filter(({ usable }) => usable) };
+}
+
+/** "Download all latest" takes every layer, but only the high resolution that the user chose. */
+export function isPartOfAll({ key, wanted }: Download): boolean {
+  return wanted || variantOf(key) === "standard";
 }

@@ -1,13 +1,9 @@
 import { z } from "zod";
 import { GRID_KEYS, layerOf, type GridKey } from "@/downloads/keys";
 import { layerIdSchema, type LayerId } from "@/ocean/api/layers";
+import { BREAK_LAYERS, type BreakLayer } from "@/ocean/layers";
 import type { ColourRange } from "@/ocean/picture/scale";
 import { rememberedStore, useStore } from "@/platform/stores";
-
-/** The two variables that have a sharp variant, breaks, and a say in "My water". */
-export const WATER_VARIABLES = ["sst", "chl"] as const;
-
-export type WaterVariable = (typeof WATER_VARIABLES)[number];
 
 const range = z.object({ min: z.number(), max: z.number() });
 const wanted = z.object({ on: z.boolean(), range });
@@ -17,9 +13,11 @@ const schema = z.object({
   overlay: z.enum(GRID_KEYS).nullable().catch(null),
   // A blend of two layers matches neither legend, so the overlay starts solid.
   opacity: z.number().min(0).max(1).catch(1),
+  /** Current arrows over whatever is shown. */
+  arrows: z.boolean().catch(false),
   latestOnly: z.boolean().catch(false),
   lockedRanges: z.partialRecord(layerIdSchema, range).catch(() => ({})),
-  breaks: z.enum(WATER_VARIABLES).nullable().catch(null),
+  breaks: z.enum(BREAK_LAYERS).nullable().catch(null),
   breakStrength: z.literal([1, 2, 3]).catch(2),
   depthLines: z.boolean().catch(true),
   myWater: z.object({ sst: wanted, chl: wanted }).catch(() => ({
@@ -30,7 +28,12 @@ const schema = z.object({
 
 export type Choices = z.infer<typeof schema>;
 
-const choices = rememberedStore("layer-choices", schema);
+/** Saved settings of version 1 have no `arrows`: there, an overlay of currents meant its arrows alone. */
+const arrowsOverlay = z
+  .looseObject({ overlay: z.literal("currents"), arrows: z.undefined().optional() })
+  .transform((saved) => schema.parse({ ...saved, overlay: null, arrows: true }));
+
+const choices = rememberedStore("layer-choices", arrowsOverlay.or(schema));
 
 export function useChoices(): Choices {
   return useStore(choices);
@@ -43,7 +46,7 @@ export function choose(changes: Partial<Choices>): void {
 /** A solid overlay of another variable would hide the new layer, so it is taken off. */
 export function chooseBase(base: LayerId): void {
   const { overlay, opacity } = choices;
-  const hides = overlay && overlay !== "currents" && layerOf(overlay) !== base && opacity === 1;
+  const hides = overlay && layerOf(overlay) !== base && opacity === 1;
   choose({ base, overlay: hides || overlay === base ? null : overlay });
 }
 
@@ -57,6 +60,6 @@ export function lockRange(layerId: LayerId, locked: ColourRange | null): void {
   else delete choices.lockedRanges[layerId];
 }
 
-export function wantWater(variable: WaterVariable, changes: Partial<z.infer<typeof wanted>>): void {
+export function wantWater(variable: BreakLayer, changes: Partial<z.infer<typeof wanted>>): void {
   Object.assign(choices.myWater[variable], changes);
 }

@@ -1,6 +1,6 @@
 import type { CalendarDate } from "@/ocean/calendar";
 import { defineTable, save } from "@/platform/repository/tables";
-import { COSTA_RICA, dateIn } from "@/tides/zones";
+import { COSTA_RICA, dateIn } from "@/preferences/zones";
 
 export const LICENSE_KINDS = ["angler", "spearfishing", "boat", "other"] as const;
 

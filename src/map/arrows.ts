@@ -1,21 +1,18 @@
-import { FULL_ARROW_SPEED } from "@/layers/arrowScale";
-import type { Grid } from "@/ocean/grid/open";
-import { probeGrids } from "@/ocean/probe";
+import type { XY } from "@/ocean/grid/geometry";
+import { LAYERS } from "@/ocean/layers";
 import type { Work } from "@/ocean/work";
-import { project, unproject, type ScreenPoint, type Viewpoint } from "./projection";
+import { readWater, type Water } from "@/water/water";
+import { project, unproject, type Viewpoint } from "./projection";
 
 const SPACING = 40;
 const SHORTEST = 9;
 const LONGEST = 34;
 const BARB = 6;
 const BARB_ANGLE = 0.5;
-/** Below this, in m/s, a direction means nothing. */
-const SLACK_WATER = 0.02;
 
 /** An SVG path: the shaft from tail to tip, centred on the point, then the head. */
-function arrowPath({ x, y }: ScreenPoint, u: number, v: number): string {
-  const half =
-    (SHORTEST + (LONGEST - SHORTEST) * Math.min(1, Math.hypot(u, v) / FULL_ARROW_SPEED)) / 2;
+function arrowPath({ x, y }: XY, u: number, v: number, share: number): string {
+  const half = (SHORTEST + (LONGEST - SHORTEST) * Math.min(1, share)) / 2;
   // The screen's y grows downward.
   const heading = Math.atan2(-v, u);
   const tip = { x: x + half * Math.cos(heading), y: y + half * Math.sin(heading) };
@@ -26,17 +23,18 @@ function arrowPath({ x, y }: ScreenPoint, u: number, v: number): string {
 
 /** Evenly spaced on the screen, on a lattice tied to the sea so that a pan does not shuffle them. */
 export function* drawArrows(
-  grid: Grid,
+  water: Water,
   viewpoint: Viewpoint,
 ): Work<{ path: string; viewpoint: Viewpoint }> {
+  const { least, full } = LAYERS[water.layerId].arrows!;
   const origin = project(viewpoint, { lat: 0, lon: 0 });
   const first = (at: number): number => ((at % SPACING) + SPACING) % SPACING;
   let path = "";
   for (let y = first(origin.y); y < viewpoint.screen.height; y += SPACING) {
     for (let x = first(origin.x); x < viewpoint.screen.width; x += SPACING) {
-      const [{ u, v }] = probeGrids([grid], unproject(viewpoint, { x, y })).readings;
-      if (u !== null && v !== null && Math.hypot(u, v) >= SLACK_WATER)
-        path += arrowPath({ x, y }, u, v);
+      const reading = readWater(water, unproject(viewpoint, { x, y }));
+      if (!reading || reading.u === null || reading.v === null || reading.value < least) continue;
+      path += arrowPath({ x, y }, reading.u, reading.v, reading.value / full);
     }
     yield;
   }

@@ -1,5 +1,6 @@
 import { proxy } from "valtio/vanilla";
 import { z } from "zod";
+import { clamp } from "@/ocean/measures";
 import { REGION } from "@/ocean/region";
 import { rememberedStore, useStore } from "@/platform/stores";
 import type { Camera } from "./oceanMap";
@@ -37,9 +38,6 @@ export function useMovingCamera(): Camera {
   const atRest = useRestingCamera();
   return useStore(motion).camera ?? atRest;
 }
-
-const clamp = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value));
 
 /** Only the centre is held inside the region, so its surroundings can be seen and tapped. */
 export function clampCamera({ lat, lon, zoom }: Camera): Camera {

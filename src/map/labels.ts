@@ -1,12 +1,12 @@
 import towns from "@assets/towns.json";
 import type { LineString, Point } from "geojson";
-import { overlap, type Box } from "@/ocean/grid/box";
+import { overlap, type Box } from "@/ocean/grid/geometry";
 import { isLand } from "@/ocean/land";
 import { contains, intersect, REGION, type Position } from "@/ocean/region";
 import type { Work } from "@/ocean/work";
+import type { RestingView } from "./layout";
 import { project, unproject } from "./projection";
 import { positionOf, type Shapes } from "./shapes";
-import type { RestingView } from "./stage";
 
 export type Label = {
   kind: "point" | "town" | "depth";

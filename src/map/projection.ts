@@ -1,9 +1,8 @@
-import type { Screen } from "@/ocean/picture/frames";
+import type { Screen } from "@/layers/drawing/frames";
+import type { XY } from "@/ocean/grid/geometry";
 import { latitudeOf, mercatorY } from "@/ocean/mercator";
 import type { Bounds, Position } from "@/ocean/region";
 import type { Camera } from "./oceanMap";
-
-export type ScreenPoint = { x: number; y: number };
 
 export type Viewpoint = { camera: Camera; screen: Screen };
 
@@ -13,7 +12,7 @@ export function pointsPerDegree(zoom: number): number {
   return (WORLD_POINTS_AT_ZOOM_0 * 2 ** zoom) / 360;
 }
 
-export function project({ camera, screen }: Viewpoint, { lat, lon }: Position): ScreenPoint {
+export function project({ camera, screen }: Viewpoint, { lat, lon }: Position): XY {
   const scale = pointsPerDegree(camera.zoom);
   return {
     x: screen.width / 2 + (lon - camera.lon) * scale,
@@ -21,7 +20,7 @@ export function project({ camera, screen }: Viewpoint, { lat, lon }: Position): 
   };
 }
 
-export function unproject({ camera, screen }: Viewpoint, { x, y }: ScreenPoint): Position {
+export function unproject({ camera, screen }: Viewpoint, { x, y }: XY): Position {
   const scale = pointsPerDegree(camera.zoom);
   return {
     lat: latitudeOf(mercatorY(camera.lat) - (y - screen.height / 2) / scale),
@@ -29,9 +28,12 @@ export function unproject({ camera, screen }: Viewpoint, { x, y }: ScreenPoint):
   };
 }
 
-export function visibleBounds(viewpoint: Viewpoint, hidden = { left: 0, bottom: 0 }): Bounds {
+export function visibleBounds(
+  viewpoint: Viewpoint,
+  hidden = { left: 0, top: 0, bottom: 0 },
+): Bounds {
   const { width, height } = viewpoint.screen;
-  const { lat: north, lon: west } = unproject(viewpoint, { x: hidden.left, y: 0 });
+  const { lat: north, lon: west } = unproject(viewpoint, { x: hidden.left, y: hidden.top });
   const { lat: south, lon: east } = unproject(viewpoint, { x: width, y: height - hidden.bottom });
   return { west, south, east, north };
 }

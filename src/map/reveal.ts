@@ -8,7 +8,7 @@ import { pointsPerDegree, project, unproject, type Viewpoint } from "./projectio
 type Target = { position: Position; centre?: boolean; fit?: Bounds };
 
 /** The part of the screen that neither the legend nor the sheet hides, in points. */
-export type Clearing = { left: number; top: number; right: number; bottom: number };
+export type UncoveredRect = { left: number; top: number; right: number; bottom: number };
 
 /** A target waits here until the sheet has left the map enough room to show it. */
 export const revealing = proxy<{ target: Target | null }>({ target: null });
@@ -30,26 +30,26 @@ export function revealBounds(fit: Bounds): void {
 const EDGE_POINTS = 20;
 const FITTED_SHARE = 0.7;
 
-function zoomToFit(fit: Bounds, clearing: Clearing): number {
-  const across = (clearing.right - clearing.left) / (fit.east - fit.west);
-  const down = (clearing.bottom - clearing.top) / (mercatorY(fit.north) - mercatorY(fit.south));
+function zoomToFit(fit: Bounds, uncovered: UncoveredRect): number {
+  const across = (uncovered.right - uncovered.left) / (fit.east - fit.west);
+  const down = (uncovered.bottom - uncovered.top) / (mercatorY(fit.north) - mercatorY(fit.south));
   return Math.log2((Math.min(across, down) * FITTED_SHARE) / pointsPerDegree(0));
 }
 
-/** The camera that puts the target amid the clearing, or null when it shows already. */
+/** The camera that puts the target amid the uncovered part, or null when it shows already. */
 export function cameraFor(
   { position, centre, fit }: Target,
   from: Viewpoint,
-  clearing: Clearing,
+  uncovered: UncoveredRect,
 ): Camera | null {
-  const { left, top, right, bottom } = clearing;
+  const { left, top, right, bottom } = uncovered;
   const { x, y } = project(from, position);
   if (!centre && Math.min(x - left, right - x, y - top, bottom - y) >= EDGE_POINTS) return null;
 
   const { screen } = from;
   const { zoom } = clampCamera({
     ...position,
-    zoom: fit ? zoomToFit(fit, clearing) : from.camera.zoom,
+    zoom: fit ? zoomToFit(fit, uncovered) : from.camera.zoom,
   });
   const opposite = { x: screen.width - (left + right) / 2, y: screen.height - (top + bottom) / 2 };
   return clampCamera({ ...unproject({ camera: { ...position, zoom }, screen }, opposite), zoom });

@@ -1,11 +1,11 @@
 import { router, usePathname, type Href } from "expo-router";
-import type { WaterVariable } from "@/layers/choices";
+import type { BreakLayer } from "@/ocean/layers";
 import type { Position } from "@/ocean/region";
 import { parsePosition } from "@/ocean/typedPosition";
 import { openSheet } from "@/ui/sheet/navigation";
 
 /** What is selected lives in the URL. The id is a saved point's own, or else a position. */
-export type Selection = { kind: "water" | "point" | `${WaterVariable}-break`; id: string };
+export type Selection = { kind: "water" | "point" | `${BreakLayer}-break`; id: string };
 
 export function selectionAt({ lat, lon }: Position, kind: Selection["kind"] = "water"): Selection {
   return { kind, id: `${lat.toFixed(4)},${lon.toFixed(4)}` };

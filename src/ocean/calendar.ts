@@ -15,3 +15,10 @@ export function shiftDate(date: CalendarDate, days: number): CalendarDate {
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
+
+type Dated = { dataDate: CalendarDate | null; updateHours: number };
+
+/** Counted from 00:00 UTC of the data's date. Bathymetry has no date and never goes stale. */
+export function isStale({ dataDate, updateHours }: Dated, now: number): boolean {
+  return dataDate !== null && now - Date.parse(dataDate) > 2 * updateHours * HOUR_MS;
+}

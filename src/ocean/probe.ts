@@ -1,6 +1,6 @@
 import type { LayerId, Variant } from "./api/layers";
 import type { CalendarDate } from "./calendar";
-import type { Grid } from "./grid/open";
+import type { Grid } from "./grid/reader";
 import { isLand } from "./land";
 import { contains, REGION, type Position } from "./region";
 import { sampleGrid } from "./sample";
@@ -28,7 +28,7 @@ export function probeGrids(grids: readonly Grid[], position: Position): Probe {
   return { place, readings };
 }
 
-function placeOf(position: Position): Probe["place"] {
+export function placeOf(position: Position): Probe["place"] {
   if (!contains(REGION, position)) return "outside";
   return isLand(position) ? "land" : "sea";
 }

@@ -18,3 +18,7 @@ export function intersect(a: Bounds, b: Bounds): Bounds | null {
   };
   return shared.west < shared.east && shared.south < shared.north ? shared : null;
 }
+
+export function encloses(outer: Bounds, { west, south, east, north }: Bounds): boolean {
+  return contains(outer, { lat: south, lon: west }) && contains(outer, { lat: north, lon: east });
+}

@@ -1,8 +1,7 @@
 import { shiftDate, type CalendarDate } from "./calendar";
-import { fromCode, MISSING } from "./grid/codes";
-import { columnAt, rowAt } from "./grid/geometry";
-import type { Grid } from "./grid/open";
-import { readCells } from "./grid/read";
+import { fromCode, MISSING, type Cells } from "./grid/cells";
+import { columnAt, rowAt, type XY } from "./grid/geometry";
+import { readCells, type Grid } from "./grid/reader";
 import { RADIANS } from "./mercator";
 import type { Position } from "./region";
 import { finish } from "./work";
@@ -19,15 +18,30 @@ export type Sample = {
 /** From a cell's centre to its edge, and 1/1000 more: a point on an edge lies in both cells. */
 const CELL_REACH = 0.501;
 
-/** Bilinear over the valid corners. Null when the position lies in no valid cell. */
-export function sampleGrid(grid: Grid, { lat, lon }: Position): Sample | null {
+/** The four cells around a position, which lies at `x` and `y` from the first cell's centre. */
+function cellsAround(grid: Grid, { lat, lon }: Position): XY & { rect: Cells } {
   const x = columnAt(grid.geometry, lon) - 0.5;
   const y = rowAt(grid.geometry, lat) - 0.5;
-  const rect = { left: Math.floor(x), top: Math.floor(y), width: 2, height: 2 };
-  const { bands, ages } = finish(readCells(grid, grid.levels[0], rect));
+  const block = { left: Math.floor(x), top: Math.floor(y), width: 2, height: 2 };
+  return { x, y, rect: finish(readCells(grid, grid.levels[0], block)) };
+}
+
+/** The values that a probe blends, with null for a missing cell. */
+export function cornerValues(grid: Grid, position: Position): (number | null)[] {
+  const [codes] = cellsAround(grid, position).rect.bands;
+  return Array.from(codes, (code) => (code === MISSING ? null : fromCode(grid.coding, code)));
+}
+
+/**
+ * Bilinear over the valid corners. Null when the position lies in no valid cell. With `latestOnly`,
+ * cells seen before the grid's date are not valid.
+ */
+export function sampleGrid(grid: Grid, position: Position, latestOnly = false): Sample | null {
+  const { x, y, rect } = cellsAround(grid, position);
+  const { bands, ages } = rect;
 
   const corners = [0, 1, 2, 3]
-    .filter((cell) => bands[0][cell] !== MISSING)
+    .filter((cell) => bands[0][cell] !== MISSING && !(latestOnly && ages?.[cell]))
     .map((cell) => {
       const across = Math.abs(rect.left + (cell & 1) - x);
       const down = Math.abs(rect.top + (cell >> 1) - y);

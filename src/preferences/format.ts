@@ -6,15 +6,17 @@ import { usePreferences, type Preferences } from "./preferences";
 import type { Language } from "./translations/define";
 import { unitsOf, type Quantity } from "./units";
 
-type Measure = { number: string; unit: string; text: string };
+/** `shown` is the number as rounded, in the user's unit. */
+type Measure = { shown: number; number: string; unit: string; text: string };
 
 export type Format = {
   language: Language;
   locale: string;
   number(value: number, digits?: number): string;
   percent(share: number): string;
-  /** Converts from the stored unit to the user's. */
-  measure(quantity: Quantity, value: number): Measure;
+  /** Converts from the stored unit to the user's. `figures` keeps only so many significant ones. */
+  measure(quantity: Quantity, value: number, figures?: number): Measure;
+  fromShown(quantity: Quantity, shown: number): number;
   /** A calendar day, the same in every time zone. By default the year shows unless it is this one. */
   date(date: CalendarDate, options?: Intl.DateTimeFormatOptions): string;
   /** An instant, in the phone's zone unless the options name another. */
@@ -54,10 +56,18 @@ function createFormat(locale: string, system: Preferences["units"]): Format {
     number,
     instant,
     percent: (share) => `${number(share * 100)}%`,
-    measure(quantity, value) {
+    fromShown: (quantity, shown) => (shown - units[quantity].offset) / units[quantity].factor,
+    measure(quantity, value, figures) {
       const { symbol, digits, factor, offset, finerBelow = -Infinity } = units[quantity];
-      const shown = number(value * factor + offset, value < finerBelow ? digits + 1 : digits);
-      return { number: shown, unit: symbol, text: `${shown} ${symbol}` };
+      const decimals = value < finerBelow ? digits + 1 : digits;
+      const converted = Number((value * factor + offset).toPrecision(figures));
+      const written = number(converted, decimals);
+      return {
+        shown: Number(converted.toFixed(decimals)),
+        number: written,
+        unit: symbol,
+        text: `${written} ${symbol}`,
+      };
     },
     date(date, options) {
       const year = date.startsWith(utcDate(Date.now()).slice(0, 4)) ? undefined : "numeric";
@@ -71,4 +81,11 @@ export function useFormat(): Format {
   const locale = useTranslation().i18n.language;
   const { units } = usePreferences();
   return once([locale, units], () => createFormat(locale, units));
+}
+
+/** A typed number, with a decimal point or comma. NaN if it is none, or if "1,500" could be either. */
+export function readNumber(text: string): number {
+  const plain = text.replace(/\s/g, "").replace("−", "-").replace(",", ".");
+  const isNumber = /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain);
+  return isNumber && !/^[+-]?[1-9]\d{0,2}\.\d{3}$/.test(plain) ? Number(plain) : NaN;
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import type { LayerId } from "@/ocean/api/layers";
-import { METRES_PER_FATHOM } from "@/ocean/measures";
+import { KM_PER_NAUTICAL_MILE, METRES_PER_FATHOM } from "@/ocean/measures";
 import type { Preferences } from "./preferences";
 
 /**
@@ -21,7 +21,7 @@ export type Unit = {
 
 const METRES_PER_FOOT = 0.3048;
 const CM_PER_INCH = 2.54;
-const KM_PER_NAUTICAL_MILE = 1.852;
+
 const KNOTS_PER_METRE_A_SECOND = 1.944;
 
 const unit = (symbol: string, digits: number, factor = 1, offset = 0): Unit => ({

@@ -1,27 +1,27 @@
 import { useMemo } from "react";
-import { useHeldGrids } from "@/downloads/heldGrids";
-import { bestGrids } from "@/layers/bestGrids";
-import { useChoices, WATER_VARIABLES, type WaterVariable } from "@/layers/choices";
-import type { CalendarDate } from "@/ocean/calendar";
-import { nearestBreak, type NearestBreak } from "@/ocean/lines";
+import { useChoices } from "@/layers/choices";
+import { useShown } from "@/layers/hooks/useShown";
+import { BREAK_LAYERS, type BreakLayer } from "@/ocean/layers";
+import { KM_PER_NAUTICAL_MILE } from "@/ocean/measures";
 import type { Position } from "@/ocean/region";
-import { sampleGrid } from "@/ocean/sample";
+import { nearestBreak, type NearestBreak } from "@/water/lines";
 
-export type NearbyBreak = NearestBreak & { variable: WaterVariable; seen: CalendarDate };
+export const BREAK_SEARCH_NMI = 30;
 
-/** Of each variable, the nearest break of the chosen strength or more, and the day it was seen. */
-export function useNearbyBreaks({ lat, lon }: Position): NearbyBreak[] {
-  const grids = useHeldGrids();
-  const { overlay, breakStrength } = useChoices();
+export type NearbyBreak = NearestBreak & { variable: BreakLayer };
+export type BreakSearch = { variable: BreakLayer; found: NearbyBreak | null };
+
+/** For each variable on the phone, the nearest break of the chosen strength or more. */
+export function useNearbyBreaks({ lat, lon }: Position): BreakSearch[] {
+  const { waters } = useShown();
+  const { breakStrength } = useChoices();
   return useMemo(
     () =>
-      WATER_VARIABLES.flatMap((variable) => {
-        const [grid] = bestGrids(variable, grids, overlay);
-        const found = grid && nearestBreak(grid, { lat, lon }, breakStrength);
-        if (!found) return [];
-        const { dataDate } = sampleGrid(grid, found.position) ?? grid.info;
-        return { ...found, variable, seen: dataDate! };
+      BREAK_LAYERS.filter((variable) => waters[variable].grids.length > 0).map((variable) => {
+        const withinKm = BREAK_SEARCH_NMI * KM_PER_NAUTICAL_MILE;
+        const found = nearestBreak(waters[variable], { lat, lon }, breakStrength, withinKm);
+        return { variable, found: found && { ...found, variable } };
       }),
-    [grids, overlay, breakStrength, lat, lon],
+    [waters, breakStrength, lat, lon],
   );
 }

@@ -6,7 +6,7 @@ import {
 } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 import { refreshAlerts } from "@/alerts/refresh";
-import { refreshGrids } from "@/downloads/refresh";
+import { downloader } from "@/downloads/appDownloader";
 import { log } from "@/platform/logger";
 import { prepare } from "./prepare";
 
@@ -18,7 +18,7 @@ const INTERVAL_MINUTES = 180;
 defineTask(TASK, async () => {
   try {
     await prepare();
-    await Promise.all([refreshAlerts(), refreshGrids()]);
+    await Promise.all([refreshAlerts(), downloader.refresh()]);
     return BackgroundTaskResult.Success;
   } catch (error) {
     log.error("The background refresh failed", error);

@@ -19,6 +19,11 @@ const MIGRATIONS = [
     "licenses",
     "sync_state",
   ]),
+  `UPDATE grids SET body = json_set(
+    json_remove(body, '$.setAside'),
+    '$.skippedFiles', body -> '$.setAside',
+    '$.tappedFiles', json('[]')
+  );`,
 ];
 
 export class NewerDatabaseError extends Error {}

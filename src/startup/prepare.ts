@@ -1,8 +1,9 @@
 import { openDatabaseAsync } from "expo-sqlite";
-import { restoreGrids } from "@/downloads/refresh";
+import { downloader } from "@/downloads/appDownloader";
 import { createSqlRepository } from "@/platform/repository/sql";
 import { setRepository } from "@/platform/repository/tables";
 import { storesRestored } from "@/platform/stores";
+import { recordNewReadings } from "@/points/points";
 import { startTranslations } from "@/preferences/language";
 import { migrate } from "./migrations";
 
@@ -14,7 +15,8 @@ async function openStorage(): Promise<void> {
   const database = await openDatabaseAsync("ocean-fishing.db");
   await migrate(database);
   setRepository(createSqlRepository(database));
-  await restoreGrids();
+  await downloader.restore();
+  recordNewReadings();
 }
 
 /** Opens what the phone has stored, with no network. The screen and the background task share it. */

@@ -3,11 +3,11 @@ import { AppState } from "react-native";
 import { listenForAlerts } from "@/alerts/listen";
 import { refreshAlerts } from "@/alerts/refresh";
 import { forgetFailures, setOffline, useOffline } from "@/api/offline";
-import { refreshGrids } from "@/downloads/refresh";
-import { followBoatIfAllowed } from "@/map/boat";
+import { followBoatIfAllowed } from "@/boat/position";
+import { syncContent } from "@/content/sync";
+import { downloader } from "@/downloads/appDownloader";
 import { log } from "@/platform/logger";
 import { onConnectionChange } from "@/platform/network";
-import { syncContent } from "@/regulations/sync";
 import { refreshTides } from "@/tides/refresh";
 import { scheduleBackgroundTask } from "./backgroundTask";
 
@@ -15,7 +15,7 @@ const WHILE_OPEN_MS = 30 * 60_000;
 const WHILE_OFFLINE_MS = 2 * 60_000;
 
 const REFRESHES = [
-  refreshGrids,
+  downloader.refresh,
   refreshAlerts,
   syncContent,
   refreshTides,

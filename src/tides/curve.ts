@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from "@/ocean/calendar";
+import type { XY } from "@/ocean/grid/geometry";
 import { CURVE_DAYS, waterAt, type Tide } from "./forecast";
 
 const STEP_MS = HOUR_MS / 4;
@@ -6,9 +7,7 @@ const STEP_MS = HOUR_MS / 4;
 const MARGIN = 26;
 const LABEL = { width: 40, height: 15, baseline: { high: -9, low: 20 } };
 
-type Spot = { x: number; y: number };
-
-type CurveMark = Spot & { tide: Tide; label: Spot | null };
+type CurveMark = XY & { tide: Tide; label: XY | null };
 
 type Curve = {
   xAt(instant: number): number;
@@ -18,7 +17,7 @@ type Curve = {
   marks: CurveMark[];
 };
 
-function overlap(a: Spot, b: Spot): boolean {
+function overlap(a: XY, b: XY): boolean {
   return Math.abs(a.x - b.x) < LABEL.width && Math.abs(a.y - b.y) < LABEL.height;
 }
 

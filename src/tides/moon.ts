@@ -1,6 +1,6 @@
 import { SearchMoonPhase } from "astronomy-engine";
 import { DAY_MS, type CalendarDate } from "@/ocean/calendar";
-import { dateIn, midnightIn, type Zone } from "./zones";
+import { dateIn, midnightIn, type Zone } from "@/preferences/zones";
 
 const PHASES = [
   "new",

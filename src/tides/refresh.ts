@@ -1,10 +1,10 @@
 import { ApiError, getJson, tryGetJson } from "@/api/client";
-import { tideEventsSchema, tideStationsSchema } from "@/ocean/api/tides";
+import { stationsReply, tidesReply } from "@/api/replies";
 import { DAY_MS, shiftDate } from "@/ocean/calendar";
 import { defineTable, save } from "@/platform/repository/tables";
+import { dateIn } from "@/preferences/zones";
 import { CURVE_DAYS, FORECAST_DAYS, holdsCurve } from "./forecast";
 import { forecastTable, openedStations, stationTable } from "./storage";
-import { dateIn } from "./zones";
 
 const STATION_LIST = "tide-stations";
 const STATION_LIST_LIFE_MS = 30 * DAY_MS;
@@ -22,7 +22,7 @@ function joinOrStart(key: string, task: () => Promise<void>): Promise<void> {
 }
 
 async function fetchStations(): Promise<void> {
-  const stations = await tryGetJson("/tides/stations", tideStationsSchema);
+  const stations = await tryGetJson("/tides/stations", stationsReply);
   if (!stations) return;
   const fetched = syncTable.put([{ id: STATION_LIST, fetchedAt: Date.now() }]);
   await save(stationTable.clear(), stationTable.put(stations), fetched);
@@ -44,7 +44,7 @@ async function topUpForecast(id: string): Promise<void> {
   const days = FORECAST_DAYS + CURVE_DAYS + SPARE_DAYS;
   try {
     const path = `/tides/${encodeURIComponent(id)}?from=${from}&days=${days}`;
-    const events = await getJson(path, tideEventsSchema);
+    const events = await getJson(path, tidesReply);
     const tides = events.map(({ time, heightM, kind }) => ({
       at: Date.parse(time),
       heightM,

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
+import { clamp } from "@/ocean/measures";
 import { themedStyles, TOUCH_TARGET } from "./styles";
 
 type Handle = {
@@ -20,7 +21,7 @@ const NUDGES: Record<string, number | undefined> = {
   ArrowLeft: -NUDGE,
 };
 
-const onTrack = (at: number): number => Math.min(1, Math.max(0, at));
+const onTrack = (at: number): number => clamp(at, 0, 1);
 
 function Thumb({ label, at, spoken, onMove }: Handle): ReactNode {
   const styles = useThemedStyles();
@@ -44,10 +45,10 @@ function Thumb({ label, at, spoken, onMove }: Handle): ReactNode {
   );
 }
 
-type Props = { handles: Handle[]; testID?: string };
+type Props = { handles: Handle[]; onRelease?: () => void; testID?: string };
 
 /** With one handle the track is filled up to it, and with two between them. */
-export function Slider({ handles, testID }: Props): ReactNode {
+export function Slider({ handles, onRelease, testID }: Props): ReactNode {
   const styles = useThemedStyles();
   const [length, setLength] = useState(1);
   const held = useSharedValue(0);
@@ -60,8 +61,13 @@ export function Slider({ handles, testID }: Props): ReactNode {
     .runOnJS(true)
     .activeOffsetX([-4, 4])
     .onBegin(({ x }) => held.set(placeOf(x) < (from + to) / 2 ? 0 : handles.length - 1))
-    .onUpdate(move);
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(8).onStart(move);
+    .onUpdate(move)
+    .onEnd(() => onRelease?.());
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(8)
+    .onStart(move)
+    .onEnd(() => onRelease?.());
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">

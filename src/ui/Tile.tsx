@@ -3,14 +3,22 @@ import { View } from "react-native";
 import { RADIUS, themedStyles } from "./styles";
 import { Text } from "./Text";
 
-type Props = { label: string; value: string; unit?: string; notes?: string[]; testID?: string };
+type Props = {
+  label: string;
+  prefix?: string;
+  value: string;
+  unit?: string;
+  notes?: string[];
+  testID?: string;
+};
 
 /** A number to be read at arm's length. Without a unit the value is words, and smaller. */
-export function Tile({ label, value, unit, notes = [], testID }: Props): ReactNode {
+export function Tile({ label, prefix, value, unit, notes = [], testID }: Props): ReactNode {
   return (
     <View accessible testID={testID} style={useThemedStyles().tile}>
       <Text variant="detail">{label}</Text>
       <Text variant={unit ? "value" : "title"}>
+        {prefix && <Text variant="label">{prefix} </Text>}
         {value}
         {unit && <Text variant="label"> {unit}</Text>}
       </Text>

@@ -55,3 +55,10 @@ it.each([
   await act(mend);
   expect(offline.current).toBe(false);
 });
+
+it("is not offline for one call that the server refuses", async () => {
+  const { result: offline } = renderHook(useOffline);
+  global.fetch = answer(500, "");
+  await act(async () => expect(await tryGetJson("/alerts", schema)).toBeNull());
+  expect(offline.current).toBe(false);
+});

@@ -9,7 +9,7 @@ const sharp = makeGrid("sst-high", { side: LARGE });
 async function startSlowly(keys, options = {}) {
   breakGrids({ chunkMs: 1000 });
   const app = await launch(options);
-  void app.requestDownloads(keys);
+  void app.downloader.request(keys);
   await jest.advanceTimersByTimeAsync(500);
   return app;
 }
@@ -92,7 +92,7 @@ describe("leaving the app on iOS", () => {
     await leaveApp();
     await jest.advanceTimersByTimeAsync(3000);
     setAppState("active");
-    await settle(app.refreshGrids());
+    await settle(app.downloader.refresh());
     expect(nativeTasks.map(({ sessionType }) => sessionType)).toEqual(["foreground", "background"]);
     expect(app.held("sst-high")).toBe(sharp.source);
   });

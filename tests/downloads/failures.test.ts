@@ -96,7 +96,7 @@ describe.each(SYSTEMS)("with a good grid on %s and a newer one on the server", (
 
   it("shows progress, and gives up after 15 s without a byte", async () => {
     breakGrids({ stallAt: 0.505 });
-    const refreshing = app.refreshGrids();
+    const refreshing = app.downloader.refresh();
     await jest.advanceTimersByTimeAsync(15_000);
     expect(app.row(KEY)).toMatchObject({ state: "downloading", progress: 0.5, usable: true });
     await jest.advanceTimersByTimeAsync(1000);
@@ -120,7 +120,7 @@ describe.each(SYSTEMS)("with a good grid on %s and a newer one on the server", (
     setTimeout(() => (disk.capacity = disk.used()), 50);
     await app.refresh();
     await expectFailure("no-space");
-    await app.discardGrid(KEY);
+    await app.downloader.discard(KEY);
     expect(app.row(KEY).state).toBe("none");
     expect(gridFiles()).toEqual([]);
   });

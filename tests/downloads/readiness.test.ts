@@ -1,11 +1,11 @@
 import { launch } from "./support/app";
 import { getFixedT } from "i18next";
 import { GRID_KEYS } from "@/downloads/keys";
-import { isPartOfAll, judgeReadiness } from "@/downloads/readiness";
 import { formatSize } from "@/downloads/sizes";
+import { isPartOfAll, judgeReadiness } from "@/downloads/status";
 import { startTranslations } from "@/preferences/language";
 import { connectTo, newDevice } from "./support/device";
-import { makeGrid, publish } from "./support/server";
+import { LARGE, makeGrid, publish } from "./support/server";
 
 it("names the first thing between the phone and a trip", async () => {
   await newDevice();
@@ -26,7 +26,7 @@ it("names the first thing between the phone and a trip", async () => {
   await request;
   expect(GRID_KEYS.filter((key) => !isPartOfAll(app.row(key)))).toEqual(["chl-high"]);
 
-  publish(...standard, makeGrid("sst-high"));
+  publish(...standard, makeGrid("sst-high", { side: LARGE }));
   await app.refresh();
   expect(verdict()).toBe("behind sst-high");
   await app.request("sst-high");

@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 describe("a first start", () => {
   it("has the bundled depths before any request", () => {
-    expect(Object.keys(app.getHeldGrids())).toEqual(["bathy"]);
+    expect(Object.keys(app.openGrids())).toEqual(["bathy"]);
     expect(app.row("bathy")).toMatchObject({ state: "ready", storedBytes: 0 });
     expect(app.row("sst")).toMatchObject({ state: "none", offered: null, unavailable: false });
     expect(network.requests).toEqual([]);
@@ -34,16 +34,16 @@ describe("a later refresh", () => {
   beforeEach(() => app.refresh());
 
   it("fetches nothing, and redraws nothing, when nothing is new", async () => {
-    const grids = app.getHeldGrids();
+    const grids = app.openGrids();
     expect(await fetchedBy(app.refresh)).toEqual([]);
-    expect(app.getHeldGrids()).toBe(grids);
+    expect(app.openGrids()).toBe(grids);
   });
 
   it("brings a new day of the held layers only, once however often it is called", async () => {
     await app.request("currents");
     const [newCurrents, newSharp] = [makeGrid("currents"), makeGrid("sst-high")];
     publish(sst, chl, newCurrents, newSharp);
-    const thrice = () => settle(Promise.all([1, 2, 3].map(app.refreshGrids)));
+    const thrice = () => settle(Promise.all([1, 2, 3].map(app.downloader.refresh)));
     expect(await fetchedBy(thrice)).toEqual([newCurrents.url]);
     expect(gridFiles()).toEqual(fileNames(sst, chl, newCurrents));
   });
@@ -55,7 +55,7 @@ describe("a later refresh", () => {
   });
 
   it("leaves a deleted layer away until it is asked for", async () => {
-    await app.discardGrid("sst");
+    await app.downloader.discard("sst");
     expect(gridFiles()).toEqual(fileNames(chl));
     app = await launch();
     await app.refresh();
@@ -67,9 +67,9 @@ describe("a later refresh", () => {
   it("skips a cancelled update, and takes the next", async () => {
     publish(makeGrid("sst", { side: LARGE }), chl);
     breakGrids({ stallAt: 0.5 });
-    void app.refreshGrids();
+    void app.downloader.refresh();
     await jest.advanceTimersByTimeAsync(1000);
-    await app.abandonDownload("sst");
+    await app.downloader.cancel("sst");
     breakGrids(false);
     expect(await fetchedBy(app.refresh)).toEqual([]);
     expect(app.row("sst")).toMatchObject({ state: "ready", hasNewer: true });
@@ -110,7 +110,11 @@ describe("history", () => {
     publish(...days);
     network.files.delete(days[2].url);
     await app.refresh();
-    expect(app.row("sst")).toMatchObject({ state: "ready", missingBytes: days[2].bytes });
+    expect(app.row("sst")).toMatchObject({
+      state: "ready",
+      missingBytes: days[2].bytes,
+      historyFailure: "refused",
+    });
 
     days[4] = makeGrid("sst", { age: 4, revision: 1 });
     publish(...days);
@@ -128,7 +132,7 @@ describe("bathymetry", () => {
     await app.refresh();
     app = await launch();
     expect(app.held("bathy")).toBe(better.source);
-    await app.discardGrid("bathy");
+    await app.downloader.discard("bathy");
     await app.refresh();
     expect(app.held("bathy")).toBe(BUNDLED_RELIEF.source);
   });

@@ -9,7 +9,7 @@ import { fetchedBy, makeGrid, publish } from "./support/server";
 const [sst, yesterday, chl] = [makeGrid("sst"), makeGrid("sst", { age: 1 }), makeGrid("chl")];
 
 const pathOf = ({ checksum }) => [...disk.files.keys()].find((path) => path.includes(checksum));
-const probe = (app) => sampleGrid(app.getHeldGrids().sst, { lat: 9.5, lon: -85 }).value;
+const probe = (app) => sampleGrid(app.openGrids().sst[0], { lat: 9.5, lon: -85 }).value;
 
 let reading;
 beforeEach(async () => {
@@ -31,11 +31,11 @@ it.each([
 it.each([
   ["gone", (path) => disk.remove(path)],
   ["zeroed at its end by a power cut", (path) => disk.files.get(path).fill(0, -8)],
-])("returns a row to not downloaded when its file is %s, and mends it", async (_, damage) => {
-  damage(pathOf(sst));
+])("falls back to the day before, or to not downloaded, when a file is %s", async (_, damage) => {
+  [sst, chl].map(pathOf).forEach(damage);
   const app = await launch();
-  expect([app.row("sst").state, app.row("chl").state]).toEqual(["none", "ready"]);
-  expect(await fetchedBy(app.refresh)).toEqual([sst.url]);
+  expect([app.held("sst"), app.row("chl").state]).toEqual([yesterday.source, "none"]);
+  expect(await fetchedBy(app.refresh)).toEqual([sst.url, chl.url]);
   expect(probe(app)).toBe(reading);
 });
 
@@ -50,7 +50,7 @@ it("keeps a grid that could not be read at one start", async () => {
     return this.uri === pathOf(sst) ? Promise.reject(new Error("EIO")) : bytes.call(this);
   });
   const app = await launch();
-  expect([app.held("sst"), app.held("chl")]).toEqual([undefined, chl.source]);
+  expect([app.held("sst"), app.held("chl")]).toEqual([yesterday.source, chl.source]);
   await app.refresh();
   locked.mockRestore();
   expect(probe(await launch())).toBe(reading);

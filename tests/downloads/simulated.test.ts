@@ -34,15 +34,15 @@ it("drops them when the server stops offering them, but not when it is out of re
   breakGrids(false);
   await app.refresh();
   expect(gridFiles()).toEqual([]);
-  expect(Object.keys((await launch()).getHeldGrids())).toEqual(["bathy"]);
+  expect(Object.keys((await launch()).openGrids())).toEqual(["bathy"]);
 });
 
 it("abandons a simulated download when the server turns real", async () => {
   breakGrids({ chunkMs: 5000 });
-  const first = app.refreshGrids();
+  const first = app.downloader.refresh();
   await jest.advanceTimersByTimeAsync(1000);
   publish(real);
-  await settle(Promise.all([first, app.refreshGrids()]));
+  await settle(Promise.all([first, app.downloader.refresh()]));
   expect(gridFiles()).toEqual(fileNames(real));
 });
 

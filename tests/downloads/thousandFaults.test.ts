@@ -50,7 +50,7 @@ it.each([
     })) {
       // Until one gets through, each fault meets whatever the ones before it left behind.
       if (app.held(KEY) === next.source) {
-        await startOver();
+        await app.kill(startOver);
         app = await launch();
       }
       let lastInstant;

@@ -61,6 +61,17 @@ test("acceptance check 7: Wi-Fi only asks before using mobile data", async ({ pa
   await expect(row(page, "sst-high")).toContainText("not downloaded");
 });
 
+test("one refused call leaves the other layers to be picked", async ({ page, server }) => {
+  server.setFaults({ only: /^\/(alerts|layers\/sla)/, refuse: 500 });
+  await page.goto("/picker");
+  const choice = (name) => sheet(page).getByRole("radio", { name });
+  await choice("Sea level anomaly").click();
+  await expect(choice("Sea level anomaly")).toContainText(/failed.*refused/);
+  await choice("Currents").click();
+  await expect(choice("Currents")).toContainText(/\d km/);
+  await expect(badge(page)).toBeHidden();
+});
+
 test("a cut download resumes at the next opening", async ({ page, server }) => {
   await openDownloads(page);
   await press(page, "Download all latest");
@@ -135,6 +146,19 @@ test.describe("with yesterday's temperature on the phone", () => {
     await publishToday(server);
     await page.clock.fastForward("01:00:00");
     await expect(reading("sst")).toContainText("29.0 °C");
+  });
+
+  test("opening Downloads checks for a newer day, and says when", async ({ page, server }) => {
+    await press(page, "Close");
+    await publishToday(server);
+    await press(page, "Downloads");
+    const today = new Date().toLocaleDateString("en-US", {
+      month: "short",
+      day: "numeric",
+      timeZone: "UTC",
+    });
+    await expect(row(page, "sst")).toContainText(today);
+    await expect(sheet(page)).toContainText(/Last checked .*\d:\d\d/);
   });
 
   test("deleting asks first, frees the space, and lasts", async ({ page, server }) => {

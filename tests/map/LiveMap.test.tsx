@@ -2,14 +2,14 @@ import { purgeCache } from "@tests/support/expoFileSystem";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { router } from "expo-router";
-import { holdGrid } from "@/downloads/heldGrids";
-import { choose, lockRange } from "@/layers/choices";
+import { choose, lockRange, wantWater } from "@/layers/choices";
 import { Legend } from "@/layers/components/Legend";
 import { LiveMap } from "@/map/components/LiveMap";
+import { mapLayout } from "@/map/layout";
 import { revealBounds, revealPosition } from "@/map/reveal";
 import { collectionOf, pointAt, showShapes } from "@/map/shapes";
-import { stage } from "@/map/stage";
 import { startTranslations } from "@/preferences/language";
+import { holdGrid } from "@tests/support/holdGrid";
 import { madeGrid } from "@tests/support/madeGrid";
 import { createRecordingMap } from "@tests/support/recordingMap";
 
@@ -30,7 +30,7 @@ async function change(action) {
 
 beforeAll(() => {
   startTranslations();
-  stage.screen = { width: 360, height: 640 };
+  mapLayout.screen = { width: 360, height: 640 };
   holdGrid(
     "sst",
     madeGrid({ layerId: "sst" }, ({ lat }) => 20 + lat / 2),
@@ -42,7 +42,7 @@ beforeAll(() => {
 });
 
 beforeEach(async () => {
-  choose({ base: "sst", overlay: "chl-high", opacity: 1, lockedRanges: {} });
+  choose({ base: "sst", overlay: "chl-high", opacity: 0.8, lockedRanges: {} });
   [recorder, onLongPress] = [createRecordingMap(), jest.fn()];
   render(
     <>
@@ -59,7 +59,7 @@ it("gives the map whole PNG files, under a new name whenever the picture changes
   expect(Buffer.from(await new File(layerUrl()).bytes()).toString("latin1")).toMatch(
     /^.PNG.*IEND.{4}$/s,
   );
-  expect(screen.getByTestId("scale-sst")).toHaveTextContent("10.015.020.025.030.0");
+  expect(screen.getByTestId("scale-sst")).toHaveTextContent("≤10.015.020.025.0≥30.0");
 });
 
 it("draws nothing again when the opacity moves", async () => {
@@ -84,6 +84,37 @@ it("takes a layer that is not on the phone off the map and the legend", async ()
   expect(recorder.last("setLayer")).toEqual([null]);
   expect(screen.queryByTestId("scale-sst")).toBeNull();
   expect(screen.getByText("not downloaded")).toBeVisible();
+});
+
+it("shows one colour bar, and no other variable, under a solid overlay", async () => {
+  await change(() => choose({ opacity: 1 }));
+  expect(recorder.last("setLayer")).toEqual([null]);
+  expect(screen.queryByTestId("scale-sst")).toBeNull();
+});
+
+it("labels My water as simulated when it alone is", async () => {
+  await change(() => {
+    holdGrid(
+      "chl",
+      madeGrid({ layerId: "chl", simulated: true }, () => 0.2),
+    );
+    choose({ base: "bathy", overlay: null });
+  });
+  expect(screen.queryByText(/Simulated/)).toBeNull();
+  await act(async () => wantWater("chl", { on: true }));
+  expect(screen.getByText(/Simulated/)).toBeVisible();
+  await act(async () => (wantWater("chl", { on: false }), holdGrid("chl")));
+});
+
+it("calls a gap-filled product an estimate", async () => {
+  await change(() => {
+    holdGrid(
+      "thermocline",
+      madeGrid({ layerId: "thermocline", estimated: true }, () => 40),
+    );
+    choose({ base: "thermocline" });
+  });
+  expect(screen.getByText(/^estimated for Jan 15/)).toBeVisible();
 });
 
 it("selects a saved point within a thumb of the tap, and otherwise the water", async () => {

@@ -1,16 +1,18 @@
 import { drawArrows } from "@/map/arrows";
 import { finish } from "@/ocean/work";
-import { madeGrid } from "@tests/support/madeGrid";
+import { madeGrid, waterFrom } from "@tests/support/madeGrid";
 
 const screen = { width: 360, height: 640 };
 
 function shafts(u, v, camera = { lat: 5, lon: -92, zoom: 8 }) {
   const { path } = finish(
     drawArrows(
-      madeGrid(
-        { layerId: "currents" },
-        () => u,
-        () => v,
+      waterFrom(
+        madeGrid(
+          { layerId: "currents" },
+          () => u,
+          () => v,
+        ),
       ),
       { camera, screen },
     ),

@@ -1,9 +1,9 @@
 import { decode } from "fast-png";
-import { encodeGrid } from "@/ocean/grid/encode";
-import { openGrid } from "@/ocean/grid/open";
+import { openGrid } from "@/ocean/grid/reader";
 import type { Field, Geometry, GridInfo, GridLines } from "@/ocean/grid/types";
+import { encodeGrid } from "@/ocean/grid/writer";
 import { latitudeOf, mercatorY } from "@/ocean/mercator";
-import type { Frame } from "@/ocean/picture/frames";
+import type { Frame } from "@/ocean/picture/lattice";
 import type { Bounds } from "@/ocean/region";
 
 export const SEEDED = { seed: 20260115, numRuns: 100 };

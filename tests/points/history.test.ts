@@ -1,17 +1,23 @@
 import { LAYERS } from "@/ocean/layers";
 import { chartLevels, historyAt } from "@/points/history";
+import { weekOf } from "@/water/water";
 import { BANK, evenSea } from "./samples";
 
 test("a missing day, a clouded day and a day filled from an earlier one are gaps", () => {
   const week = historyAt(
-    [
-      evenSea(20, { dataDate: "2026-01-08" }),
-      evenSea(26, { dataDate: "2026-01-09" }),
-      evenSea(NaN, { dataDate: "2026-01-11" }),
-      evenSea(27, { dataDate: "2026-01-12" }),
-      evenSea(27, { dataDate: "2026-01-13", age: 1 }),
-      evenSea(28, { dataDate: "2026-01-15" }),
-    ],
+    weekOf(
+      {
+        sst: [
+          evenSea(20, { dataDate: "2026-01-08" }),
+          evenSea(26, { dataDate: "2026-01-09" }),
+          evenSea(NaN, { dataDate: "2026-01-11" }),
+          evenSea(27, { dataDate: "2026-01-12" }),
+          evenSea(27, { dataDate: "2026-01-13", age: 1 }),
+          evenSea(28, { dataDate: "2026-01-15" }),
+        ].reverse(),
+      },
+      "sst",
+    ),
     BANK,
   );
 

@@ -1,6 +1,6 @@
-import { encodeGrid } from "@/ocean/grid/encode";
-import { openGrid } from "@/ocean/grid/open";
+import { openGrid } from "@/ocean/grid/reader";
 import type { GridInfo } from "@/ocean/grid/types";
+import { encodeGrid } from "@/ocean/grid/writer";
 
 export const BANK = { id: "bank", name: "Bank A", note: "", lat: 5, lon: -93 };
 

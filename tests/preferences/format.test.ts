@@ -1,12 +1,12 @@
 import { renderHook } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
 import { t } from "i18next";
+import { writeMinutes } from "@/preferences/coordinates";
 import { useFormat } from "@/preferences/format";
 import { startTranslations } from "@/preferences/language";
 import { setPreferences } from "@/preferences/preferences";
 import { useChosenTheme } from "@/preferences/theme";
 import { stringsIn } from "@/preferences/translations";
-import { writeMinutes } from "@/probe/coordinates";
 
 jest.mock("expo-localization", () => ({ getLocales: jest.fn() }));
 

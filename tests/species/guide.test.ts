@@ -1,6 +1,6 @@
-import { listSpecies, searchSpecies } from "@/species/search";
-import { isSpawning, MONTHS, monthSpells } from "@/species/spawning";
 import seeded from "@assets/content/species.json";
+import { listSpecies, searchSpecies } from "@/content/species";
+import { isSpawning, MONTHS, monthSpells } from "@/species/spawning";
 
 describe.each(["es", "en"])("searching in %s", (language) => {
   it.each([

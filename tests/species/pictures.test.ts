@@ -1,9 +1,9 @@
 import { Image } from "expo-image";
+import { keepPicturesOffline } from "@/content/sync";
+import { speciesTable } from "@/content/tables";
 import { createMemoryRepository } from "@/platform/repository/memory";
 import { save, setRepository } from "@/platform/repository/tables";
 import { setPreferences } from "@/preferences/preferences";
-import { keepPicturesOffline } from "@/species/pictures";
-import { speciesTable } from "@/species/table";
 
 jest.mock("expo-image", () => ({ Image: { prefetch: jest.fn() } }));
 jest.mock("@/platform/network", () => ({ getConnection: async () => "cellular" }));

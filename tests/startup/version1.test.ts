@@ -5,8 +5,8 @@ import { readdirSync, readFileSync } from "node:fs";
 import { readHeadlines } from "@/alerts/headlines";
 import { alertPreferences } from "@/alerts/mutedTypes";
 import { alertsTable, readInboxState } from "@/alerts/tables";
-import { getHeldGrids } from "@/downloads/heldGrids";
-import { getInventory } from "@/downloads/inventory";
+import { regulationsTable, speciesTable } from "@/content/tables";
+import { downloader } from "@/downloads/appDownloader";
 import { useChoices } from "@/layers/choices";
 import { licenseTable } from "@/licenses/licenses";
 import { currentCamera } from "@/map/camera";
@@ -19,8 +19,6 @@ import { writeFile } from "@/platform/files/folder";
 import { pointTable } from "@/points/points";
 import { readingId, readingTable } from "@/points/readings";
 import { preferences } from "@/preferences/preferences";
-import { regulationsTable } from "@/regulations/table";
-import { speciesTable } from "@/species/table";
 import { prepare } from "@/startup/prepare";
 import { forecastTable, openedStations, stationTable } from "@/tides/storage";
 import { DRAFTS, NICOYA_AREA } from "@tests/support/drafts";
@@ -61,9 +59,10 @@ describe("a version 1 phone keeps", () => {
   });
 
   test("its grids and their history", () => {
-    const { holdings, catalog } = getInventory();
-    expect(sampleGrid(getHeldGrids().sst, { lat: 3, lon: -90 }).value).toBeCloseTo(21.8);
-    expect(holdings.sst.earlier).toMatchObject([{ dataDate: "2026-01-14" }]);
+    const { records, catalog, openGrids } = downloader.getSnapshot();
+    expect(sampleGrid(openGrids.sst[0], { lat: 3, lon: -90 }).value).toBeCloseTo(21.8);
+    expect(records.sst).toMatchObject({ skippedFiles: {}, tappedOnCellular: [], wanted: true });
+    expect(records.sst.earlier).toMatchObject([{ dataDate: "2026-01-14" }]);
     expect(catalogSchema.parse(catalog)).toHaveLength(6);
   });
 

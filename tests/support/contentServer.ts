@@ -1,6 +1,6 @@
 import { onTestFinished } from "vitest";
+import { createApp } from "@server/app/createApp";
 import { openDataFolder } from "@server/dataFolder";
-import { createApp } from "@server/http/app";
 import { temporaryFolder } from "./cli";
 
 export const SECRET = "the editor's secret";

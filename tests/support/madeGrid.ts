@@ -1,5 +1,5 @@
-import { encodeGrid } from "@/ocean/grid/encode";
-import { openGrid } from "@/ocean/grid/open";
+import { openGrid } from "@/ocean/grid/reader";
+import { encodeGrid } from "@/ocean/grid/writer";
 
 /** An opened grid of the whole region at 0.1°, with a function of position for each band. */
 export function madeGrid(info, ...valuesAt) {
@@ -24,4 +24,9 @@ export function madeGrid(info, ...valuesAt) {
     simulated: false,
   };
   return openGrid(encodeGrid({ ...usual, ...info }, { geometry, bands }));
+}
+
+/** The water that one grid makes. */
+export function waterFrom(grid, latestOnly = false) {
+  return { layerId: grid.info.layerId, grids: [grid], leftOut: [], latestOnly };
 }

@@ -1,6 +1,6 @@
 import { shiftDate } from "@/ocean/calendar";
+import { COSTA_RICA } from "@/preferences/zones";
 import { comingMoons, moonOn } from "@/tides/moon";
-import { COSTA_RICA } from "@/tides/zones";
 import { hasReferenceData } from "@tests/support/reference";
 import { referenceTable } from "@tests/support/referenceTable";
 

@@ -2,8 +2,8 @@ import { renderHook } from "@testing-library/react-native";
 import { getFixedT } from "i18next";
 import { useFormat } from "@/preferences/format";
 import { startTranslations } from "@/preferences/language";
+import { clockTimeIn, dateIn } from "@/preferences/zones";
 import { matchesSearch, orderStations } from "@/tides/stations";
-import { clockTimeIn, dateIn } from "@/tides/zones";
 import { BALBOA, LIMON, PUNTARENAS } from "./samples";
 
 const STATIONS = [PUNTARENAS, BALBOA, LIMON];

@@ -1,5 +1,5 @@
 import type { z } from "zod";
-import { PROBLEMS, type Problem } from "@/ocean/api/inputs/problems";
+import { PROBLEMS, type Problem } from "@server/content/inputs/problems";
 import type { Drafts, Publisher } from "@server/content/publisher";
 import type { Kind } from "@server/content/store";
 import type { Words } from "../words/en";

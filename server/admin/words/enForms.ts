@@ -1,5 +1,5 @@
 import type { BodyShape } from "@/ocean/api/content";
-import { PROBLEMS, type Problem } from "@/ocean/api/inputs/problems";
+import { PROBLEMS, type Problem } from "@server/content/inputs/problems";
 
 type Limit = number | bigint;
 

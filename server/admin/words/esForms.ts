@@ -1,4 +1,4 @@
-import { AREA_LIMITS } from "@/ocean/api/inputs/problems";
+import { AREA_LIMITS } from "@server/content/inputs/problems";
 import type { ENGLISH_FORMS } from "./enForms";
 
 export const SPANISH_FORMS: typeof ENGLISH_FORMS = {

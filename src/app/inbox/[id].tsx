@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertDetail } from "@/alerts/components/AlertDetail";
 import { alertsTable } from "@/alerts/tables";
+import { AbsentRecord } from "@/content/components/AbsentRecord";
 import { useRow } from "@/platform/repository/hooks";
-import { AbsentRecord } from "@/species/components/AbsentRecord";
 
 export default function AlertRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AbsentRecord } from "@/content/components/AbsentRecord";
+import { regulationsTable } from "@/content/tables";
 import { useRow } from "@/platform/repository/hooks";
 import { RegulationDetail } from "@/regulations/components/RegulationDetail";
-import { regulationsTable } from "@/regulations/table";
-import { AbsentRecord } from "@/species/components/AbsentRecord";
 
 export default function RegulationRoute(): ReactNode {
   const { t } = useTranslation();

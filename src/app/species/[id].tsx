@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AbsentRecord } from "@/content/components/AbsentRecord";
+import { speciesTable } from "@/content/tables";
 import { useRow } from "@/platform/repository/hooks";
-import { AbsentRecord } from "@/species/components/AbsentRecord";
 import { SpeciesDetail } from "@/species/components/SpeciesDetail";
-import { speciesTable } from "@/species/table";
 
 export default function SpeciesRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,49 +1,53 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { LAYERS } from "@/ocean/layers";
 import { Button } from "@/ui/Button";
 import { confirm } from "@/ui/confirm";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Row";
-import { abandonDownload, discardGrid, requestDownloads } from "../actions";
+import { themedStyles } from "@/ui/styles";
+import { downloader } from "../appDownloader";
+import { layerOf } from "../keys";
 import { formatSize } from "../sizes";
 import type { Download } from "../status";
-import { DownloadNote } from "./DownloadNote";
-import { DownloadStatus, STATE_LOOKS } from "./DownloadStatus";
-import { ProgressBar } from "./ProgressBar";
+import { DownloadNote, DownloadStatus, STATE_LOOKS } from "./DownloadStatus";
 
 function mainAction(download: Download): "cancel" | "delete" | "download" | null {
-  const { state, usable } = download;
-  if (state === "downloading") return "cancel";
+  if (download.cancellable) return "cancel";
   if (download.storedBytes > 0) return "delete";
-  if (state === "failed") return "cancel";
-  return download.hasNewer || !(usable || download.unavailable) ? "download" : null;
+
+  return download.hasNewer || !(download.usable || download.unavailable) ? "download" : null;
 }
 
 export function DownloadRow({ download }: { download: Download }): ReactNode {
   const { t } = useTranslation();
   const { key, state } = download;
   const name = t(`grids.${key}`);
-  const request = (): void => void requestDownloads([key]);
+  const request = (): void => void downloader.request([key]);
 
   async function askAndDelete(): Promise<void> {
     const size = formatSize(download.storedBytes, t);
     const agreed = await confirm({
       title: t("downloads.deleteTitle", { name }),
-      message: t(key === "bathy" ? "downloads.deleteDepthsBody" : "downloads.deleteBody", { size }),
+      message: t(
+        LAYERS[layerOf(key)].dated ? "downloads.deleteBody" : "downloads.deleteDepthsBody",
+        { size },
+      ),
       confirmLabel: t("common.delete"),
       destructive: true,
     });
-    if (agreed) await discardGrid(key);
+    if (agreed) await downloader.discard(key);
   }
 
   const buttons = {
     download: { icon: "download-outline", colour: "accent", onPress: request },
-    cancel: { icon: "close", colour: "textMuted", onPress: () => abandonDownload(key) },
+    cancel: { icon: "close", colour: "textMuted", onPress: () => downloader.cancel(key) },
     delete: { icon: "trash-outline", colour: "textMuted", onPress: askAndDelete },
   } as const;
   const action = mainAction(download);
-  const canUpdate = action === "delete" && download.hasNewer;
+  const failed = state === "failed" || download.historyFailure !== null;
+  const canUpdate = download.hasNewer && state !== "downloading" && action !== "download";
 
   return (
     <View testID={`download-${key}`}>
@@ -65,11 +69,13 @@ export function DownloadRow({ download }: { download: Download }): ReactNode {
         ) : (
           <DownloadNote download={download} />
         )}
-        {(state === "failed" || canUpdate) && (
+        {(failed || canUpdate) && (
           <Button
             kind="secondary"
             icon="refresh"
-            label={t(state === "failed" ? "common.retry" : "downloads.update")}
+            label={t(
+              failed ? "common.retry" : download.usable ? "downloads.update" : "downloads.resume",
+            )}
             onPress={request}
             style={styles.again}
           />
@@ -86,3 +92,25 @@ const styles = StyleSheet.create({
   beneath: { marginLeft: 46, marginTop: -8, marginBottom: 8, gap: 8 },
   again: { alignSelf: "flex-start", marginBottom: 4, paddingVertical: 10, paddingHorizontal: 16 },
 });
+
+export function ProgressBar({ label, share }: { label: string; share: number }): ReactNode {
+  const styles = useThemedStyles();
+  const percent = Math.round(share * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.done, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useThemedStyles = themedStyles((theme) => ({
+  track: { marginVertical: 4, borderRadius: 3, overflow: "hidden", backgroundColor: theme.line },
+  done: { height: 6, backgroundColor: theme.accent },
+}));

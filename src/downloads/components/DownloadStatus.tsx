@@ -21,11 +21,12 @@ export function DownloadStatus({ download }: { download: Download }): ReactNode 
   const format = useFormat();
   const { state, usable, storedBytes } = download;
   const date = usable ? download.dataDate : download.offered?.dataDate;
-  const bytes = usable ? storedBytes : download.missingBytes;
+  const bytes = usable && state !== "downloading" ? storedBytes : download.missingBytes;
   const facts = [
     date && state !== "downloading" && format.date(date),
-    bytes > 0 && formatSize(state === "downloading" ? download.missingBytes : bytes, t),
+    bytes > 0 && formatSize(bytes, t),
     usable && storedBytes === 0 && t("downloads.builtIn"),
+    download.stale && state !== "stale" && t("common.stale"),
   ];
   return (
     <Text variant="detail">
@@ -38,4 +39,33 @@ export function DownloadStatus({ download }: { download: Download }): ReactNode 
       </Text>
     </Text>
   );
+}
+
+/** Why a grid is not simply ready, and what comes next. */
+export function DownloadNote({ download }: { download: Download }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { failure, usable, offered } = download;
+
+  function newer(): string {
+    const size = formatSize(download.missingBytes, t);
+    if (!offered?.dataDate) return t("downloads.finer", { size });
+    const revised = offered.dataDate === download.dataDate;
+    return t(revised ? "downloads.revised" : "downloads.newer", {
+      date: format.date(offered.dataDate),
+      size,
+    });
+  }
+
+  const sentences = failure
+    ? [t(`downloads.failure.${failure}`), usable && t("downloads.stillUsable")]
+    : [
+        usable && download.hasNewer && newer(),
+        download.historyFailure &&
+          `${t("downloads.historyFailed")} ${t(`downloads.failure.${download.historyFailure}`)}`,
+        download.waitingForWifi && t("downloads.waitingForWifi"),
+        !usable && download.unavailable && t("downloads.unavailable"),
+      ];
+  const note = sentences.filter(Boolean).join(" ");
+  return note ? <Text variant="detail">{note}</Text> : null;
 }

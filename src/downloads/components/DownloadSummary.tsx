@@ -1,16 +1,24 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useOffline } from "@/api/offline";
+import { freeBytes } from "@/platform/files/folder";
+import { log } from "@/platform/logger";
 import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { Tile, Tiles } from "@/ui/Tile";
-import { useHoldsSimulated } from "../heldGrids";
-import { useFreeSpace } from "../hooks/useFreeSpace";
-import { judgeReadiness } from "../readiness";
+import { useHoldsSimulated } from "../openGrids";
 import { formatSize } from "../sizes";
-import type { Download } from "../status";
-import { ReadinessNotice } from "./ReadinessNotice";
+import { judgeReadiness, type Download, type Readiness } from "../status";
 import { SimulatedBadge } from "./SimulatedBadge";
+
+/** In bytes, measured again whenever the space in use changes. Null until it is known. */
+function useFreeSpace(usedBytes: number): number | null {
+  const [free, setFree] = useState<number | null>(null);
+  useEffect(() => {
+    freeBytes().then(setFree, (error) => log.warn("Measuring free space", error));
+  }, [usedBytes]);
+  return free;
+}
 
 export function DownloadSummary({ downloads }: { downloads: Download[] }): ReactNode {
   const { t } = useTranslation();
@@ -29,4 +37,23 @@ export function DownloadSummary({ downloads }: { downloads: Download[] }): React
       </Tiles>
     </Section>
   );
+}
+
+const LOOKS = {
+  downloading: { tone: "accent", icon: "arrow-down-circle" },
+  lacking: { tone: "warning", icon: "alert-circle" },
+  behind: { tone: "warning", icon: "arrow-down-circle" },
+  stale: { tone: "warning", icon: "time" },
+  ready: { tone: "success", icon: "checkmark-circle" },
+} as const;
+
+type Props = Readiness & { simulated: boolean };
+
+function ReadinessNotice({ verdict, grids, simulated }: Props): ReactNode {
+  const { t } = useTranslation();
+  const name = t(`grids.${grids[0].key}`).toLowerCase();
+  // Nobody should be told to go to sea on the demo.
+  const words = verdict === "ready" && simulated ? "demo" : verdict;
+  const text = t(`downloads.readiness.${words}`, { count: grids.length, name });
+  return <Notice {...LOOKS[verdict]} text={text} />;
 }

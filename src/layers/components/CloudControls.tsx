@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { Grid } from "@/ocean/grid/open";
 import { LAYERS } from "@/ocean/layers";
 import type { Bounds } from "@/ocean/region";
 import { useFormat } from "@/preferences/format";
@@ -8,38 +7,50 @@ import { Pending } from "@/ui/Pending";
 import { Section } from "@/ui/Section";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { Text } from "@/ui/Text";
+import type { DayShare } from "@/water/summary";
+import type { Water } from "@/water/water";
 import { choose, useChoices } from "../choices";
 import { useDrawnScales } from "../drawn";
 import { useGridWords } from "../hooks/useGridWords";
 import { useSummary } from "../hooks/useSummary";
 
-function ShareSeen({ grid, bounds }: { grid: Grid; bounds: Bounds }): ReactNode {
+function ShareSeen({ water, bounds }: { water: Water; bounds: Bounds }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const name = useGridWords().name(grid);
-  const summary = useSummary(grid, bounds);
+  const words = useGridWords();
+  const summary = useSummary(water, bounds);
   if (!summary) return <Pending />;
-  const latest = format.percent(summary.shareLatest);
-  const earlier = format.percent(summary.shareWithData - summary.shareLatest);
-  return (
-    <Text>
-      {t("layers.seen", { name, latest, date: format.date(grid.info.dataDate!) })}
-      {earlier !== format.percent(0) && ` ${t("layers.seenEarlier", { earlier })}`}
-    </Text>
-  );
+
+  const percentOf = (days: DayShare[]): string =>
+    format.percent(days.reduce((sum, { share }) => sum + share, 0));
+  return water.grids.map((grid, index) => {
+    const own = summary.days.filter((day) => day.grid === grid);
+    const older = own.filter(({ date }) => date !== grid.info.dataDate);
+    if (index > 0 && percentOf(own) === format.percent(0)) return null;
+    const latest = percentOf(own.filter((day) => !older.includes(day)));
+    const dates = words.days(older);
+    return (
+      <Text key={grid.id}>
+        {t(grid.info.estimated ? "layers.estimated" : "layers.seen", {
+          name: words.name(grid),
+          latest,
+          date: format.date(grid.info.dataDate!),
+        })}
+        {dates && ` ${t("layers.seenEarlier", { earlier: percentOf(older), dates })}`}
+      </Text>
+    );
+  });
 }
 
 export function CloudControls({ bounds }: { bounds: Bounds }): ReactNode {
   const { t } = useTranslation();
   const { latestOnly } = useChoices();
-  const layers = useDrawnScales()
-    .flat()
-    .filter(({ grid }) => LAYERS[grid.info.layerId].cloudFillDays > 0);
+  const layers = useDrawnScales().filter(({ water }) => LAYERS[water.layerId].cloudFillDays > 0);
   if (layers.length === 0 && !latestOnly) return null;
   return (
     <Section title={t("layers.clouds")}>
-      {layers.map(({ grid }) => (
-        <ShareSeen key={grid.id} grid={grid} bounds={bounds} />
+      {layers.map(({ water }) => (
+        <ShareSeen key={water.layerId} water={water} bounds={bounds} />
       ))}
       <SwitchRow
         icon="cloudy"

@@ -8,6 +8,7 @@ import { SwitchRow } from "@/ui/SwitchRow";
 import { Text } from "@/ui/Text";
 import { lockRange, useChoices } from "../choices";
 import { useGridWords } from "../hooks/useGridWords";
+import { RangeFields } from "./RangeFields";
 import { RangeSlider } from "./RangeSlider";
 
 /** The range with as much again around it, and no negative speed or depth. */
@@ -48,6 +49,7 @@ export function ColourRangeControl({
         value={Boolean(locked)}
         onChange={(lock) => lockRange(layerId, lock ? drawn : null)}
       />
+      <RangeFields layerId={layerId} range={range} onChange={(next) => lockRange(layerId, next)} />
     </View>
   );
 }

@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useOffline } from "@/api/offline";
-import { requestDownloads } from "@/downloads/actions";
-import { useHeldGrids } from "@/downloads/heldGrids";
-import { useDownload } from "@/downloads/hooks/useDownload";
-import { layerOf, type GridKey } from "@/downloads/keys";
+import { downloader, useDownload } from "@/downloads/appDownloader";
+import { keyOfGrid, layerOf, type GridKey } from "@/downloads/keys";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { useGridWords } from "../hooks/useGridWords";
+import { useWater } from "../hooks/useShown";
 import { Palette } from "./ColourBar";
 import { WhyMissing } from "./MissingLayer";
 
@@ -17,14 +15,15 @@ type Props = { gridKey: GridKey; role: "radio" | "checkbox"; chosen: boolean; on
 export function GridChoice({ gridKey, role, chosen, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const words = useGridWords();
-  const grid = useHeldGrids()[gridKey];
+  const { grids, leftOut } = useWater(layerOf(gridKey));
+  const grid = [...grids, ...leftOut].find((held) => keyOfGrid(held) === gridKey);
   const download = useDownload(gridKey);
-  const offline = useOffline();
+
   return (
     <Row
       role={role}
       aria-checked={chosen}
-      disabled={!grid && (offline || download.unavailable)}
+      disabled={!download.usable && (download.offline || download.unavailable)}
       title={t(`grids.${gridKey}`)}
       subtitle={
         grid ? (
@@ -43,7 +42,8 @@ export function GridChoice({ gridKey, role, chosen, onPress }: Props): ReactNode
       }
       onPress={() => {
         onPress();
-        if (!grid && !(chosen && role === "checkbox")) void requestDownloads([gridKey]);
+        if (!download.usable && !(chosen && role === "checkbox"))
+          void downloader.request([gridKey]);
       }}
     />
   );

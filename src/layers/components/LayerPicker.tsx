@@ -1,19 +1,22 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { GridKey } from "@/downloads/keys";
+import { downloader, useDownload } from "@/downloads/appDownloader";
+import { GRID_KEYS, variantOf, type GridKey } from "@/downloads/keys";
 import { LAYER_IDS } from "@/ocean/api/layers";
 import { Section } from "@/ui/Section";
 import { Segmented } from "@/ui/Segmented";
 import { Sheet } from "@/ui/sheet/Sheet";
+import { SwitchRow } from "@/ui/SwitchRow";
 import { Text } from "@/ui/Text";
-import { chooseBase, chooseOverlay, useChoices } from "../choices";
+import { choose, chooseBase, chooseOverlay, useChoices } from "../choices";
+import { ARROW_LAYER } from "../shown";
 import { GridChoice } from "./GridChoice";
 import { MapTools } from "./MapTools";
 import { OpacityControl } from "./OpacityControl";
 
 const TABS = ["base", "overlay", "tools"] as const;
-const OVERLAYS: GridKey[] = ["sst-high", "chl-high", ...LAYER_IDS];
+const OVERLAYS: GridKey[] = [...GRID_KEYS.filter((key) => variantOf(key) === "high"), ...LAYER_IDS];
 
 function BaseChoices(): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +35,24 @@ function BaseChoices(): ReactNode {
         ))}
       </Section>
     </View>
+  );
+}
+
+function ArrowSwitch(): ReactNode {
+  const { t } = useTranslation();
+  const { usable } = useDownload(ARROW_LAYER);
+  function turn(arrows: boolean): void {
+    choose({ arrows });
+    if (arrows && !usable) void downloader.request([ARROW_LAYER]);
+  }
+  return (
+    <SwitchRow
+      icon="arrow-forward"
+      title={t("layers.arrowSwitch")}
+      subtitle={t("layers.arrowSwitchHint")}
+      value={useChoices().arrows}
+      onChange={turn}
+    />
   );
 }
 
@@ -70,6 +91,7 @@ export function LayerPicker(): ReactNode {
       <View style={{ gap: tab === "tools" ? 12 : 4 }}>
         <Segmented label={t("layers.title")} options={tabs} value={tab} onChange={setTab} />
         {tab === "base" && <BaseChoices />}
+        {tab === "base" && <ArrowSwitch />}
         {tab === "overlay" && <OverlayChoices />}
         {tab === "tools" && <MapTools />}
       </View>

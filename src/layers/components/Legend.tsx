@@ -1,27 +1,36 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { BREAK_LAYERS, LAYERS } from "@/ocean/layers";
 import { useFormat } from "@/preferences/format";
 import { Floating } from "@/ui/Floating";
 import { openSheet } from "@/ui/sheet/navigation";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
-import { FULL_ARROW_SPEED } from "../arrowScale";
+import { isSimulated } from "@/water/water";
+import { useChoices } from "../choices";
 import { useDrawnScales } from "../drawn";
-import { useChosenGrids } from "../hooks/useChosenGrids";
+import { NOTICEABLE_SHARE } from "../hooks/useGridWords";
+import { useShown } from "../hooks/useShown";
 import { LegendScale, LegendTitle } from "./LegendScale";
 import { MissingLayer } from "./MissingLayer";
 
-const NOTICEABLE_SHARE = 0.01;
-
 export function Legend(): ReactNode {
   const { t } = useTranslation();
-  const speed = useFormat().measure("currents", FULL_ARROW_SPEED).text;
+  const format = useFormat();
   const scales = useDrawnScales();
-  const { missing, ...grids } = useChosenGrids();
+  const { waters, arrows, missing } = useShown();
+  const { breaks, myWater } = useChoices();
   const filled = scales
-    .flat()
-    .some(({ summary }) => summary.shareWithData - summary.shareLatest >= NOTICEABLE_SHARE);
+    .flatMap(({ summary }) => summary.days)
+    .some(({ grid, date, share }) => date !== grid.info.dataDate && share >= NOTICEABLE_SHARE);
+  const arrowsAlone =
+    scales.every(({ water }) => water.layerId !== arrows?.water.layerId) && arrows?.water;
+  const simulated = [
+    ...scales.map(({ water }) => water),
+    ...(arrows ? [arrows.water] : []),
+    ...BREAK_LAYERS.filter((id) => id === breaks || myWater[id].on).map((id) => waters[id]),
+  ].some(isSimulated);
 
   return (
     <Floating testID="legend" style={styles.card}>
@@ -31,22 +40,27 @@ export function Legend(): ReactNode {
           onPress={() => openSheet("/colours")}
           style={styles.scales}
         >
-          {scales.map((layers) => (
-            <LegendScale key={layers[0].grid.info.layerId} layers={layers} />
+          {scales.map((layer) => (
+            <LegendScale key={layer.water.layerId} layer={layer} />
           ))}
         </Touchable>
       )}
-      {grids.arrows && grids.arrows !== grids.base && (
+      {arrowsAlone && (
         <View>
-          <LegendTitle grid={grids.arrows} />
-          <Text variant="detail">{t("layers.arrows", { speed })}</Text>
+          <LegendTitle water={arrowsAlone} />
+          <Text variant="detail">
+            {t("layers.arrows", {
+              speed: format.measure(arrowsAlone.layerId, LAYERS[arrowsAlone.layerId].arrows!.full)
+                .text,
+            })}
+          </Text>
         </View>
       )}
       {missing.map((key) => (
         <MissingLayer key={key} gridKey={key} />
       ))}
       {filled && <Text variant="detail">{t("layers.filled")}</Text>}
-      {Object.values(grids).some((grid) => grid?.info.simulated) && (
+      {simulated && (
         <Text variant="label" colour="warning">
           {t("common.simulated")}
         </Text>

@@ -1,17 +1,21 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { Grid } from "@/ocean/grid/open";
+import { LAYERS } from "@/ocean/layers";
 import { THERMOCLINE_ISOTHERM_C } from "@/ocean/measures";
 import { useFormat } from "@/preferences/format";
 import { Badge } from "@/ui/Badge";
 import { Text } from "@/ui/Text";
+import type { DayShare } from "@/water/summary";
+import type { Water } from "@/water/water";
 import type { DrawnLayer } from "../drawing/types";
-import { useGridWords } from "../hooks/useGridWords";
+import { NOTICEABLE_SHARE, useGridWords } from "../hooks/useGridWords";
 import { ColourBar } from "./ColourBar";
 
-export function LegendTitle({ grid }: { grid: Grid }): ReactNode {
+export function LegendTitle({ water, days = [] }: { water: Water; days?: DayShare[] }): ReactNode {
   const words = useGridWords();
+  // The sharpest grid that is in view gives the name.
+  const grid = days.find(({ share }) => share >= NOTICEABLE_SHARE)?.grid ?? water.grids[0];
   const { unit } = useFormat().measure(grid.info.layerId, 0);
   const stale = words.staleness(grid);
   return (
@@ -19,29 +23,29 @@ export function LegendTitle({ grid }: { grid: Grid }): ReactNode {
       <Text variant="label" style={styles.name}>
         {words.name(grid)} <Text variant="detail">{unit}</Text>
       </Text>
-      <Text variant="detail">{words.origin(grid)}</Text>
+      <Text variant="detail">
+        {[words.days(days) ?? words.day(grid), words.cell(grid)].filter(Boolean).join(" · ")}
+      </Text>
       {stale && <Badge tone="warning" label={stale} />}
     </View>
   );
 }
 
-/** One colour bar, under the title of each layer that is drawn with it. */
-export function LegendScale({ layers }: { layers: DrawnLayer[] }): ReactNode {
+export function LegendScale({
+  layer: { water, range, summary },
+}: {
+  layer: DrawnLayer;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [{ grid, range }] = layers;
-  const { layerId } = grid.info;
+  const { layerId } = water;
+  const { note } = LAYERS[layerId];
   const temperature = format.measure("sst", THERMOCLINE_ISOTHERM_C).text;
   return (
     <View style={styles.scale}>
-      {layers.map((layer) => (
-        <LegendTitle key={layer.grid.id} grid={layer.grid} />
-      ))}
+      <LegendTitle water={water} days={summary.days} />
       <ColourBar layerId={layerId} range={range} />
-      {layerId === "thermocline" && (
-        <Text variant="detail">{t("layers.isotherm", { temperature })}</Text>
-      )}
-      {layerId === "bathy" && <Text variant="detail">{t("common.notForNavigation")}</Text>}
+      {note && <Text variant="detail">{t(`common.${note}`, { temperature })}</Text>}
     </View>
   );
 }

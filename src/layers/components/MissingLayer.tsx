@@ -1,11 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useOffline } from "@/api/offline";
-import { requestDownloads } from "@/downloads/actions";
-import { DownloadNote } from "@/downloads/components/DownloadNote";
-import { DownloadStatus } from "@/downloads/components/DownloadStatus";
-import { useDownload } from "@/downloads/hooks/useDownload";
+import { downloader, useDownload } from "@/downloads/appDownloader";
+import { DownloadNote, DownloadStatus } from "@/downloads/components/DownloadStatus";
 import type { GridKey } from "@/downloads/keys";
 import type { Download } from "@/downloads/status";
 import { IconButton } from "@/ui/IconButton";
@@ -14,8 +11,7 @@ import { Text } from "@/ui/Text";
 /** Why a grid is not on the phone, or how its download is going. */
 export function WhyMissing({ download }: { download: Download }): ReactNode {
   const { t } = useTranslation();
-  const offline = useOffline();
-  if (offline && download.state !== "downloading")
+  if (download.offline && download.state !== "downloading")
     return <Text variant="detail">{t("layers.needsDownload")}</Text>;
   if (download.unavailable) return <Text variant="detail">{t("layers.noneOnServer")}</Text>;
   return (
@@ -42,7 +38,7 @@ export function MissingLayer({ gridKey }: { gridKey: GridKey }): ReactNode {
           icon="cloud-download"
           colour="accent"
           label={t("downloads.action.download", { name })}
-          onPress={() => void requestDownloads([gridKey])}
+          onPress={() => void downloader.request([gridKey])}
         />
       )}
     </View>

@@ -1,31 +1,28 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useHeldGrids } from "@/downloads/heldGrids";
+import type { BreakLayer } from "@/ocean/layers";
 import { Badge } from "@/ui/Badge";
 import { Notice } from "@/ui/Notice";
 import { openSheet } from "@/ui/sheet/navigation";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { Touchable } from "@/ui/Touchable";
-import { bestGrids } from "../bestGrids";
-import { useChoices, wantWater, type WaterVariable } from "../choices";
+import { useChoices, wantWater } from "../choices";
 import { useDrawnScales } from "../drawn";
 import { useGridWords } from "../hooks/useGridWords";
+import { useWater } from "../hooks/useShown";
 import { RangeSlider } from "./RangeSlider";
 
 const FISHED = { sst: { min: 22, max: 33 }, chl: { min: 0.01, max: 10 } };
 
-export function WantedWater({ variable }: { variable: WaterVariable }): ReactNode {
+export function WantedWater({ variable }: { variable: BreakLayer }): ReactNode {
   const { t } = useTranslation();
   const words = useGridWords();
-  const { myWater, overlay } = useChoices();
+  const { myWater } = useChoices();
   const { on, range } = myWater[variable];
-  const held = bestGrids(variable, useHeldGrids(), overlay).length > 0;
+  const held = useWater(variable).grids.length > 0;
   const usual = FISHED[variable];
-  const inView =
-    useDrawnScales()
-      .flat()
-      .find(({ grid }) => grid.info.layerId === variable)?.range ?? usual;
+  const inView = useDrawnScales().find(({ water }) => water.layerId === variable)?.range ?? usual;
   const reach = { min: Math.min(usual.min, inView.min), max: Math.max(usual.max, inView.max) };
   return (
     <View>
@@ -50,8 +47,7 @@ export function WantedWater({ variable }: { variable: WaterVariable }): ReactNod
 /** Says on the map why some water is dark, and leads to the ranges. */
 export function MyWaterBadge(): ReactNode {
   const { t } = useTranslation();
-  const { sst, chl } = useChoices().myWater;
-  if (!sst.on && !chl.on) return null;
+  if (!Object.values(useChoices().myWater).some(({ on }) => on)) return null;
   return (
     <Touchable onPress={() => openSheet("/my-water")}>
       <Badge tone="accent" icon="funnel" label={t("layers.myWater")} />

@@ -1,50 +1,54 @@
-import type { Grid } from "@/ocean/grid/open";
+import { boundsOf } from "@/ocean/grid/geometry";
+import type { Level } from "@/ocean/grid/levels";
+import type { Grid } from "@/ocean/grid/reader";
 import { paint } from "@/ocean/picture/paint";
-import { fitRange } from "@/ocean/picture/scale";
-import type { Summary } from "@/ocean/summary";
+import { levelFor } from "@/ocean/picture/raster";
+import { fitRange, type ColourRange } from "@/ocean/picture/scale";
 import type { Work } from "@/ocean/work";
+import { waterKey, type Water } from "@/water/water";
 import type { Choices } from "../choices";
-import type { Easel } from "./easel";
-import { framesFor } from "./framesFor";
-import { rasterOf, summaryOf } from "./reuse";
+import { framesFor } from "./frames";
+import { PictureFiles } from "./pictureFiles";
+import { rastersOf, summaryOf } from "./reuse";
 import type { DrawnLayer, DrawnLayers, MapView } from "./types";
 
 type Slot = keyof DrawnLayers;
 
-type Request = Pick<Choices, "latestOnly" | "lockedRanges"> & {
-  grids: Record<Slot, Grid | undefined>;
-  easels: Record<Slot, Easel>;
-  view: MapView;
-};
+type Request = Pick<Choices, "lockedRanges"> &
+  Record<Slot, Water | null> & {
+    files: Record<Slot, PictureFiles>;
+    view: MapView;
+  };
 
 export function* drawLayers(request: Request): Work<DrawnLayers> {
-  return { base: yield* drawLayer("base", request), overlay: yield* drawLayer("overlay", request) };
+  const overlay = yield* drawLayer("overlay", request);
+  // Under its own high grid, a layer takes that grid's colours.
+  const shared = overlay?.water.layerId === request.base?.layerId ? overlay?.range : undefined;
+  return { overlay, base: yield* drawLayer("base", request, shared) };
 }
 
-function* drawLayer(slot: Slot, request: Request): Work<DrawnLayer | null> {
-  const { grids, easels, view, latestOnly, lockedRanges } = request;
-  const grid = grids[slot];
-  if (!grid) return null;
-  const { layerId } = grid.info;
+function* drawLayer(slot: Slot, request: Request, shared?: ColourRange): Work<DrawnLayer | null> {
+  const { [slot]: water, files, view, lockedRanges } = request;
+  if (!water) return null;
+  const { layerId, grids } = water;
+  const summary = yield* summaryOf(water, view.bounds);
+  const range = shared ?? lockedRanges[layerId] ?? fitRange(layerId, [summary]);
 
-  const sharingScale: Summary[] = [];
-  for (const each of [grid, grids[slot === "base" ? "overlay" : "base"]]) {
-    if (each?.info.layerId === layerId)
-      sharingScale.push(yield* summaryOf(each, view.bounds, latestOnly));
-  }
-  const range = lockedRanges[layerId] ?? fitRange(layerId, sharingScale);
-
-  const frames = framesFor(grid, view);
-  const pictures = yield* easels[slot].draw(
+  const frames = framesFor(water, view.bounds, view.screen);
+  const pictures = yield* files[slot].draw(
     frames,
-    [grid.id, latestOnly, range],
+    [waterKey(water), range],
     function* (frame, hole) {
-      const raster = yield* rasterOf(grid, frame, latestOnly);
-      return yield* paint(raster, range, {
-        hole,
-        hatchGaps: slot === "overlay" && frame === frames.detail,
-      });
+      const hatched = slot === "overlay" && frame === frames.detail;
+      const hatchWithin = hatched ? boundsOf(grids[0].geometry) : undefined;
+      return yield* paint(yield* rastersOf(water, frame), range, { hole, hatchWithin });
     },
   );
-  return { grid, range, summary: sharingScale[0], pictures };
+  return { water, range, summary, pictures };
+}
+
+/** Which overview of each grid the water's picture is drawn from, for the lines laid over it. */
+export function drawnLevels(water: Water, { bounds, screen }: MapView): (grid: Grid) => Level {
+  const detail = water.grids.length > 0 && framesFor(water, bounds, screen).detail;
+  return (grid) => levelFor(grid, detail || { bounds, ...screen });
 }

@@ -1,15 +1,15 @@
 import { LRUCache } from "lru-cache";
-import type { Grid } from "@/ocean/grid/open";
-import type { Frame } from "@/ocean/picture/frames";
-import { rasterize, type Raster } from "@/ocean/picture/raster";
+import type { Frame } from "@/ocean/picture/lattice";
+import type { Raster } from "@/ocean/picture/raster";
 import type { Bounds } from "@/ocean/region";
-import { summarize, type Summary } from "@/ocean/summary";
 import type { Work } from "@/ocean/work";
+import { summarize, type Summary } from "@/water/summary";
+import { rasterizeWater, waterKey, type Water } from "@/water/water";
 
 // With these, a new colour range or a return to the last layer reads no cells.
-const rasters = new LRUCache<string, Raster>({
+const rasters = new LRUCache<string, Raster[]>({
   maxSize: 8 * 1024 * 1024,
-  sizeCalculation: ({ codes }) => codes.byteLength,
+  sizeCalculation: (each) => each.reduce((sum, { codes }) => sum + codes.byteLength, 1),
 });
 const summaries = new LRUCache<string, Summary>({ max: 16 });
 
@@ -24,10 +24,10 @@ function* reuse<T extends object>(
   return result;
 }
 
-export function rasterOf(grid: Grid, frame: Frame, latestOnly: boolean): Work<Raster> {
-  return reuse(rasters, [grid.id, frame, latestOnly], rasterize(grid, frame, { latestOnly }));
+export function rastersOf(water: Water, frame: Frame): Work<Raster[]> {
+  return reuse(rasters, [waterKey(water), frame], rasterizeWater(water, frame));
 }
 
-export function summaryOf(grid: Grid, bounds: Bounds, latestOnly: boolean): Work<Summary> {
-  return reuse(summaries, [grid.id, bounds, latestOnly], summarize(grid, bounds, { latestOnly }));
+export function summaryOf(water: Water, bounds: Bounds): Work<Summary> {
+  return reuse(summaries, [waterKey(water), bounds], summarize(water, bounds));
 }

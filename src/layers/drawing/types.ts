@@ -1,8 +1,8 @@
-import type { Grid } from "@/ocean/grid/open";
-import type { Screen } from "@/ocean/picture/frames";
 import type { ColourRange } from "@/ocean/picture/scale";
 import type { Bounds } from "@/ocean/region";
-import type { Summary } from "@/ocean/summary";
+import type { Summary } from "@/water/summary";
+import type { Water } from "@/water/water";
+import type { Screen } from "./frames";
 
 export type MapView = { bounds: Bounds; screen: Screen };
 
@@ -12,7 +12,7 @@ export type Picture = { url: string; bounds: Bounds };
 export type LayerPictures = { detail: Picture | null; backdrop: Picture | null };
 
 export type DrawnLayer = {
-  grid: Grid;
+  water: Water;
   range: ColourRange;
   summary: Summary;
   pictures: LayerPictures;

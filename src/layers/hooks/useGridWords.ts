@@ -1,34 +1,53 @@
 import { useTranslation } from "react-i18next";
-import { gridKey } from "@/downloads/keys";
+import { keyOfGrid } from "@/downloads/keys";
 import type { LayerId } from "@/ocean/api/layers";
-import type { CalendarDate } from "@/ocean/calendar";
-import { isStale } from "@/ocean/freshness";
-import type { Grid } from "@/ocean/grid/open";
-import { KM_PER_DEGREE } from "@/ocean/measures";
+import { isStale, type CalendarDate } from "@/ocean/calendar";
+import type { Grid } from "@/ocean/grid/reader";
 import type { ColourRange } from "@/ocean/picture/scale";
 import { useNow } from "@/platform/clock";
 import { useFormat } from "@/preferences/format";
+import type { DayShare } from "@/water/summary";
+import { cellKm } from "@/water/water";
 
 type GridWords = {
   name(grid: Grid): string;
-  /** The day seen, by default the grid's own, and the true size of a cell. */
+  /** The day seen or estimated for: by default, the grid's own. */
+  day(grid: Grid, seen?: CalendarDate | null): string | null;
+  /** That day, and the true size of a cell. */
+
   origin(grid: Grid, seen?: CalendarDate | null): string;
+  /** The span of the days that answer for a noticeable share of some water. */
+  days(days: DayShare[]): string | null;
+  cell(grid: Grid): string;
   staleness(grid: Grid): string | null;
   range(layerId: LayerId, range: ColourRange): string;
 };
+
+export const NOTICEABLE_SHARE = 0.01;
 
 export function useGridWords(): GridWords {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const cell = (grid: Grid): string => format.measure("span", cellKm(grid)).text;
+  const dated = (date: string, estimated?: boolean): string =>
+    estimated ? t("layers.estimatedFor", { date }) : date;
+  const day: GridWords["day"] = ({ info }, seen = info.dataDate) =>
+    seen && dated(format.date(seen), info.estimated);
   return {
-    name: ({ info }) => t(`grids.${gridKey(info.layerId, info.variant)}`),
-    origin({ info, geometry }, seen = info.dataDate) {
-      const cell = format.measure(
-        "span",
-        Math.max(geometry.cellWidth, geometry.cellHeight) * KM_PER_DEGREE,
+    cell,
+    day,
+    name: (grid) => t(`grids.${keyOfGrid(grid)}`),
+    origin: (grid, seen) => [day(grid, seen), cell(grid)].filter(Boolean).join(" · "),
+    days(days) {
+      const noticeable = days.filter(({ share }) => share >= NOTICEABLE_SHARE);
+      const dates = noticeable.flatMap(({ date }) => date ?? []).sort();
+      if (dates.length === 0) return null;
+      const ends = [...new Set([dates[0], dates[dates.length - 1]])];
+      return dated(
+        ends.map((date) => format.date(date)).join(" – "),
+        noticeable.every(({ grid }) => grid.info.estimated),
       );
-      return seen ? `${format.date(seen)} · ${cell.text}` : cell.text;
     },
     staleness: ({ info }) => (isStale(info, now) ? t("common.stale") : null),
     range: (layerId, { min, max }) =>

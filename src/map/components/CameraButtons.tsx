@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { askForLocation, useBoatPosition } from "@/boat/position";
 import { confirm } from "@/ui/confirm";
 import { Floating } from "@/ui/Floating";
 import { IconButton } from "@/ui/IconButton";
 import { RoundButton } from "@/ui/RoundButton";
 import { Divider } from "@/ui/Section";
-import { askForLocation, useBoatPosition } from "../boat";
 import { clampCamera, currentCamera } from "../camera";
 import type { OceanMap } from "../oceanMap";
 import { centreOn } from "../reveal";

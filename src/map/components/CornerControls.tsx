@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useEveryDownload } from "@/downloads/hooks/useDownload";
-import { judgeReadiness } from "@/downloads/readiness";
+import { useEveryDownload } from "@/downloads/appDownloader";
+import { judgeReadiness } from "@/downloads/status";
 import { Button } from "@/ui/Button";
 import { RoundButton } from "@/ui/RoundButton";
 import { openSheet } from "@/ui/sheet/navigation";

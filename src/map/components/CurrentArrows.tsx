@@ -1,12 +1,12 @@
 import { memo, useCallback, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Path, Use } from "react-native-svg";
-import { useWork } from "@/layers/hooks/useWork";
-import type { Grid } from "@/ocean/grid/open";
+import { useWork } from "@/platform/useWork";
+import type { Water } from "@/water/water";
 import { drawArrows } from "../arrows";
 import { useMovingCamera } from "../camera";
+import { useRestingView } from "../layout";
 import { project } from "../projection";
-import { useRestingView } from "../stage";
 import { CASING, INK } from "../style/marks";
 
 const Arrows = memo(function Arrows({ path }: { path: string }): ReactNode {
@@ -29,10 +29,10 @@ const Arrows = memo(function Arrows({ path }: { path: string }): ReactNode {
 });
 
 /** Drawn when the map rests. While it moves they are only shifted and scaled along with it. */
-export function CurrentArrows({ grid }: { grid: Grid }): ReactNode {
+export function CurrentArrows({ water, opacity }: { water: Water; opacity: number }): ReactNode {
   const view = useRestingView();
   const camera = useMovingCamera();
-  const drawn = useWork(useCallback(() => drawArrows(grid, view), [grid, view]));
+  const drawn = useWork(useCallback(() => drawArrows(water, view), [water, view]));
   if (!drawn) return null;
 
   const { screen, camera: drawnAt } = drawn.viewpoint;
@@ -43,7 +43,7 @@ export function CurrentArrows({ grid }: { grid: Grid }): ReactNode {
     { scale: 2 ** (camera.zoom - drawnAt.zoom) },
   ];
   return (
-    <View style={[StyleSheet.absoluteFill, { transform }]}>
+    <View style={[StyleSheet.absoluteFill, { transform, opacity }]}>
       <Arrows path={drawn.path} />
     </View>
   );

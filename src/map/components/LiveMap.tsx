@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useChosenGrids } from "@/layers/hooks/useChosenGrids";
+import { useBoatPosition } from "@/boat/position";
+import { useShown } from "@/layers/hooks/useShown";
 import type { Position } from "@/ocean/region";
-import { useBoatPosition } from "../boat";
 import { trackCamera } from "../camera";
 import { useLines } from "../hooks/useLines";
 import { useLayerPictures, useMyWaterMask } from "../hooks/usePictures";
@@ -23,7 +23,7 @@ type Props = { map: OceanMap; onLongPress: (position: Position) => void };
 
 /** Keeps a map showing what is chosen, and answers its touches. */
 export function LiveMap({ map, onLongPress }: Props): ReactNode {
-  const { arrows } = useChosenGrids();
+  const { arrows } = useShown();
   const boat = useBoatPosition();
   useEffect(() => map.onMove(trackCamera), [map]);
   useEffect(
@@ -41,7 +41,7 @@ export function LiveMap({ map, onLongPress }: Props): ReactNode {
       {SHAPE_KINDS.map((kind) => (
         <ShapesOf key={kind} kind={kind} map={map} />
       ))}
-      {arrows && <CurrentArrows grid={arrows} />}
+      {arrows && <CurrentArrows {...arrows} />}
       <MapLabels />
     </View>
   );

@@ -1,17 +1,17 @@
 import { memo, useCallback, type ReactNode } from "react";
 import { View } from "react-native";
-import type { Screen } from "@/ocean/picture/frames";
-import { useWork } from "@/layers/hooks/useWork";
-import type { Box } from "@/ocean/grid/box";
+import type { Screen } from "@/layers/drawing/frames";
+import type { Box } from "@/ocean/grid/geometry";
 import { useStore } from "@/platform/stores";
+import { useWork } from "@/platform/useWork";
 import { useFormat } from "@/preferences/format";
 import { themedStyles } from "@/ui/styles";
 import { Text } from "@/ui/Text";
 import { useMovingCamera } from "../camera";
 import { placeLabels, type Label } from "../labels";
+import { mapLayout, useRestingView } from "../layout";
 import { project } from "../projection";
 import { useShapes } from "../shapes";
-import { stage, useRestingView } from "../stage";
 
 const Words = memo(function Words({ label: { kind, text, side } }: { label: Label }): ReactNode {
   const styles = useThemedStyles();
@@ -54,7 +54,7 @@ export function MapLabels(): ReactNode {
   const view = useRestingView();
   const camera = useMovingCamera();
   const { points, depth } = useShapes();
-  const { legendBottom } = useStore(stage);
+  const { legendBottom } = useStore(mapLayout);
   const place = useCallback(() => {
     const nameDepth = (metres: number): string => format.measure("bathy", metres).text;
     return placeLabels(

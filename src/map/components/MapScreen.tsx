@@ -11,8 +11,8 @@ import { Badge } from "@/ui/Badge";
 import { useSheetLayout } from "@/ui/sheet/layout";
 import { MapSurface } from "../adapters/MapSurface";
 import { currentCamera } from "../camera";
+import { mapLayout, useCoverTracking } from "../layout";
 import type { OceanMap } from "../oceanMap";
-import { stage } from "../stage";
 import { CONTROLS_HEIGHT, CornerControls } from "./CornerControls";
 import { LiveMap } from "./LiveMap";
 import { MapFailureBoundary } from "./NoMap";
@@ -25,7 +25,7 @@ const BADGES_HEIGHT = 60;
 type Props = { bell: ReactNode; onLongPress: (position: Position) => void };
 
 function measureMap({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-  stage.screen = { width: layout.width, height: layout.height };
+  mapLayout.screen = { width: layout.width, height: layout.height };
 }
 
 export function MapScreen({ bell, onLongPress }: Props): ReactNode {
@@ -35,7 +35,8 @@ export function MapScreen({ bell, onLongPress }: Props): ReactNode {
   const offline = useOffline();
   const insets = useSafeAreaInsets();
   const { covers } = useSheetLayout();
-  const { screen, legendBottom } = useStore(stage);
+  const { screen, legendBottom } = useStore(mapLayout);
+  useCoverTracking();
 
   const edges = {
     top: insets.top + MARGIN,
@@ -77,7 +78,7 @@ export function MapScreen({ bell, onLongPress }: Props): ReactNode {
 }
 
 function setLegendBottom(bottom: number): void {
-  stage.legendBottom = bottom;
+  mapLayout.legendBottom = bottom;
 }
 
 const styles = StyleSheet.create({

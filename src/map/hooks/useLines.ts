@@ -1,13 +1,13 @@
 import { useCallback, useEffect } from "react";
 import { useChoices } from "@/layers/choices";
-import { visibleBreaks } from "@/layers/drawing/visibleBreaks";
-import { useChosenGrids } from "@/layers/hooks/useChosenGrids";
-import { useWork } from "@/layers/hooks/useWork";
+import { drawnLevels } from "@/layers/drawing/drawLayers";
+import { useShown } from "@/layers/hooks/useShown";
 import type { LonLat } from "@/ocean/grid/types";
-import { depthLinesIn } from "@/ocean/lines";
 import type { Work } from "@/ocean/work";
+import { useWork } from "@/platform/useWork";
+import { breaksIn, depthLinesIn } from "@/water/lines";
+import { useRestingView } from "../layout";
 import { collectionOf, lineThrough, showShapes } from "../shapes";
-import { useRestingView } from "../stage";
 
 function useLinesAs(
   kind: "breaks" | "depth",
@@ -25,19 +25,23 @@ function useLinesAs(
 
 export function useLines(): void {
   const view = useRestingView();
-  const { breaks, depthLines } = useChosenGrids();
-  const { breakStrength, latestOnly } = useChoices();
+  const { waters } = useShown();
+  const { breakStrength, ...chosen } = useChoices();
+  const breaks = chosen.breaks && waters[chosen.breaks];
+  const depthLines = chosen.depthLines && waters.bathy;
   useLinesAs(
     "breaks",
     useCallback(
-      () => (breaks ? visibleBreaks(breaks, view, { breakStrength, latestOnly }) : null),
-      [breaks, view, breakStrength, latestOnly],
+      () =>
+        breaks ? breaksIn(breaks, view.bounds, breakStrength, drawnLevels(breaks, view)) : null,
+      [breaks, view, breakStrength],
     ),
   );
   useLinesAs(
     "depth",
     useCallback(
-      () => (depthLines ? depthLinesIn(depthLines, view.bounds) : null),
+      () =>
+        depthLines ? depthLinesIn(depthLines, view.bounds, drawnLevels(depthLines, view)) : null,
       [depthLines, view],
     ),
   );

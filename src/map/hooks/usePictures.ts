@@ -1,26 +1,29 @@
 import { useCallback, useEffect, useState } from "react";
-import { useHeldGrids } from "@/downloads/heldGrids";
-import { bestGrids } from "@/layers/bestGrids";
-import { useChoices, WATER_VARIABLES } from "@/layers/choices";
+import { useChoices } from "@/layers/choices";
 import { drawLayers } from "@/layers/drawing/drawLayers";
-import { drawMyWater } from "@/layers/drawing/drawMyWater";
-import { Easel } from "@/layers/drawing/easel";
+import { drawMyWater } from "@/layers/drawing/myWater";
+import { PictureFiles } from "@/layers/drawing/pictureFiles";
 import { setDrawnLayers } from "@/layers/drawn";
-import { useChosenGrids } from "@/layers/hooks/useChosenGrids";
-import { useWork } from "@/layers/hooks/useWork";
+import { useShown } from "@/layers/hooks/useShown";
+import { BREAK_LAYERS } from "@/ocean/layers";
+import * as pictureFolder from "@/platform/files/pictures";
+import { useWork } from "@/platform/useWork";
+import { useRestingView } from "../layout";
 import type { OceanMap } from "../oceanMap";
-import { useRestingView } from "../stage";
 
 const NOTHING_DRAWN = { base: null, overlay: null };
 
 export function useLayerPictures(map: OceanMap): void {
   const view = useRestingView();
-  const { base, overlay } = useChosenGrids();
-  const { latestOnly, lockedRanges, opacity } = useChoices();
-  const [easels] = useState(() => ({ base: new Easel(), overlay: new Easel() }));
+  const { base, overlay } = useShown();
+  const { lockedRanges, opacity } = useChoices();
+  const [files] = useState(() => ({
+    base: new PictureFiles(pictureFolder),
+    overlay: new PictureFiles(pictureFolder),
+  }));
   const draw = useCallback(
-    () => drawLayers({ grids: { base, overlay }, easels, view, latestOnly, lockedRanges }),
-    [base, overlay, easels, view, latestOnly, lockedRanges],
+    () => drawLayers({ base, overlay, files, view, lockedRanges }),
+    [base, overlay, files, view, lockedRanges],
   );
   const drawn = useWork(draw) ?? NOTHING_DRAWN;
   const basePictures = drawn.base?.pictures ?? null;
@@ -28,25 +31,25 @@ export function useLayerPictures(map: OceanMap): void {
 
   useEffect(() => map.setLayer(basePictures), [map, basePictures]);
   useEffect(() => map.setOverlay(overlayPictures, opacity), [map, overlayPictures, opacity]);
-  useEffect(() => easels.base.keepOnly(basePictures), [easels, basePictures]);
-  useEffect(() => easels.overlay.keepOnly(overlayPictures), [easels, overlayPictures]);
+  useEffect(() => files.base.keepOnly(basePictures), [files, basePictures]);
+  useEffect(() => files.overlay.keepOnly(overlayPictures), [files, overlayPictures]);
   useEffect(() => setDrawnLayers(drawn), [drawn]);
 }
 
 export function useMyWaterMask(map: OceanMap): void {
   const view = useRestingView();
-  const grids = useHeldGrids();
-  const { myWater, overlay, latestOnly } = useChoices();
-  const [easel] = useState(() => new Easel());
+  const { waters } = useShown();
+  const { myWater } = useChoices();
+  const [files] = useState(() => new PictureFiles(pictureFolder));
   const draw = useCallback(() => {
-    const wanted = WATER_VARIABLES.filter((variable) => myWater[variable].on).map((variable) => ({
-      grids: bestGrids(variable, grids, overlay),
+    const wanted = BREAK_LAYERS.filter((variable) => myWater[variable].on).map((variable) => ({
+      water: waters[variable],
       range: myWater[variable].range,
     }));
-    return drawMyWater({ wanted, latestOnly, easel, view });
-  }, [myWater, grids, overlay, latestOnly, easel, view]);
+    return drawMyWater(wanted, files, view);
+  }, [myWater, waters, files, view]);
   const mask = useWork(draw);
 
   useEffect(() => map.setMask(mask), [map, mask]);
-  useEffect(() => easel.keepOnly(mask), [easel, mask]);
+  useEffect(() => files.keepOnly(mask), [files, mask]);
 }

@@ -4,26 +4,26 @@ import { useSheetLayout } from "@/ui/sheet/layout";
 import { currentCamera } from "../camera";
 import type { OceanMap } from "../oceanMap";
 import { cameraFor, revealing } from "../reveal";
-import { stage } from "../stage";
+import { mapLayout } from "../layout";
 
 /** Long enough for a sheet that opens with the target to have claimed its room. */
 const SHEET_CHANGE_MS = 120;
 
 export function useReveal(map: OceanMap): void {
   const { target } = useStore(revealing);
-  const { screen, legendBottom } = useStore(stage);
+  const { screen, legendBottom } = useStore(mapLayout);
   const { left, bottom } = useSheetLayout().covers;
 
   useEffect(() => {
-    const clearing = {
+    const uncovered = {
       left,
       top: legendBottom,
       right: screen.width,
       bottom: screen.height - bottom,
     };
-    if (!target || clearing.bottom <= clearing.top) return;
+    if (!target || uncovered.bottom <= uncovered.top) return;
     const timer = setTimeout(() => {
-      const camera = cameraFor(target, { camera: currentCamera(), screen }, clearing);
+      const camera = cameraFor(target, { camera: currentCamera(), screen }, uncovered);
       if (camera) map.moveTo(camera);
       revealing.target = null;
     }, SHEET_CHANGE_MS);

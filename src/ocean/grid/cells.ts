@@ -1,4 +1,34 @@
+import type { LayerId } from "../api/layers";
+import { LAYERS } from "../layers";
+import { eachRow, type Work } from "../work";
 import { STRIP_ROWS, type CellRect } from "./levels";
+
+/** Cells are 16-bit codes. 0 is missing; any other means (code + offset) × step, or 10 to that. */
+export type Coding = { step: number; offset: number; log: boolean };
+
+export const MISSING = 0;
+export const CODE_COUNT = 65_536;
+
+export function codingOf(layerId: LayerId, codesPerStep = 1): Coding {
+  const { log, possible } = LAYERS[layerId];
+  const step = LAYERS[layerId].step / codesPerStep;
+  return { step, log, offset: Math.round(toCode({ step, log, offset: 0 }, possible.min)) - 1 };
+}
+
+/** Not rounded, so that a threshold can fall between two codes. */
+export function toCode({ step, offset, log }: Coding, value: number): number {
+  return (log ? Math.log10(value) : value) / step - offset;
+}
+
+export function fromCode({ step, offset, log }: Coding, code: number): number {
+  // Dividing gives 28.15 where multiplying by 0.01 gives 28.150000000000002.
+  const scaled = (code + offset) / (1 / step);
+  return log ? 10 ** scaled : scaled;
+}
+
+export function bandCount(layerId: LayerId): number {
+  return LAYERS[layerId].bands.length;
+}
 
 /** A block of cells as codes, row by row. `ages` is null when every cell is of the grid's date. */
 export type Cells = CellRect & { bands: Uint16Array[]; ages: Uint8Array | null };
@@ -45,4 +75,38 @@ export function cutStrips<Plane extends Uint8Array | Uint16Array>(
     { length: Math.ceil(plane.length / size) },
     (_, strip) => plane.subarray(strip * size, (strip + 1) * size) as Plane,
   );
+}
+
+// Both steps rewrite the first band, which is the one that is drawn and counted.
+
+/** Makes missing the cells that were seen before the grid's date. */
+export function* hideOlder(cells: Cells): Work<void> {
+  const { ages, width, bands } = cells;
+  if (!ages) return;
+  yield* eachRow(cells, (row) => hideOlderIn(bands[0], ages, row * width, (row + 1) * width));
+}
+
+function hideOlderIn(codes: Uint16Array, ages: Uint8Array, start: number, end: number): void {
+  for (let cell = start; cell < end; cell++) if (ages[cell]) codes[cell] = MISSING;
+}
+
+/** Turns currents into their speed, and leaves any other layer as it is. */
+export function* turnToSpeed(cells: Cells, coding: Coding): Work<void> {
+  const { width, bands } = cells;
+  if (bands.length === 1) return;
+  yield* eachRow(cells, (row) => turnToSpeedIn(bands, coding, row * width, (row + 1) * width));
+}
+
+function turnToSpeedIn(
+  [eastward, northward]: Uint16Array[],
+  { offset }: Coding,
+  start: number,
+  end: number,
+): void {
+  for (let cell = start; cell < end; cell++) {
+    if (!eastward[cell]) continue;
+    const u = eastward[cell] + offset;
+    const v = northward[cell] + offset;
+    eastward[cell] = Math.sqrt(u * u + v * v) - offset + 0.5;
+  }
 }

@@ -1,4 +1,4 @@
-import { corrupt } from "./errors";
+import { corrupt } from "./container";
 import { unzigzag, VarintReader, zigzag } from "./varints";
 
 /**

@@ -26,6 +26,8 @@ export type GridInfo = {
   source: string;
   updateHours: number;
   simulated: boolean;
+  /** A gap-filled product: its cells are estimates for the day, and were not seen on it. */
+  estimated?: boolean;
 };
 
 export type LonLat = [lon: number, lat: number];

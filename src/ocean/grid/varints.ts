@@ -1,4 +1,4 @@
-import { corrupt } from "./errors";
+import { corrupt } from "./container";
 
 const MAX_BITS = 28;
 

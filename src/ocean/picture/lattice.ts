@@ -1,5 +1,4 @@
-import type { Box, Size } from "../grid/box";
-import { columnAt } from "../grid/geometry";
+import { columnAt, type Box, type XY } from "../grid/geometry";
 import type { Geometry } from "../grid/types";
 import { latitudeOf, mercatorY } from "../mercator";
 import type { Bounds } from "../region";
@@ -29,7 +28,7 @@ export function onLattice(geometry: Geometry, { west, south, east, north }: Boun
 }
 
 /** `pixel` is in lattice units, and the box holds a whole number of them. */
-export function frameOf(geometry: Geometry, { left, top, right, bottom }: Box, pixel: Size): Frame {
+export function frameOf(geometry: Geometry, { left, top, right, bottom }: Box, pixel: XY): Frame {
   const lonOf = (x: number): number => geometry.west + x * geometry.cellWidth;
   const latOf = (y: number): number =>
     latitudeOf(mercatorY(geometry.north) - y * geometry.cellHeight);
@@ -43,7 +42,7 @@ export function frameOf(geometry: Geometry, { left, top, right, bottom }: Box, p
 /** Keeps an edge that already lies on a step from moving for a rounding error. */
 const SNAP_TOLERANCE = 1e-6;
 
-export function snapOutward({ left, top, right, bottom }: Box, step: Size): Box {
+export function snapOutward({ left, top, right, bottom }: Box, step: XY): Box {
   return {
     left: Math.floor(left / step.x + SNAP_TOLERANCE) * step.x,
     top: Math.floor(top / step.y + SNAP_TOLERANCE) * step.y,
@@ -53,7 +52,7 @@ export function snapOutward({ left, top, right, bottom }: Box, step: Size): Box 
 }
 
 /** A pixel's size in degrees of longitude and in `mercatorY`'s units. */
-export function pixelSize({ bounds, width, height }: Frame): Size {
+export function pixelSize({ bounds, width, height }: Frame): XY {
   return {
     x: (bounds.east - bounds.west) / width,
     y: (mercatorY(bounds.north) - mercatorY(bounds.south)) / height,
@@ -79,4 +78,8 @@ export function pixelsWithin(frame: Frame, bounds: Bounds): Box {
   const { left, top, right, bottom } = onLattice(pixelsAsCells(frame), bounds);
   const nearest = (edge: number): number => Math.max(0, Math.round(edge));
   return { left: nearest(left), top: nearest(top), right: nearest(right), bottom: nearest(bottom) };
+}
+
+export function powerOfTwoFrom(least: number): number {
+  return 2 ** Math.ceil(Math.log2(least));
 }

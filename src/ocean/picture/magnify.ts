@@ -1,7 +1,8 @@
-import type { Cells } from "../grid/cells";
-import { fromCode, type Coding } from "../grid/codes";
+import { fromCode, MISSING, type Cells, type Coding } from "../grid/cells";
 import { eachRow, type Work } from "../work";
-import type { Centres } from "./nearest";
+
+/** Where each column and each row of pixels has its centre, in cells of one level. */
+export type Centres = { x: Float64Array; y: Float64Array };
 
 /** Values with 0 where missing, and weights of 1 or 0, framed by one missing cell all round. */
 type Planes = { weights: Float64Array; u: Float64Array; v: Float64Array | null };
@@ -15,6 +16,7 @@ export function* magnify(
   { x, y }: Centres,
   stored: Coding,
   coding: Coding,
+  covered?: Uint16Array,
 ): Work<Uint16Array> {
   const stride = cells.width + 2;
   const planes = emptyPlanes(stride * (cells.height + 2), cells);
@@ -30,13 +32,14 @@ export function* magnify(
   yield* eachRow({ width, height: y.length }, (row) => {
     const down = y[row] - cells.top + 0.5;
     const own = Math.round(down);
-    if (own < 1 || own > cells.height) return;
+    const skipped = covered?.subarray(row * width, (row + 1) * width);
+    if (own < 1 || own > cells.height || skipped?.indexOf(MISSING) === -1) return;
     for (const name of ["weights", "u", "v"] as const) {
       const [plane, target] = [planes[name], blended[name]];
       if (plane && target) blendRows(plane, Math.floor(down) * stride, down % 1, target);
     }
     const valid = planes.weights.subarray(own * stride);
-    blendColumns(blended, valid, across, starts, coding, codes.subarray(row * width));
+    blendColumns(blended, valid, across, starts, coding, codes.subarray(row * width), skipped);
   });
   return codes;
 }
@@ -84,6 +87,7 @@ function blendColumns(
   starts: Int32Array,
   { step, offset, log }: Coding,
   target: Uint16Array,
+  skipped?: Uint16Array,
 ): void {
   const { log10, sqrt } = Math;
   const rounding = 0.5 - offset;
@@ -92,6 +96,7 @@ function blendColumns(
     const west = (half + 1) >> 1;
     const east = west + 1;
     for (let pixel = starts[half], end = starts[half + 1]; pixel < end; pixel++) {
+      if (skipped && skipped[pixel]) continue;
       const share = across[pixel] - west;
       const weight = weights[west] + (weights[east] - weights[west]) * share;
       let value = (u[west] + (u[east] - u[west]) * share) / weight;

@@ -1,9 +1,9 @@
 import type { LayerId } from "../api/layers";
-import { CODE_COUNT, MISSING, toCode } from "../grid/codes";
+import { CODE_COUNT, MISSING, toCode } from "../grid/cells";
 import type { Bounds } from "../region";
 import type { Work } from "../work";
-import { hatchRow } from "./hatch";
-import { COLOUR_COUNT, colourTable } from "./palette";
+import { pixelsWithin } from "./lattice";
+import { colourTable, stretchesOf } from "./palette";
 import { drawPng, pngPalette, type PngPalette, type Rgba } from "./png";
 import type { Raster } from "./raster";
 import { fromFraction, type ColourRange } from "./scale";
@@ -11,8 +11,8 @@ import { fromFraction, type ColourRange } from "./scale";
 export type PaintOptions = {
   /** Left clear, for a sharper picture to fill. */
   hole?: Bounds;
-  /** Rules the gaps, so that what shows through them is not taken for this layer. */
-  hatchGaps?: boolean;
+  /** Where the first raster's gaps are ruled, so that what shows in them is not taken for it. */
+  hatchWithin?: Bounds;
 };
 
 const CLEAR = 0;
@@ -26,35 +26,71 @@ const GAP_COLOURS: Rgba[] = [
 
 const palettes: Partial<Record<LayerId, PngPalette>> = {};
 
-/** The raster as a PNG. Values beyond the range take its end colours; gaps are clear. */
+/** One variable's rasters as a PNG. The first with data at a pixel colours it; gaps are clear. */
 export function* paint(
-  raster: Raster,
+  rasters: readonly Raster[],
   range: ColourRange,
-  { hole, hatchGaps }: PaintOptions = {},
+  { hole, hatchWithin }: PaintOptions = {},
 ): Work<Uint8Array> {
-  const { frame, layerId, codes } = raster;
+  const [{ frame, layerId }] = rasters;
   const palette = (palettes[layerId] ??= pngPalette([...GAP_COLOURS, ...colourTable(layerId)]));
-  const colourOfCode = colourLookup(raster, range);
+  const [top, ...beneath] = rasters.map((raster) => ({
+    codes: raster.codes,
+    colourOfCode: colourLookup(raster, range),
+  }));
+  const hatched = hatchWithin && pixelsWithin(frame, hatchWithin);
   yield;
   return yield* drawPng(frame, { palette, hole }, (pixels, row) => {
-    colourRow(codes.subarray(row * frame.width), colourOfCode, pixels);
-    if (hatchGaps) hatchRow(pixels, row, CLEAR, HATCH_INKS);
+    const start = row * frame.width;
+    colourRow(top.codes.subarray(start), top.colourOfCode, pixels);
+    if (hatched && row >= hatched.top && row < hatched.bottom) {
+      hatchRow(pixels.subarray(hatched.left, hatched.right), row, CLEAR, HATCH_INKS);
+    }
+    for (const { codes, colourOfCode } of beneath) {
+      colourGaps(codes.subarray(start), colourOfCode, pixels);
+    }
   });
 }
 
 /** Filled a colour at a time, so a log scale costs a logarithm a colour, not one a code. */
 function colourLookup({ layerId, coding }: Raster, range: ColourRange): Uint8Array {
   const lookup = new Uint8Array(CODE_COUNT);
-  const last = COLOUR_COUNT - 1;
-  for (let colour = 0, start = MISSING + 1; colour <= last; colour++) {
-    const limit = toCode(coding, fromFraction(layerId, range, (colour + 0.5) / last));
-    const end = colour === last ? CODE_COUNT : Math.max(start, Math.ceil(limit));
-    lookup.fill(GAP_COLOURS.length + colour, start, end);
-    start = end;
+  let start = MISSING + 1;
+  for (const { below, first, last, range: spread } of stretchesOf(layerId, range)) {
+    for (let colour = first; colour <= last; colour++) {
+      const limit =
+        colour < last
+          ? fromFraction(layerId, spread, (colour - first + 0.5) / (last - first))
+          : below;
+      const end = Math.max(start, Math.ceil(toCode(coding, limit)));
+      lookup.fill(GAP_COLOURS.length + colour, start, end);
+      start = end;
+    }
   }
   return lookup;
 }
 
+function colourGaps(codes: Uint16Array, colourOfCode: Uint8Array, pixels: Uint8Array): void {
+  const first = pixels.indexOf(CLEAR);
+  if (first < 0) return;
+  for (let at = first, last = pixels.lastIndexOf(CLEAR); at <= last; at++) {
+    if (!pixels[at]) pixels[at] = colourOfCode[codes[at]];
+  }
+}
+
 function colourRow(codes: Uint16Array, colourOfCode: Uint8Array, pixels: Uint8Array): void {
   for (let at = 0, end = pixels.length; at < end; at++) pixels[at] = colourOfCode[codes[at]];
+}
+
+const HATCH_SPACING = 8;
+
+/** One row's share of thin rising diagonals, in each ink by turns, on `ground` pixels only. */
+export function hatchRow(pixels: Uint8Array, row: number, ground: number, inks: number[]): void {
+  inks.forEach((ink, turn) => {
+    const period = HATCH_SPACING * inks.length;
+    const first = period - 1 - ((row + turn * HATCH_SPACING) % period);
+    for (let at = first, end = pixels.length; at < end; at += period) {
+      if (pixels[at] === ground) pixels[at] = ink;
+    }
+  });
 }

@@ -1,3 +1,4 @@
+import { rgb } from "d3-color";
 import {
   interpolateBlues,
   interpolateBuPu,
@@ -6,7 +7,9 @@ import {
   interpolateViridis,
 } from "d3-scale-chromatic";
 import type { LayerId } from "../api/layers";
+import { LAYERS, type Hue, type Layer } from "../layers";
 import type { Rgba } from "./png";
+import { fromScale, toFraction, toScale, type ColourRange } from "./scale";
 
 /** A PNG palette's 256 places, less one for gaps and two for their hatching. */
 export const COLOUR_COUNT = 253;
@@ -23,22 +26,19 @@ const BLUE_TO_GREEN = [
   "#d3e03a",
 ];
 
-const RAMPS: Record<LayerId, (fraction: number) => Rgba> = {
+const RAMPS: Record<Layer["palette"], (fraction: number) => Rgba> = {
   // Turbo's ends are nearly black, which would hide lines and read as dimmed water.
-  sst: (fraction) => parseColour(interpolateTurbo(0.05 + 0.9 * fraction)),
-  chl: (fraction) => blend(BLUE_TO_GREEN, fraction),
-  currents: (fraction) => parseColour(interpolateBuPu(0.1 + 0.75 * fraction)),
-  sla: (fraction) => parseColour(interpolateRdBu(0.95 - 0.9 * fraction)),
-  thermocline: (fraction) => parseColour(interpolateViridis(1 - fraction)),
-  bathy: (fraction) => parseColour(interpolateBlues(0.12 + 0.88 * fraction)),
+  turbo: (fraction) => parseColour(interpolateTurbo(0.05 + 0.9 * fraction)),
+  "blue-green": (fraction) => blend(BLUE_TO_GREEN, fraction),
+  "pale-purple": (fraction) => parseColour(interpolateBuPu(0.1 + 0.75 * fraction)),
+  "blue-white-red": (fraction) => parseColour(interpolateRdBu(0.95 - 0.9 * fraction)),
+  viridis: (fraction) => parseColour(interpolateViridis(1 - fraction)),
+  blues: (fraction) => parseColour(interpolateBlues(0.12 + 0.88 * fraction)),
 };
 
-/** d3 writes some ramps as "#rrggbb" and others as "rgb(r, g, b)". */
 function parseColour(css: string): Rgba {
-  const [red, green, blue] = css.startsWith("#")
-    ? [1, 3, 5].map((at) => parseInt(css.slice(at, at + 2), 16))
-    : css.slice(4, -1).split(",").map(Number);
-  return [red, green, blue, 255];
+  const { r, g, b } = rgb(css);
+  return [r, g, b, 255];
 }
 
 function blend(stops: string[], fraction: number): Rgba {
@@ -55,12 +55,33 @@ const tables: Partial<Record<LayerId, Rgba[]>> = {};
 /** The one table behind both the pixels and the legend. */
 export function colourTable(layerId: LayerId): Rgba[] {
   return (tables[layerId] ??= Array.from({ length: COLOUR_COUNT }, (_, index) =>
-    RAMPS[layerId](index / (COLOUR_COUNT - 1)),
+    RAMPS[LAYERS[layerId].palette](index / (COLOUR_COUNT - 1)),
   ));
 }
 
-/** As "rgb(r, g, b)". Fractions beyond 0 and 1 take the end colours. */
-export function paletteColour(layerId: LayerId, fraction: number): string {
-  const index = Math.round(Math.min(1, Math.max(0, fraction)) * (COLOUR_COUNT - 1));
+/** Values under `below` spread `range` over the table's colours from `first` to `last`. */
+export type Stretch = { below: number; range: ColourRange; first: number; last: number };
+
+/** In ascending order. A layer with hues has one for each, so that no range turns green water blue. */
+export function stretchesOf(layerId: LayerId, range: ColourRange): Stretch[] {
+  const { hues, minSpan } = LAYERS[layerId];
+  if (!hues) return [{ below: Infinity, range, first: 0, last: COLOUR_COUNT - 1 }];
+  const shifted = (value: number, by: number): number =>
+    fromScale(layerId, toScale(layerId, value) + by);
+  return hues.map(({ below, paletteEnd }, index) => {
+    const before: Hue | undefined = hues[index - 1];
+    const from = before?.below ?? 0;
+    // A hue that the range barely reaches is not stretched, or a sliver of it would look like a front.
+    const min = Math.max(from, Math.min(range.min, shifted(below, -minSpan)));
+    const max = Math.min(below, Math.max(range.max, shifted(from, minSpan)));
+    const first = Math.round((before?.paletteEnd ?? 0) * COLOUR_COUNT);
+    return { below, range: { min, max }, first, last: Math.round(paletteEnd * COLOUR_COUNT) - 1 };
+  });
+}
+
+/** A value's colour on the map, as "rgb(r, g, b)". */
+export function colourOf(layerId: LayerId, range: ColourRange, value: number): string {
+  const { first, last, ...own } = stretchesOf(layerId, range).find(({ below }) => value < below)!;
+  const index = first + Math.round(toFraction(layerId, own.range, value) * (last - first));
   return `rgb(${colourTable(layerId)[index].slice(0, 3).join(", ")})`;
 }

@@ -1,6 +1,5 @@
 import type { LayerId } from "../api/layers";
 import { LAYERS } from "../layers";
-import type { Summary } from "../summary";
 
 /** In the layer's unit. */
 export type ColourRange = { min: number; max: number };
@@ -10,11 +9,11 @@ const STEPS_IN_RANGE = 6;
 const ROUND_STEPS = [1, 2, 5];
 const ROUND_LOG_VALUES = [1, 1.5, 2, 3, 5, 7, 10];
 
-function toScale(layerId: LayerId, value: number): number {
+export function toScale(layerId: LayerId, value: number): number {
   return LAYERS[layerId].log ? Math.log10(value) : value;
 }
 
-function fromScale(layerId: LayerId, scaled: number): number {
+export function fromScale(layerId: LayerId, scaled: number): number {
   return LAYERS[layerId].log ? 10 ** scaled : scaled;
 }
 
@@ -32,13 +31,16 @@ export function fromFraction(layerId: LayerId, range: ColourRange, fraction: num
 }
 
 /** One range for all the summaries, with round ends so that a small pan leaves it unchanged. */
-export function fitRange(layerId: LayerId, summaries: readonly Summary[]): ColourRange {
+export function fitRange(
+  layerId: LayerId,
+  summaries: readonly { values: { low: number; high: number } | null }[],
+): ColourRange {
   const layer = LAYERS[layerId];
   const seen = summaries.flatMap(({ values }) => values ?? []);
   if (seen.length === 0) return { min: layer.min, max: layer.max };
 
   const ends = seen.flatMap(({ low, high }) => [low, high]).map((end) => toScale(layerId, end));
-  if (layerId === "sla") ends.push(...ends.map((end) => -end));
+  if (layer.centredOnZero) ends.push(...ends.map((end) => -end));
   const [low, high] = [Math.min(...ends), Math.max(...ends)];
   const span = Math.max(layer.minSpan, high - low);
   // Speeds and depths, whose usual range starts at zero, cannot go below it.

@@ -2,9 +2,10 @@ import { Directory, File, Paths } from "expo-file-system";
 import type { Bytes } from "./types";
 
 // Callers keep only names: iOS moves the documents folder when the app is updated.
-const folder = new Directory(Paths.document, "grids");
+const folderNow = (): Directory => new Directory(Paths.document, "grids");
 
 export function gridFolder(): Directory {
+  const folder = folderNow();
   folder.create({ idempotent: true });
   return folder;
 }
@@ -16,11 +17,11 @@ export async function listFiles(): Promise<string[]> {
 
 /** 0 for a file that is gone. */
 export async function fileSize(name: string): Promise<number> {
-  return new File(folder, name).size ?? 0;
+  return new File(folderNow(), name).size ?? 0;
 }
 
 export async function readFile(name: string): Promise<Bytes> {
-  return new File(folder, name).bytes();
+  return new File(folderNow(), name).bytes();
 }
 
 export async function writeFile(name: string, bytes: Bytes): Promise<void> {
@@ -31,7 +32,7 @@ export async function writeFile(name: string, bytes: Bytes): Promise<void> {
 }
 
 export async function removeFile(name: string): Promise<void> {
-  const file = new File(folder, name);
+  const file = new File(folderNow(), name);
   if (file.exists) file.delete();
 }
 

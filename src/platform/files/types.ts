@@ -25,3 +25,14 @@ export class TransferRefused extends Error {
     super(`The server answered ${status}`);
   }
 }
+
+/** The folder that holds the grids, by file name. */
+export type GridFolder = {
+  listFiles(): Promise<string[]>;
+  /** 0 for a file that is gone. */
+  fileSize(name: string): Promise<number>;
+  readFile(name: string): Promise<Bytes>;
+  writeFile(name: string, bytes: Bytes): Promise<void>;
+  removeFile(name: string): Promise<void>;
+  freeBytes(): Promise<number>;
+};

@@ -1,4 +1,4 @@
-import { createTurns } from "../turns";
+import { createMutex } from "../mutex";
 import type { Change, Repository, Row } from "./types";
 
 /** The part of expo-sqlite's database that the app uses. */
@@ -29,10 +29,10 @@ function toStatement(change: Change): [sql: string, params: string[]] {
 
 export function createSqlRepository(database: SqlDatabase): Repository {
   // Calls share one connection, so any that overlapped a transaction would become part of it.
-  const inTurn = createTurns();
+  const withLock = createMutex();
 
   async function select(sql: string, params: string[]): Promise<Row[]> {
-    const found = await inTurn(() => database.getAllAsync<{ body: string }>(sql, params));
+    const found = await withLock(() => database.getAllAsync<{ body: string }>(sql, params));
     return found.map(({ body }) => JSON.parse(body));
   }
 
@@ -41,7 +41,7 @@ export function createSqlRepository(database: SqlDatabase): Repository {
     get: async (table, id) =>
       (await select(`SELECT body FROM ${table} WHERE id = ?`, [id]))[0] ?? null,
     write: (changes) =>
-      inTurn(() =>
+      withLock(() =>
         database.withTransactionAsync(async () => {
           for (const change of changes) await database.runAsync(...toStatement(change));
         }),

@@ -1,8 +1,8 @@
 import { Fragment, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, Line } from "react-native-svg";
-import { useHistoryGrids } from "@/downloads/history";
-import { LAYERS } from "@/ocean/layers";
+import { useWeek } from "@/layers/hooks/useShown";
+import { LAYERS, type BreakLayer } from "@/ocean/layers";
 import type { Position } from "@/ocean/region";
 import { useFormat } from "@/preferences/format";
 import { useColours } from "@/preferences/theme";
@@ -13,14 +13,14 @@ import { chartLevels, historyAt, type HistoryDay } from "../history";
 const HEIGHT = 138;
 const PLOT = { top: 26, bottom: 90, axis: 100 };
 
-type Props = { layerId: "sst" | "chl"; position: Position };
+type Props = { layerId: BreakLayer; position: Position };
 
 /** Nothing until the phone holds a value from the week. */
 export function HistoryChart({ layerId, position }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const grids = useHistoryGrids(layerId);
-  const days = useMemo(() => historyAt(grids, position), [grids, position]);
+  const week = useWeek(layerId);
+  const days = useMemo(() => historyAt(week, position), [week, position]);
   if (days.every(({ value }) => value === null)) return null;
 
   const title = t(`points.history.${layerId}`, { unit: format.measure(layerId, 0).unit });

@@ -2,14 +2,15 @@ import { router } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useHeldGrids } from "@/downloads/heldGrids";
-import { GRID_KEYS } from "@/downloads/keys";
-import { useBoatPosition } from "@/map/boat";
+import { useCourse } from "@/boat/course";
+import { useBoatPosition } from "@/boat/position";
+import { ReadingList } from "@/layers/components/ReadingList";
+import { useShown } from "@/layers/hooks/useShown";
 import { useSelectionMark } from "@/map/hooks/useSelectionMark";
+import { LAYER_IDS } from "@/ocean/api/layers";
+import { BREAK_LAYERS } from "@/ocean/layers";
 import { log } from "@/platform/logger";
-import { ReadingList } from "@/probe/components/ReadingList";
-import { writeDegrees, writeMinutes } from "@/probe/coordinates";
-import { useCourse } from "@/probe/course";
+import { writeDegrees, writeMinutes } from "@/preferences/coordinates";
 import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Row";
@@ -17,8 +18,7 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/sheet/Sheet";
 import { Text } from "@/ui/Text";
 import { useWriteAttempt } from "@/ui/useWriteAttempt";
-import { removePoint, type SavedPoint } from "../points";
-import { recordReadings } from "../readings";
+import { recordReadings, removePoint, type SavedPoint } from "../points";
 import { HistoryChart } from "./HistoryChart";
 import { RecordedReading } from "./RecordedReading";
 import { WithPoint } from "./WithPoint";
@@ -38,16 +38,16 @@ function Whereabouts({ point }: { point: SavedPoint }): ReactNode {
 function PointSheet({ point }: { point: SavedPoint }): ReactNode {
   const { t } = useTranslation();
   const { id, name, note } = point;
-  const held = useHeldGrids();
+  const { waters } = useShown();
   const { attemptDelete, failure } = useWriteAttempt();
   useSelectionMark(point);
   useEffect(() => {
-    recordReadings(point, Object.values(held)).catch((error) =>
+    recordReadings([point], Object.values(waters)).catch((error) =>
       log.warn("Recording readings", error),
     );
-  }, [point, held]);
+  }, [point, waters]);
 
-  const edit = (): void => router.navigate({ pathname: "/points/edit", params: { id } });
+  const edit = (): void => router.push({ pathname: "/points/edit", params: { id } });
   const remove = async (): Promise<void> => {
     if (await attemptDelete(t("points.deleteTitle", { name }), () => removePoint(id)))
       router.back();
@@ -63,8 +63,8 @@ function PointSheet({ point }: { point: SavedPoint }): ReactNode {
     >
       <ReadingList position={point} />
       <View>
-        {GRID_KEYS.map((grid) => (
-          <RecordedReading key={grid} point={point} grid={grid} />
+        {LAYER_IDS.map((layerId) => (
+          <RecordedReading key={layerId} point={point} layerId={layerId} />
         ))}
         <Whereabouts point={point} />
       </View>
@@ -73,8 +73,9 @@ function PointSheet({ point }: { point: SavedPoint }): ReactNode {
           <Text selectable>{note}</Text>
         </Section>
       )}
-      <HistoryChart layerId="sst" position={point} />
-      <HistoryChart layerId="chl" position={point} />
+      {BREAK_LAYERS.map((layerId) => (
+        <HistoryChart key={layerId} layerId={layerId} position={point} />
+      ))}
       <Button kind="secondary" icon="create-outline" label={t("points.rename")} onPress={edit} />
       {failure}
       <Button kind="destructive" icon="trash-outline" label={t("points.delete")} onPress={remove} />

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { writeDegrees } from "@/probe/coordinates";
+import { writeDegrees } from "@/preferences/coordinates";
 import { FormField } from "@/ui/FormField";
 import { FormSheet } from "@/ui/FormSheet";
 import { pointRules, savePoint, type PointDraft } from "../points";

@@ -3,19 +3,18 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { hrefOf } from "@/map/selection";
+import { writeDegrees } from "@/preferences/coordinates";
 import { useFormat } from "@/preferences/format";
-import { writeDegrees } from "@/probe/coordinates";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { useReading } from "../hooks/useReading";
 import type { SavedPoint } from "../points";
-import { bestReading } from "../readings";
+import { useReading } from "../readings";
 
 function Temperature({ point }: { point: SavedPoint }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const variants = [useReading(point, "sst"), useReading(point, "sst-high")];
-  const reading = bestReading(variants.flatMap(({ live, recorded }) => live ?? recorded ?? []));
+  const { live, earlier } = useReading(point, "sst");
+  const reading = live ?? earlier;
   if (!reading) return <Text variant="detail">{t("common.noData")}</Text>;
   return (
     <View style={styles.end}>

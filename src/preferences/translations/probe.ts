@@ -3,6 +3,8 @@ import { defineStrings } from "./define";
 export const probe = defineStrings(
   {
     land: "Land",
+    about: "about",
+    depthNearLand: "The depth map is too rough this close to land",
     outside: "Outside coverage area",
     outsideHint: "The data covers 0 to 19°N and 76.5 to 96°W.",
     west: "W",
@@ -15,6 +17,9 @@ export const probe = defineStrings(
     saveThis: "Save this spot",
     breakOf: { sst: "Temperature break", chl: "Color break" },
     nearestBreaks: "Nearest breaks",
+    noBreak1: "No break within {{distance}}",
+    noBreak2: "No clear or strong break within {{distance}}",
+    noBreak3: "No strong break within {{distance}}",
     across: "{{step}} across {{width}}",
     timesGreener: "{{ratio}}× chlorophyll",
     goTo: "Go to a position",
@@ -31,6 +36,8 @@ export const probe = defineStrings(
   },
   {
     land: "Tierra",
+    about: "aprox.",
+    depthNearLand: "El mapa de fondo no tiene detalle tan cerca de tierra",
     outside: "Fuera del área de cobertura",
     outsideHint: "Los datos cubren de 0 a 19°N y de 76.5 a 96°O.",
     west: "O",
@@ -43,6 +50,9 @@ export const probe = defineStrings(
     saveThis: "Guardar este lugar",
     breakOf: { sst: "Frente de temperatura", chl: "Frente de color" },
     nearestBreaks: "Frentes más cercanos",
+    noBreak1: "Ningún frente a menos de {{distance}}",
+    noBreak2: "Ningún frente marcado o fuerte a menos de {{distance}}",
+    noBreak3: "Ningún frente fuerte a menos de {{distance}}",
     across: "{{step}} en {{width}}",
     timesGreener: "{{ratio}}× clorofila",
     goTo: "Ir a una posición",

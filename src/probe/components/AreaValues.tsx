@@ -2,33 +2,35 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SimulatedBadge } from "@/downloads/components/SimulatedBadge";
-import { useHeldGrids } from "@/downloads/heldGrids";
-import { GRID_KEYS, type GridKey } from "@/downloads/keys";
-import { useChoices } from "@/layers/choices";
 import { useGridWords } from "@/layers/hooks/useGridWords";
+import { useShown } from "@/layers/hooks/useShown";
 import { useSummary } from "@/layers/hooks/useSummary";
-import { useUncoveredBounds } from "@/map/stage";
-import type { Grid } from "@/ocean/grid/open";
+import { useBoundsInSight } from "@/map/layout";
+import { LAYERS } from "@/ocean/layers";
 import { useFormat } from "@/preferences/format";
 import { Pending } from "@/ui/Pending";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
+import { waterKey, type Water } from "@/water/water";
 
-function AreaRow({ name, grid }: { name: GridKey; grid: Grid }): ReactNode {
+function AreaRow({ water }: { water: Water }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useGridWords();
-  const summary = useSummary(grid, useUncoveredBounds(), useChoices().latestOnly);
+  const summary = useSummary(water, useBoundsInSight());
   if (!summary) return <Pending />;
 
-  const { values, shareWithData } = summary;
+  const { values, shareWithData, days } = summary;
+  const grid = days[0]?.grid ?? water.grids[0];
   const notes = [
     t("layers.withData", { share: format.percent(shareWithData) }),
-    name === "bathy" ? t("common.notForNavigation") : words.origin(grid),
+    LAYERS[water.layerId].dated
+      ? (words.days(days) ?? words.day(grid))
+      : t("common.notForNavigation"),
     words.staleness(grid),
   ];
   return (
-    <View accessible testID={`area-${name}`} style={styles.row}>
+    <View accessible testID={`area-${water.layerId}`} style={styles.row}>
       <Text variant="heading">{words.name(grid)}</Text>
       <Text variant="detail">{notes.filter(Boolean).join(" · ")}</Text>
       {values && (
@@ -45,16 +47,16 @@ function AreaRow({ name, grid }: { name: GridKey; grid: Grid }): ReactNode {
   );
 }
 
-/** Each downloaded grid over the water that the sheet leaves in sight. */
+/** Each variable on the phone, over the water in sight. */
 export function AreaValues(): ReactNode {
-  const grids = useHeldGrids();
+  const held = Object.values(useShown().waters).filter(({ grids }) => grids.length > 0);
   return (
     <View>
       <SimulatedBadge />
       <Section rows>
-        {GRID_KEYS.map(
-          (name) => grids[name] && <AreaRow key={grids[name].id} name={name} grid={grids[name]} />,
-        )}
+        {held.map((water) => (
+          <AreaRow key={waterKey(water)} water={water} />
+        ))}
       </Section>
     </View>
   );

@@ -1,26 +1,32 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useCourse } from "@/boat/course";
+import { useChoices } from "@/layers/choices";
+import { useGridWords } from "@/layers/hooks/useGridWords";
 import { selectionAt, useSelect } from "@/map/selection";
+import { LAYERS, type BreakLayer } from "@/ocean/layers";
 import type { Position } from "@/ocean/region";
 import { useFormat } from "@/preferences/format";
+import type { IconName } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Tile, Tiles } from "@/ui/Tile";
-import { useCourse } from "../course";
-import type { NearbyBreak } from "../nearbyBreaks";
+import { BREAK_SEARCH_NMI, type BreakSearch, type NearbyBreak } from "../nearbyBreaks";
+
+const ICONS: Record<BreakLayer, IconName> = { sst: "thermometer", chl: "water" };
 
 function useBreakWords(): (found: NearbyBreak) => { name: string; size: string; note: string } {
   const { t } = useTranslation();
   const format = useFormat();
-  return ({ variable, line, seen }) => {
-    const step =
-      variable === "sst"
-        ? format.measure("temperatureStep", line.step).text
-        : t("probe.timesGreener", { ratio: format.number(10 ** line.step, 1) });
+  const words = useGridWords();
+  return ({ variable, line, grid, date }) => {
+    const step = LAYERS[variable].log
+      ? t("probe.timesGreener", { ratio: format.number(10 ** line.step, 1) })
+      : format.measure("temperatureStep", line.step).text;
     return {
       name: t(`probe.breakOf.${variable}`),
       size: t("probe.across", { step, width: format.measure("span", line.widthKm).text }),
-      note: `${t(`layers.strength${line.strength}`)} · ${format.date(seen)}`,
+      note: `${t(`layers.strength${line.strength}`)} · ${words.day(grid, date)}`,
     };
   };
 }
@@ -39,21 +45,36 @@ export function NearestBreaks({
   breaks,
 }: {
   from: Position;
-  breaks: NearbyBreak[];
+  breaks: BreakSearch[];
 }): ReactNode {
   const { t } = useTranslation();
   const describe = useBreakWords();
   const course = useCourse();
   const select = useSelect();
+  const { breakStrength } = useChoices();
+  const none = t(`probe.noBreak${breakStrength}`, {
+    distance: `${BREAK_SEARCH_NMI} ${t("common.nauticalMiles")}`,
+  });
   if (breaks.length === 0) return null;
   return (
     <Section rows title={t("probe.nearestBreaks")}>
-      {breaks.map((found) => {
+      {breaks.map(({ variable, found }) => {
+        if (!found) {
+          return (
+            <Row
+              key={variable}
+              icon={ICONS[variable]}
+              tone="neutral"
+              title={t(`probe.breakOf.${variable}`)}
+              subtitle={none}
+            />
+          );
+        }
         const { name, size, note } = describe(found);
         return (
           <Row
-            key={found.variable}
-            icon={found.variable === "sst" ? "thermometer" : "water"}
+            key={variable}
+            icon={ICONS[variable]}
             title={name}
             subtitle={[
               t("probe.fromHere", { course: course(from, found.position) }),

@@ -2,20 +2,20 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useBoatPosition } from "@/map/boat";
+import { useCourse } from "@/boat/course";
+import { useBoatPosition } from "@/boat/position";
+import { ReadingList } from "@/layers/components/ReadingList";
 import { useSelectionMark } from "@/map/hooks/useSelectionMark";
 import type { Selection } from "@/map/selection";
 import { contains, REGION, type Position } from "@/ocean/region";
+import { writeDegrees, writeMinutes } from "@/preferences/coordinates";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Row";
 import { Sheet } from "@/ui/sheet/Sheet";
-import { writeDegrees, writeMinutes } from "../coordinates";
-import { useCourse } from "../course";
 import { useNearbyBreaks } from "../nearbyBreaks";
 import { NearestBreaks, SelectedBreak } from "./Breaks";
-import { ReadingList } from "./ReadingList";
 
 type Props = { position: Position; kind: Selection["kind"]; onSave: () => void };
 
@@ -24,7 +24,7 @@ export function ProbeSheet({ position, kind, onSave }: Props): ReactNode {
   const boat = useBoatPosition();
   const course = useCourse();
   const breaks = useNearbyBreaks(position);
-  const selected = breaks.find(({ variable }) => kind === `${variable}-break`);
+  const selected = breaks.find(({ variable }) => kind === `${variable}-break`)?.found;
   useSelectionMark(position, selected?.line.points);
 
   const header = {
@@ -53,7 +53,10 @@ export function ProbeSheet({ position, kind, onSave }: Props): ReactNode {
         {selected && <SelectedBreak found={selected} />}
         <ReadingList position={position} />
       </View>
-      <NearestBreaks from={position} breaks={breaks.filter((found) => found !== selected)} />
+      <NearestBreaks
+        from={position}
+        breaks={breaks.filter(({ variable }) => variable !== selected?.variable)}
+      />
       <Button icon="bookmark" label={t("probe.saveThis")} onPress={onSave} />
       <Row
         icon="stats-chart"

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { SourceCredit } from "@/content/components/SourceCredit";
+import { SpeciesRow } from "@/content/components/SpeciesRow";
+import { useSpeciesList } from "@/content/species";
 import type { Regulation } from "@/ocean/api/content";
 import { inLanguage } from "@/ocean/api/records";
 import { useFormat } from "@/preferences/format";
-import { SourceCredit } from "@/species/components/SourceCredit";
-import { SpeciesRow } from "@/species/components/SpeciesRow";
-import { useSpeciesList } from "@/species/hooks/useSpeciesList";
 import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/sheet/Sheet";

@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useContentSync } from "@/content/sync";
+import { regulationsTable } from "@/content/tables";
 import { useRows } from "@/platform/repository/hooks";
 import { useFormat } from "@/preferences/format";
 import { EmptyState } from "@/ui/EmptyState";
 import { Pending } from "@/ui/Pending";
 import { SheetList } from "@/ui/sheet/Sheet";
 import { Text } from "@/ui/Text";
-import { useContentSync } from "../hooks/useContentSync";
-import { regulationsTable } from "../table";
 import { groupByTopic } from "../topics";
 import { RegulationRow } from "./RegulationRow";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useHeldGrids } from "@/downloads/heldGrids";
-import { GRID_KEYS } from "@/downloads/keys";
+import { keyOfGrid } from "@/downloads/keys";
+import { useShown } from "@/layers/hooks/useShown";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 
@@ -19,22 +19,20 @@ const CREDITS = [
 
 export function Credits(): ReactNode {
   const { t } = useTranslation();
-  const grids = useHeldGrids();
+  const grids = Object.values(useShown().waters).flatMap((water) => [
+    ...water.grids,
+    ...water.leftOut,
+  ]);
   return (
     <>
       <Section rows title={t("settings.heldTitle")}>
-        {GRID_KEYS.map((key) => {
-          const info = grids[key]?.info;
-          return (
-            info && (
-              <Row
-                key={key}
-                title={t(`grids.${key}`)}
-                subtitle={info.simulated ? t("common.simulated") : info.source}
-              />
-            )
-          );
-        })}
+        {grids.map((grid) => (
+          <Row
+            key={grid.id}
+            title={t(`grids.${keyOfGrid(grid)}`)}
+            subtitle={grid.info.simulated ? t("common.simulated") : grid.info.source}
+          />
+        ))}
       </Section>
       <Section rows title={t("settings.creditsTitle")}>
         {CREDITS.map(([what, credit]) => (

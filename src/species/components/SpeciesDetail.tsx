@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { SourceCredit } from "@/content/components/SourceCredit";
+import { SpeciesPicture } from "@/content/components/SpeciesPicture";
 import type { Species } from "@/ocean/api/content";
 import { inLanguage } from "@/ocean/api/records";
 import { useNow } from "@/platform/clock";
@@ -9,9 +11,7 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/sheet/Sheet";
 import { Text } from "@/ui/Text";
 import { isSpawning } from "../spawning";
-import { SourceCredit } from "./SourceCredit";
 import { SpawningMonths } from "./SpawningMonths";
-import { SpeciesPicture } from "./SpeciesPicture";
 import { SpeciesSizes } from "./SpeciesSizes";
 
 export function SpeciesDetail({ species }: { species: Species }): ReactNode {

@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { SpeciesRow } from "@/content/components/SpeciesRow";
+import { searchSpecies, useSpeciesList } from "@/content/species";
 import { EmptyState } from "@/ui/EmptyState";
 import { Field } from "@/ui/Field";
 import { Pending } from "@/ui/Pending";
 import { SheetList } from "@/ui/sheet/Sheet";
 import { GUTTER } from "@/ui/styles";
-import { useSpeciesList } from "../hooks/useSpeciesList";
-import { searchSpecies } from "../search";
-import { SpeciesRow } from "./SpeciesRow";
 
 export function SpeciesList({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import type { CalendarDate } from "@/ocean/calendar";
 import { useFormat } from "@/preferences/format";
+import type { Zone } from "@/preferences/zones";
 import { GUTTER, RADIUS, themedStyles } from "@/ui/styles";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { datesFrom, FORECAST_DAYS } from "../forecast";
 import { moonOn } from "../moon";
-import type { Zone } from "../zones";
 import { MoonDisc } from "./MoonDisc";
 
 type Props = {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { askForLocation, useBoatPosition } from "@/map/boat";
+import { askForLocation, useBoatPosition } from "@/boat/position";
 import { useRows } from "@/platform/repository/hooks";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";

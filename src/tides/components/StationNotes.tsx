@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { TideStation } from "@/ocean/api/tides";
+import { zoneName } from "@/preferences/zones";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
-import { zoneName } from "../zones";
 
 export function StationNotes({ station }: { station: TideStation }): ReactNode {
   const { t } = useTranslation();

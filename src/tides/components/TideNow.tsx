@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "@/preferences/format";
+import { clockTimeIn, type Zone } from "@/preferences/zones";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { waterAt, type Tide } from "../forecast";
-import { clockTimeIn, type Zone } from "../zones";
 
 type Props = { tides: Tide[]; zone: Zone; now: number };
 

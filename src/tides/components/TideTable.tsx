@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { CalendarDate } from "@/ocean/calendar";
 import { useFormat } from "@/preferences/format";
+import { clockTimeIn, dateIn, type Zone } from "@/preferences/zones";
 import { themedStyles } from "@/ui/styles";
 import { Text } from "@/ui/Text";
 import { CURVE_DAYS, datesFrom, type Tide } from "../forecast";
-import { clockTimeIn, dateIn, type Zone } from "../zones";
 
 type Props = { tides: Tide[]; zone: Zone; date: CalendarDate };
 

@@ -1,11 +1,13 @@
 import { router, type Href } from "expo-router";
 
-let unsavedForms = 0;
+/** Set while the open form holds unsaved text. It resolves with whether the form may be left. */
+let askToLeave: (() => Promise<boolean>) | null = null;
 
-/** Until the result is called, new sheets open above the present ones, so no typed text is lost. */
-export function keepSheets(): () => void {
-  unsavedForms++;
-  return () => void unsavedForms--;
+export function guardSheets(ask: () => Promise<boolean>): () => void {
+  askToLeave = ask;
+  return () => {
+    if (askToLeave === ask) askToLeave = null;
+  };
 }
 
 export function closeSheets(): void {
@@ -14,6 +16,10 @@ export function closeSheets(): void {
 
 /** Opens a sheet from the map, in place of any that is open, so that sheets never pile up. */
 export function openSheet(href: Href): void {
-  if (unsavedForms === 0 && router.canDismiss()) router.dismissAll();
-  router.push(href);
+  function open(): void {
+    if (router.canDismiss()) router.dismissAll();
+    router.push(href);
+  }
+  if (askToLeave) void askToLeave().then((leave) => leave && open());
+  else open();
 }

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { GRID_KEYS, layerOf, variantOf } from "@/downloads/keys";
 import { LAYER_IDS } from "@/ocean/api/layers";
 import { shiftDate } from "@/ocean/calendar";
-import { encodeGrid } from "@/ocean/grid/encode";
+import { encodeGrid } from "@/ocean/grid/writer";
 import { network, type Fault } from "@tests/support/faultyNetwork";
 
 export const TODAY = "2027-01-07";

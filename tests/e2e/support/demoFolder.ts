@@ -1,7 +1,8 @@
-import { rmSync } from "node:fs";
+import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { resolve } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Catalog } from "@/ocean/api/layers";
+import { utcDate } from "@/ocean/calendar";
 import { serveCli } from "@tests/support/cli";
 
 /** Each test starts from a copy of this folder, so the demo ocean is made once for a whole run. */
@@ -13,6 +14,12 @@ async function isComplete(url: string) {
 }
 
 export default async function makeDemoFolder() {
+  // The same server makes the same ocean all day.
+  const [stampFile, stamp] = [
+    `${DEMO_FOLDER}.stamp`,
+    readFileSync("dist/.server-inputs") + utcDate(Date.now()),
+  ];
+  if (existsSync(stampFile) && readFileSync(stampFile, "utf8") === stamp) return;
   rmSync(DEMO_FOLDER, { recursive: true, force: true });
   const server = await serveCli(DEMO_FOLDER);
   try {
@@ -23,4 +30,5 @@ export default async function makeDemoFolder() {
   } finally {
     await server.stop();
   }
+  writeFileSync(stampFile, stamp);
 }

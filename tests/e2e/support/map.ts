@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { decode } from "fast-png";
-import { openGrid } from "@/ocean/grid/open";
-import { colourTable } from "@/ocean/picture/palette";
+import { openGrid } from "@/ocean/grid/reader";
+import { colourOf } from "@/ocean/picture/palette";
 import { expect, sheet } from "./test";
 
 export const CENTRE = { x: 180, y: 320 };
@@ -54,10 +54,14 @@ export async function legendRange(page: Page, layerId) {
 
 /** What a user would read for a colour from the legend; NaN for a colour that is not on it. */
 export function valueOfColour(layerId, { min, max }, colour) {
-  const distances = colourTable(layerId).map((each) => apart(each, colour));
+  const values = Array.from({ length: 253 }, (_, at) =>
+    layerId === "chl" ? min * (max / min) ** (at / 252) : min + ((max - min) * at) / 252,
+  );
+  const distances = values.map((value) =>
+    apart(colourOf(layerId, { min, max }, value).match(/\d+/g), colour),
+  );
   const nearest = Math.min(...distances);
-  const share = nearest > 12 ? NaN : distances.indexOf(nearest) / (distances.length - 1);
-  return layerId === "chl" ? min * (max / min) ** share : min + (max - min) * share;
+  return nearest > 12 ? NaN : values[distances.indexOf(nearest)];
 }
 
 export async function valueOnMap(page: Page, layerId, point = CENTRE) {

@@ -2,11 +2,9 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { LAYER_IDS } from "@/ocean/api/layers";
 import { copyCells, emptyCells } from "@/ocean/grid/cells";
-import { decodeField } from "@/ocean/grid/decode";
-import { encodeGrid } from "@/ocean/grid/encode";
 import { tilesUnder, wholeOf } from "@/ocean/grid/levels";
-import { openGrid } from "@/ocean/grid/open";
-import { readCells } from "@/ocean/grid/read";
+import { decodeField, openGrid, readCells } from "@/ocean/grid/reader";
+import { encodeGrid } from "@/ocean/grid/writer";
 import { LAYERS } from "@/ocean/layers";
 import { finish } from "@/ocean/work";
 import {

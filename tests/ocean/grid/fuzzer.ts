@@ -1,17 +1,17 @@
-import { decodeField } from "@/ocean/grid/decode";
-import { encodeGrid } from "@/ocean/grid/encode";
+import { planFrames } from "@/layers/drawing/frames";
+import { GridFormatError } from "@/ocean/grid/container";
 import { boundsOf } from "@/ocean/grid/geometry";
 import { wholeOf } from "@/ocean/grid/levels";
-import { GridFormatError, openGrid } from "@/ocean/grid/open";
-import { readCells } from "@/ocean/grid/read";
-import { breaksIn, depthLinesIn, nearestBreak } from "@/ocean/lines";
-import { planFrames } from "@/ocean/picture/frames";
+import { decodeField, openGrid, readCells } from "@/ocean/grid/reader";
+import { encodeGrid } from "@/ocean/grid/writer";
 import { paint } from "@/ocean/picture/paint";
 import { rasterize } from "@/ocean/picture/raster";
 import { fitRange } from "@/ocean/picture/scale";
 import { sampleGrid } from "@/ocean/sample";
-import { summarize } from "@/ocean/summary";
 import { finish } from "@/ocean/work";
+import { breaksIn, depthLinesIn, nearestBreak } from "@/water/lines";
+import { summarize } from "@/water/summary";
+import { waterFrom } from "@tests/support/madeGrid";
 import { infoOf, PHONE, randomFrom } from "../grids";
 import { SAMPLES } from "./samples";
 
@@ -72,15 +72,15 @@ function readAll(bytes: Uint8Array, alsoDraw: boolean) {
   const bounds = boundsOf(grid.geometry);
   const position = { lat: 4.95, lon: -91.93 };
   sampleGrid(grid, position);
-  nearestBreak(grid, position, 1);
-  finish(breaksIn(grid, bounds, 1));
-  finish(depthLinesIn(grid, bounds));
+  nearestBreak(waterFrom(grid), position, 1);
+  finish(breaksIn(waterFrom(grid), bounds, 1));
+  finish(depthLinesIn(waterFrom(grid), bounds));
   for (const level of grid.levels) finish(readCells(grid, level, wholeOf(level)));
   if (!alsoDraw) return;
   decodeField(grid);
-  const range = fitRange(grid.info.layerId, [finish(summarize(grid, bounds))]);
+  const range = fitRange(grid.info.layerId, [finish(summarize(waterFrom(grid), bounds))]);
   for (const frame of Object.values(planFrames(grid, bounds, PHONE))) {
-    if (frame) finish(paint(finish(rasterize(grid, frame)), range));
+    if (frame) finish(paint([finish(rasterize(grid, frame))], range));
   }
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { codingOf } from "@/ocean/grid/codes";
-import { checkHeader } from "@/ocean/grid/header";
+import { codingOf } from "@/ocean/grid/cells";
+import { checkHeader } from "@/ocean/grid/container";
 import { cellsOver, infoOf, OPEN_SEA } from "../grids";
 
 const groups = {

@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
-import { decodeField } from "@/ocean/grid/decode";
 import { boundsOf } from "@/ocean/grid/geometry";
-import { openGrid } from "@/ocean/grid/open";
-import { breaksIn, depthLinesIn } from "@/ocean/lines";
+import { decodeField, openGrid } from "@/ocean/grid/reader";
 import { finish } from "@/ocean/work";
+import { breaksIn, depthLinesIn } from "@/water/lines";
+import { waterFrom } from "@tests/support/madeGrid";
 import { infoOf } from "../grids";
 import { SAMPLES } from "./samples";
 
@@ -22,6 +22,6 @@ test.each(["sst", "chl", "currents", "bathy"] as const)("a version 1 %s file ope
   expect(grid.geometry).toEqual(field.geometry);
   expect(bands.map(rounded)).toEqual(field.bands.map(rounded));
   expect(ages).toEqual(field.ages?.map((age, cell) => (isNaN(field.bands[0][cell]) ? 0 : age)));
-  expect(tidy(finish(breaksIn(grid, bounds, 1)))).toEqual(lines?.breaks ?? []);
-  expect(tidy(finish(depthLinesIn(grid, bounds)))).toEqual(lines?.depthLines ?? []);
+  expect(tidy(finish(breaksIn(waterFrom(grid), bounds, 1)))).toEqual(lines?.breaks ?? []);
+  expect(tidy(finish(depthLinesIn(waterFrom(grid), bounds)))).toEqual(lines?.depthLines ?? []);
 });

@@ -1,14 +1,14 @@
 import fc from "fast-check";
 import { crc32 as zlibCrc32, deflateSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
+import { paintMyWater } from "@/layers/drawing/myWater";
 import { LAYER_IDS, type LayerId } from "@/ocean/api/layers";
-import { codingOf, fromCode, toCode } from "@/ocean/grid/codes";
-import { LAYERS } from "@/ocean/layers";
-import { adler32, crc32 } from "@/ocean/picture/checksums";
-import { paintMyWater } from "@/ocean/picture/myWater";
+import { codingOf, fromCode, toCode } from "@/ocean/grid/cells";
+import { hueOf, LAYERS } from "@/ocean/layers";
 import { paint } from "@/ocean/picture/paint";
-import { paletteColour } from "@/ocean/picture/palette";
-import { fromFraction, toFraction } from "@/ocean/picture/scale";
+import { colourOf } from "@/ocean/picture/palette";
+import { adler32, crc32 } from "@/ocean/picture/png";
+import { fromFraction } from "@/ocean/picture/scale";
 import { finish } from "@/ocean/work";
 import { OPEN_SEA, pixelsOf, SEEDED } from "../grids";
 
@@ -54,32 +54,44 @@ test.each(LAYER_IDS)("every %s pixel has the legend's colour for its value", (la
     Array.from({ length: 501 }, (_, x) => fromFraction(layerId, usual, x / 500)),
     300,
   );
-  const pixel = pixelsOf(finish(paint(raster, range)));
+  const pixel = pixelsOf(finish(paint([raster], range)));
   raster.codes.subarray(0, 501).forEach((code, x) => {
     const [red, green, blue, alpha] = pixel(x, x % 300);
-    const legend = paletteColour(
-      layerId,
-      toFraction(layerId, range, fromCode(raster.coding, code)),
-    );
+    const legend = colourOf(layerId, range, fromCode(raster.coding, code));
     expect([`rgb(${red}, ${green}, ${blue})`, alpha]).toEqual([legend, 255]);
   });
+});
+
+test("in any colour range, water that the probe calls blue is blue, and green water green", () => {
+  const anyValue = fc
+    .integer({ min: -200, max: 200 })
+    .map((hundredths) => 10 ** (hundredths / 100));
+  const property = fc.property(anyValue, anyValue, anyValue, (min, span, value) => {
+    const raster = stripes("chl", [value], 1);
+    const [, green, blue] = pixelsOf(finish(paint([raster], { min, max: min + span })))(0, 0);
+    const hue = hueOf("chl", fromCode(raster.coding, raster.codes[0]));
+    if (hue !== "mixed") expect((hue === "blue" ? 1 : -1) * (blue - green)).toBeGreaterThan(50);
+  });
+  fc.assert(property, { ...SEEDED, numRuns: 500, examples: [[0.5, 1.5, 0.51]] });
 });
 
 const WARM = { min: 27, max: 29 };
 
 test("gaps are clear, or thinly hatched, and data is never hatched", () => {
   const raster = stripes("sst", [NaN, 28]);
-  expect(opacities(finish(paint(raster, WARM)), 2, 8)).toEqual([
+  expect(opacities(finish(paint([raster], WARM)), 2, 8)).toEqual([
     Array(8).fill(0),
     Array(8).fill(255),
   ]);
-  const [gap, data] = opacities(finish(paint(raster, WARM, { hatchGaps: true })), 2, 8);
+  const [gap, data] = opacities(finish(paint([raster], WARM, { hatchWithin: OPEN_SEA })), 2, 8);
   expect(gap.filter(Boolean)).toEqual([expect.toSatisfy((alpha) => alpha < 255)]);
   expect(data).toEqual(Array(8).fill(255));
 });
 
 test("hatching is light and dark by turns, so that it shows on any colour", () => {
-  const pixel = pixelsOf(finish(paint(stripes("sst", [NaN], 32), WARM, { hatchGaps: true })));
+  const pixel = pixelsOf(
+    finish(paint([stripes("sst", [NaN], 32)], WARM, { hatchWithin: OPEN_SEA })),
+  );
   const inked = Array.from({ length: 32 }, (_, y) => pixel(0, y)).filter(([, , , alpha]) => alpha);
   expect(inked.map(([red]) => red > 128)).toEqual([false, true, false, true]);
 });
@@ -88,7 +100,7 @@ test("a hole is left clear, in colours and in my water", () => {
   const raster = stripes("sst", [20, 20, 20, 20], 4);
   const hole = { west: -94, east: -92, south: 3, north: 6 };
   const pictures = [
-    paint(raster, WARM, { hole }),
+    paint([raster], WARM, { hole }),
     paintMyWater(raster.frame, [{ rasters: [raster], range: WARM }], { hole }),
   ];
   for (const png of pictures.map(finish)) {

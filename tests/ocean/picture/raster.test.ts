@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { fromCode } from "@/ocean/grid/codes";
+import { planFrames } from "@/layers/drawing/frames";
+import { fromCode } from "@/ocean/grid/cells";
 import { LAYERS } from "@/ocean/layers";
-import { planFrames } from "@/ocean/picture/frames";
 import { rasterize, type Raster } from "@/ocean/picture/raster";
 import { REGION } from "@/ocean/region";
 import { sampleGrid } from "@/ocean/sample";

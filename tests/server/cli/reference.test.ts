@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { decodeField } from "@/ocean/grid/decode";
+import { decodeField } from "@/ocean/grid/reader";
 import { openDataFolder } from "@server/dataFolder";
 import { temporaryFolder } from "@tests/support/cli";
 import { hasReferenceData, referencePath } from "@tests/support/reference";

@@ -1,5 +1,5 @@
 import { afterEach, expect, onTestFinished, test, vi } from "vitest";
-import { decodeField } from "@/ocean/grid/decode";
+import { decodeField } from "@/ocean/grid/reader";
 import { FIRST_PAGE, unmetOrders, WHOLE_DEMO } from "@server/demo/plan";
 import { publishDemo } from "@server/demo/publish";
 import { listLayers } from "@server/grids/catalog";

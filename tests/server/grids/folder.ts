@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
 import { shiftDate } from "@/ocean/calendar";
-import { openGrid } from "@/ocean/grid/open";
+import { openGrid } from "@/ocean/grid/reader";
 import type { Field, Geometry, GridInfo } from "@/ocean/grid/types";
 import { probeGrids } from "@/ocean/probe";
 import { openDataFolder, type DataFolder } from "@server/dataFolder";
-import { pathOf, listLayers } from "@server/grids/catalog";
+import { listLayers, pathOf } from "@server/grids/catalog";
 import type { Series } from "@server/grids/days";
 import { publishArrivals, toArrival } from "@server/grids/publish";
 import { temporaryFolder } from "@tests/support/cli";

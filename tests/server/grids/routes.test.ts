@@ -3,7 +3,7 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { catalogSchema, LAYER_IDS } from "@/ocean/api/layers";
-import { createApp } from "@server/http/app";
+import { createApp } from "@server/app/createApp";
 import { emptyFolder, listed, publishDay } from "./folder";
 
 const data = emptyFolder();

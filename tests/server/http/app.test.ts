@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, it } from "vitest";
 import { SERVER_PATHS } from "@/ocean/api/paths";
+import { createApp } from "@server/app/createApp";
 import { openDataFolder } from "@server/dataFolder";
-import { createApp } from "@server/http/app";
 import { temporaryFolder } from "@tests/support/cli";
 
 let app;

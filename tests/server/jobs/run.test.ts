@@ -2,6 +2,7 @@ import { watch } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import type { DataFolder } from "@server/dataFolder";
+import { INGEST_JOB } from "@server/feeds/context";
 import { ingestFile } from "@server/ingest/ingestFile";
 import { runJob } from "@server/jobs/run";
 import { saveFile } from "@tests/support/netcdf";
@@ -17,12 +18,12 @@ function dayFile(day: number) {
 }
 
 const ingestJob = (data: DataFolder, path: string, signal?: AbortSignal) =>
-  runJob(data, "ingest", { path, options: SST }, signal);
+  runJob(data, INGEST_JOB, { path, options: SST }, signal);
 
 test("a job hands back its result, or its error in the same words", async () => {
   const data = emptyFolder();
   const options = { ...SST, source: "A provider", updateHours: 60 };
-  const publication = await runJob(data, "ingest", { path: dayFile(2), options });
+  const publication = await runJob(data, INGEST_JOB, { path: dayFile(2), options });
   expect(publication).toMatchObject({ outcome: "published", dataDate: "2026-01-02" });
   expect(listed(data).grids).toMatchObject([
     { source: "A provider", updateHours: 60, bytes: publication.bytes },

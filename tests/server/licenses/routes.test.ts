@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
+import { createApp } from "@server/app/createApp";
 import { openDataFolder } from "@server/dataFolder";
-import { createApp } from "@server/http/app";
 import { temporaryFolder } from "@tests/support/cli";
 
 async function checkoutWith(OCEAN_LICENSE_URL?: string) {

@@ -1,0 +1,133 @@
+import { gridKey } from "@/downloads/keys";
+import type { OpenGrids } from "@/downloads/openGrids";
+import type { LayerId, Variant } from "@/ocean/api/layers";
+import { daysBetween, shiftDate, type CalendarDate } from "@/ocean/calendar";
+import { MISSING } from "@/ocean/grid/cells";
+import type { Grid } from "@/ocean/grid/reader";
+import { HISTORY_DAYS } from "@/ocean/layers";
+import { KM_PER_DEGREE } from "@/ocean/measures";
+import type { Frame } from "@/ocean/picture/lattice";
+import { rasterize, type Raster, type RasterOptions } from "@/ocean/picture/raster";
+import { placeOf } from "@/ocean/probe";
+import type { Position } from "@/ocean/region";
+import { sampleGrid, type Sample } from "@/ocean/sample";
+import type { Work } from "@/ocean/work";
+
+/**
+ * What is known of one variable on one day. The picture, the probe, breaks, My water, area values,
+ * points and the legend all read this, so they cannot disagree.
+ */
+export type Water = {
+  layerId: LayerId;
+  /** Sharpest first: at each place, the first with a cell there answers. Empty if none is held. */
+  grids: Grid[];
+  /** The day's high grid, when it is held but does not answer. */
+  leftOut: Grid[];
+  /** Cells that were filled in from earlier days count as missing. */
+  latestOnly: boolean;
+};
+
+export type WaterQuery = {
+  /** By default, the latest. */
+  day?: CalendarDate | null;
+  /** How the map shows this variable, if it does. */
+  onMap?: Variant | null;
+  latestOnly?: boolean;
+};
+
+/** Off the map, a high grid further behind the standard one than this no longer answers. */
+const MAX_DAYS_BEHIND = 2;
+
+export function waterOf(
+  open: OpenGrids,
+  layerId: LayerId,
+  { day, onMap, latestOnly = false }: WaterQuery = {},
+): Water {
+  const newest = (variant: Variant): Grid[] =>
+    (open[gridKey(layerId, variant)] ?? [])
+      .filter(({ info }) => !day || !info.dataDate || info.dataDate <= day)
+      .slice(0, 1);
+  const [high, standard] = [newest("high"), newest("standard")];
+  const [highDate, standardDate] = [high[0]?.info.dataDate, standard[0]?.info.dataDate];
+  const behind = highDate && standardDate ? daysBetween(highDate, standardDate) : 0;
+  return (onMap ? onMap === "high" : behind <= MAX_DAYS_BEHIND)
+    ? { layerId, grids: [...high, ...standard], leftOut: [], latestOnly }
+    : { layerId, grids: standard, leftOut: high, latestOnly };
+}
+
+export type WaterDay = { day: CalendarDate; water: Water };
+
+/** The week up to the latest day held, oldest first. A day with no file has the water before it. */
+export function weekOf(
+  open: OpenGrids,
+  layerId: LayerId,
+  query: Omit<WaterQuery, "day"> = {},
+): WaterDay[] {
+  const last = newestDate(waterOf(open, layerId, query));
+  if (!last) return [];
+  return Array.from({ length: HISTORY_DAYS }, (_, index) => {
+    const day = shiftDate(last, index + 1 - HISTORY_DAYS);
+    return { day, water: waterOf(open, layerId, { ...query, day }) };
+  });
+}
+
+export function newestDate({ grids }: Water): CalendarDate | null {
+  return (
+    grids
+      .flatMap(({ info }) => info.dataDate ?? [])
+      .sort()
+      .at(-1) ?? null
+  );
+}
+
+/** Equal for waters that give the same answers. */
+export function waterKey({ layerId, grids, leftOut, latestOnly }: Water): string {
+  return [layerId, latestOnly, grids.map(({ id }) => id), leftOut.map(({ id }) => id)].join(" ");
+}
+
+export function isSimulated({ grids }: Water): boolean {
+  return grids.some(({ info }) => info.simulated);
+}
+
+/** A value, and the grid that gave it. */
+export type WaterReading = Sample & { grid: Grid };
+
+/** Null on land, outside the region, and where no grid has a cell. */
+export function readWater({ grids, latestOnly }: Water, position: Position): WaterReading | null {
+  if (placeOf(position) !== "sea") return null;
+  for (const grid of grids) {
+    const sample = sampleGrid(grid, position, latestOnly);
+    if (sample) return { ...sample, grid };
+  }
+  return null;
+}
+
+/** What the day's other grid says of the place where `answer` was read. */
+export function otherReading(
+  water: Water,
+  position: Position,
+  answer: WaterReading | null,
+): WaterReading | null {
+  const grids = [...water.leftOut, ...water.grids].filter((grid) => grid !== answer?.grid);
+  return readWater({ ...water, grids }, position);
+}
+
+/** A raster for each of the water's grids in turn, until one has no gap. */
+export function* rasterizeWater(
+  { grids, latestOnly }: Water,
+  frame: Frame,
+  { withAges }: Pick<RasterOptions, "withAges"> = {},
+): Work<Raster[]> {
+  const rasters: Raster[] = [];
+  for (const grid of grids) {
+    const covered = rasters.at(-1)?.codes;
+    if (covered?.indexOf(MISSING) === -1) break;
+    rasters.push(yield* rasterize(grid, frame, { latestOnly, withAges, covered }));
+  }
+  return rasters;
+}
+
+/** Of an oblong cell, the longer side. */
+export function cellKm({ geometry }: Grid): number {
+  return Math.max(geometry.cellWidth, geometry.cellHeight) * KM_PER_DEGREE;
+}
