@@ -1,4 +1,4 @@
-import type { LayerId, Variant } from "@/ocean/api/layers";
+import type { SeaLayerId, Variant } from "@/ocean/api/layers";
 import type { CalendarDate } from "@/ocean/calendar";
 import { openDataFolder } from "@server/dataFolder";
 import type { Publication } from "@server/grids/publish";
@@ -6,7 +6,7 @@ import { ingestFile } from "@server/ingest/ingestFile";
 import { messageOf } from "@server/messageOf";
 
 type IngestFlags = {
-  layer: LayerId;
+  layer: SeaLayerId;
   variant: Variant;
   variable?: string[];
   date?: CalendarDate;

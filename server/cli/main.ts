@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from "commander";
-import { LAYER_IDS, VARIANTS } from "@/ocean/api/layers";
+import { SEA_LAYER_IDS, VARIANTS } from "@/ocean/api/layers";
 import { messageOf } from "@server/messageOf";
 import { addNames, addPosition, dataOption, oneOf, toDate, toPort } from "./options";
 
@@ -22,7 +22,7 @@ program
   .command("ingest")
   .description("publish NetCDF files as a layer's grids")
   .argument("<file...>", "NetCDF-3 or NetCDF-4 files, gzipped or not")
-  .requiredOption("--layer <id>", LAYER_IDS.join(", "), oneOf(LAYER_IDS))
+  .requiredOption("--layer <id>", SEA_LAYER_IDS.join(", "), oneOf(SEA_LAYER_IDS))
   .option("--variant <variant>", "standard or, for sst and chl, high", oneOf(VARIANTS), "standard")
   .option("--variable <names>", "the variable to read, or U,V for currents", addNames)
   .option("--date <date>", "YYYY-MM-DD, for a file that has no date of its own", toDate)

@@ -1,6 +1,6 @@
 import { readFileSync, statSync } from "node:fs";
 import { z } from "zod";
-import { layerIdSchema, variantSchema } from "@/ocean/api/layers";
+import { SEA_LAYER_IDS, variantSchema } from "@/ocean/api/layers";
 import { LAYERS } from "@/ocean/layers";
 import type { Series } from "@server/grids/days";
 import { messageOf } from "@server/messageOf";
@@ -32,7 +32,7 @@ const sourceSchema = z.strictObject({
 
 const feedSchema = sourceSchema
   .extend({
-    layer: word.pipe(layerIdSchema),
+    layer: word.pipe(z.enum(SEA_LAYER_IDS)),
     variant: word.pipe(variantSchema).default("standard"),
     fallback: sourceSchema.optional(),
   })

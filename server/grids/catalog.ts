@@ -1,4 +1,4 @@
-import { LAYER_IDS, VARIANTS, type Catalog, type PublishedGrid } from "@/ocean/api/layers";
+import { SEA_LAYER_IDS, VARIANTS, type Catalog, type PublishedGrid } from "@/ocean/api/layers";
 import { LAYERS } from "@/ocean/layers";
 import type { DataFolder } from "@server/dataFolder";
 import { hasHistory } from "./days";
@@ -9,7 +9,7 @@ import { bundledRelief, RELIEF_PATH } from "./relief";
 /** The reply to `GET /layers`. */
 export function listLayers(data: DataFolder): Catalog {
   const files = [...currentGrids(data), bundledRelief()];
-  return LAYER_IDS.map((layerId) => {
+  return SEA_LAYER_IDS.map((layerId) => {
     const { id, name, unit, min, max, palette, updateHours } = LAYERS[layerId];
     const own = files.filter((file) => file.layerId === layerId).map(toListing);
     const grids = VARIANTS.flatMap((variant) => own.find((grid) => grid.variant === variant) ?? []);

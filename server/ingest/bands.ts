@@ -1,4 +1,4 @@
-import type { LayerId } from "@/ocean/api/layers";
+import type { SeaLayerId } from "@/ocean/api/layers";
 import { shortName } from "./cf/axes";
 import { conversionFrom, type Quantity } from "./cf/units";
 import { levelsOf, surfaceLevel } from "./levels";
@@ -10,7 +10,7 @@ import { isothermDepth } from "./thermocline";
 type BandReader = (variable: Variable, selection: Selection) => Float32Array;
 
 /** How each layer gets its values from a variable. */
-export const BAND_READERS: Record<LayerId, BandReader> = {
+export const BAND_READERS: Record<SeaLayerId, BandReader> = {
   sst: surfaceReader("temperature"),
   chl: surfaceReader("concentration"),
   currents: surfaceReader("speed"),

@@ -1,4 +1,4 @@
-import type { LayerId } from "@/ocean/api/layers";
+import type { SeaLayerId } from "@/ocean/api/layers";
 import { shortName } from "./cf/axes";
 import { textOf, type Dataset, type Variable } from "./netcdf/dataset";
 import { KNOWN_NAMES, type KnownNames } from "./variableNames";
@@ -6,7 +6,7 @@ import { KNOWN_NAMES, type KnownNames } from "./variableNames";
 const MOST_CANDIDATES_LISTED = 30;
 
 /** The variable for each of a layer's bands: the ones asked for, else those with a known name. */
-export function findVariables(dataset: Dataset, layerId: LayerId, asked?: string[]): Variable[] {
+export function findVariables(dataset: Dataset, layerId: SeaLayerId, asked?: string[]): Variable[] {
   const bands = KNOWN_NAMES[layerId];
   const gridded = dataset.variables.filter(
     ({ name, shape }) => shape.length >= 2 && !/_(bnds|bounds)$/.test(name),

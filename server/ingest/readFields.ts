@@ -1,4 +1,4 @@
-import type { LayerId } from "@/ocean/api/layers";
+import type { SeaLayerId } from "@/ocean/api/layers";
 import type { CalendarDate } from "@/ocean/calendar";
 import type { Field } from "@/ocean/grid/types";
 import { LAYERS } from "@/ocean/layers";
@@ -11,7 +11,7 @@ import type { Dataset } from "./netcdf/dataset";
 import { withDataset } from "./netcdf/open";
 import { keepPossible } from "./possible";
 
-export type LayerChoice = { layerId: LayerId; variables?: string[] };
+export type LayerChoice = { layerId: SeaLayerId; variables?: string[] };
 
 type LayerInFile = {
   days: (givenDate?: CalendarDate) => FileDay[];

@@ -1,4 +1,4 @@
-import type { LayerId } from "@/ocean/api/layers";
+import type { SeaLayerId } from "@/ocean/api/layers";
 
 /** CF standard names, then providers' usual variable names in lower case. The best comes first. */
 export type KnownNames = { standard: string[]; usual: string[] };
@@ -30,7 +30,7 @@ function velocity(direction: string, axis: string, letter: string): KnownNames {
 }
 
 /** One entry for each band of a layer. */
-export const KNOWN_NAMES: Record<LayerId, KnownNames[]> = {
+export const KNOWN_NAMES: Record<SeaLayerId, KnownNames[]> = {
   sst: [
     {
       standard: [

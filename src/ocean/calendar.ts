@@ -16,9 +16,11 @@ export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
-type Dated = { dataDate: CalendarDate | null; updateHours: number };
+type Dated = { dataDate: CalendarDate | null; updateHours: number; forecast?: { runAt: number } };
 
-/** Counted from 00:00 UTC of the data's date. Bathymetry has no date and never goes stale. */
-export function isStale({ dataDate, updateHours }: Dated, now: number): boolean {
-  return dataDate !== null && now - Date.parse(dataDate) > 2 * updateHours * HOUR_MS;
+/** Counted from 00:00 UTC of the data's date, or from a forecast's run. Bathymetry has no date and never goes stale. */
+export function isStale({ dataDate, updateHours, forecast }: Dated, now: number): boolean {
+  return (
+    dataDate !== null && now - (forecast?.runAt ?? Date.parse(dataDate)) > 2 * updateHours * HOUR_MS
+  );
 }

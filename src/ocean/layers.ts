@@ -6,9 +6,12 @@ export type Hue = { name: "blue" | "mixed" | "green"; below: number; paletteEnd:
 
 /** `min` and `max` are the region's usual values: the colour range when nothing is in view. */
 export type Layer = LayerProduct & {
-  palette: "turbo" | "blue-green" | "pale-purple" | "blue-white-red" | "viridis" | "blues";
+  palette:
+    "turbo" | "blue-green" | "pale-purple" | "blue-white-red" | "viridis" | "blues" | "force";
   /** What each plane of its grid file holds. */
   bands: readonly string[];
+  /** The index of a band in which zero means unknown. */
+  optionalBand?: number;
   variants: readonly Variant[];
   /** False for what does not change from day to day. */
   dated: boolean;
@@ -33,6 +36,8 @@ export type Layer = LayerProduct & {
   arrows?: { least: number; full: number };
   /** The caution or explanation that goes with its values. */
   note?: "isotherm" | "notForNavigation";
+  /** Its file holds the steps of a model's run, and its colours always span `min` to `max`. */
+  forecast?: boolean;
 };
 
 /** The latest day and those before it that server and phone keep. */
@@ -143,6 +148,40 @@ const TABLE = {
     dated: false,
     lines: "depthLines",
     note: "notForNavigation",
+  },
+  wind: {
+    ...DAILY,
+    id: "wind",
+    name: "Wind",
+    unit: "m/s",
+    min: 0,
+    max: 36,
+    palette: "force",
+    updateHours: 12,
+    step: 0.1,
+    possible: { min: -120, max: 120 },
+    minSpan: 5,
+    bands: ["u", "v", "gust"],
+    optionalBand: 2,
+    arrows: { least: 0.5, full: 15 },
+    forecast: true,
+  },
+  waves: {
+    ...DAILY,
+    id: "waves",
+    name: "Waves",
+    unit: "m",
+    min: 0,
+    max: 14,
+    palette: "force",
+    updateHours: 12,
+    step: 0.04,
+    possible: { min: -1, max: 30 },
+    minSpan: 1,
+    bands: ["height", "u", "v", "period"],
+    optionalBand: 3,
+    arrows: { least: 0.1, full: 3 },
+    forecast: true,
   },
 } satisfies Record<LayerId, Layer>;
 

@@ -2,13 +2,15 @@ import { shiftDate, type CalendarDate } from "./calendar";
 import { fromCode, MISSING, type Cells } from "./grid/cells";
 import { columnAt, rowAt, type XY } from "./grid/geometry";
 import { readCells, type Grid } from "./grid/reader";
+import { LAYERS } from "./layers";
 import { RADIANS } from "./mercator";
 import type { Position } from "./region";
 import { finish } from "./work";
 
 export type Sample = {
-  /** For currents, the speed. */
+  /** For currents and wind, the speed. */
   value: number;
+  /** Where the water, wind or waves go: eastward and northward. */
   u: number | null;
   v: number | null;
   /** The day that the cell was seen, which under cloud is earlier than the grid's date. */
@@ -36,7 +38,11 @@ export function cornerValues(grid: Grid, position: Position): (number | null)[] 
  * Bilinear over the valid corners. Null when the position lies in no valid cell. With `latestOnly`,
  * cells seen before the grid's date are not valid.
  */
-export function sampleGrid(grid: Grid, position: Position, latestOnly = false): Sample | null {
+export function sampleBands(
+  grid: Grid,
+  position: Position,
+  latestOnly = false,
+): { values: number[]; age: number } | null {
   const { x, y, rect } = cellsAround(grid, position);
   const { bands, ages } = rect;
 
@@ -51,19 +57,35 @@ export function sampleGrid(grid: Grid, position: Position, latestOnly = false): 
   const [nearest] = corners;
   if (!nearest || nearest.reach > CELL_REACH) return null;
 
-  const total = corners.reduce((sum, { weight }) => sum + weight, 0);
-  const [u, v] = bands.map((codes) => {
+  const { optionalBand } = LAYERS[grid.info.layerId];
+  const values = bands.map((codes, band) => {
     // Summed as differences, so that four equal cells give exactly their value.
     const base = fromCode(grid.coding, codes[nearest.cell]);
-    const change = (cell: number): number => fromCode(grid.coding, codes[cell]) - base;
-    return base + corners.reduce((sum, { cell, weight }) => sum + weight * change(cell), 0) / total;
+    let total = 0;
+    let change = 0;
+    for (const { cell, weight } of corners) {
+      const value = fromCode(grid.coding, codes[cell]);
+      if (band === optionalBand && !(value && base)) continue;
+      total += weight;
+      change += weight * (value - base);
+    }
+    return total && base + change / total;
   });
-  const { dataDate: gridDate } = grid.info;
-  const age = ages?.[nearest.cell];
-  const dataDate = gridDate && age ? shiftDate(gridDate, -age) : gridDate;
-  return bands.length === 1
-    ? { value: u, u: null, v: null, dataDate }
-    : { value: Math.hypot(u, v), u, v, dataDate };
+  return { values, age: ages?.[nearest.cell] ?? 0 };
+}
+
+export function sampleGrid(grid: Grid, position: Position, latestOnly = false): Sample | null {
+  const sampled = sampleBands(grid, position, latestOnly);
+  if (!sampled) return null;
+  const { values, age } = sampled;
+  const { layerId, dataDate } = grid.info;
+  const vectorAt = LAYERS[layerId].bands.indexOf("u");
+  return {
+    value: vectorAt === 0 ? Math.hypot(values[0], values[1]) : values[0],
+    u: vectorAt < 0 ? null : values[vectorAt],
+    v: vectorAt < 0 ? null : values[vectorAt + 1],
+    dataDate: dataDate && age ? shiftDate(dataDate, -age) : dataDate,
+  };
 }
 
 /** Where the water goes, in degrees clockwise from true north, from 0 up to 360. */

@@ -4,6 +4,10 @@ import { rememberedStore, useStore } from "@/platform/stores";
 const schema = z.object({
   language: z.enum(["auto", "es", "en"]).catch("auto"),
   units: z.enum(["metric", "imperial"]).catch("metric"),
+  /** "auto" follows `units`. */
+  depthUnit: z.enum(["auto", "metres", "fathoms", "feet"]).catch("auto"),
+  bearings: z.enum(["true", "magnetic"]).catch("true"),
+  cruiseKnots: z.number().positive().catch(18),
   theme: z.enum(["auto", "light", "dark"]).catch("auto"),
   wifiOnly: z.boolean().catch(false),
 });

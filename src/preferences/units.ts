@@ -33,7 +33,11 @@ const unit = (symbol: string, digits: number, factor = 1, offset = 0): Unit => (
 
 export function unitsOf(system: Preferences["units"], t: TFunction): Record<Quantity, Unit> {
   const nauticalMiles = unit(t("common.nauticalMiles"), 1, 1 / KM_PER_NAUTICAL_MILE);
-  const shared = { chl: { ...unit("mg/m³", 2), finerBelow: 0.0995 }, seaDistance: nauticalMiles };
+  const shared = {
+    wind: unit(t("common.knots"), 0, KNOTS_PER_METRE_A_SECOND),
+    chl: { ...unit("mg/m³", 2), finerBelow: 0.0995 },
+    seaDistance: nauticalMiles,
+  };
   if (system === "metric") {
     return {
       ...shared,
@@ -43,6 +47,7 @@ export function unitsOf(system: Preferences["units"], t: TFunction): Record<Quan
       sla: unit("m", 2),
       thermocline: unit("m", 0),
       bathy: unit("m", 0),
+      waves: unit("m", 1),
       tideHeight: unit("m", 2),
       fishLength: unit("cm", 0),
       span: { ...unit("km", 0), finerBelow: 1.95 },
@@ -56,6 +61,7 @@ export function unitsOf(system: Preferences["units"], t: TFunction): Record<Quan
     sla: unit(t("common.inches"), 1, 100 / CM_PER_INCH),
     thermocline: unit(t("common.feet"), 0, 1 / METRES_PER_FOOT),
     bathy: unit(t("common.fathoms"), 0, 1 / METRES_PER_FATHOM),
+    waves: unit(t("common.feet"), 0, 1 / METRES_PER_FOOT),
     tideHeight: unit(t("common.feet"), 1, 1 / METRES_PER_FOOT),
     fishLength: unit(t("common.inches"), 1, 1 / CM_PER_INCH),
     span: nauticalMiles,

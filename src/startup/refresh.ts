@@ -2,13 +2,13 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { listenForAlerts } from "@/alerts/listen";
 import { refreshAlerts } from "@/alerts/refresh";
+import { refreshTides } from "@/almanac/refresh";
 import { forgetFailures, setOffline, useOffline } from "@/api/offline";
 import { followBoatIfAllowed } from "@/boat/position";
 import { syncContent } from "@/content/sync";
 import { downloader } from "@/downloads/appDownloader";
 import { log } from "@/platform/logger";
 import { onConnectionChange } from "@/platform/network";
-import { refreshTides } from "@/tides/refresh";
 import { scheduleBackgroundTask } from "./backgroundTask";
 
 const WHILE_OPEN_MS = 30 * 60_000;

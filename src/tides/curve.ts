@@ -1,6 +1,6 @@
+import { CURVE_DAYS, waterAt, type Tide } from "@/almanac/tides";
 import { DAY_MS, HOUR_MS } from "@/ocean/calendar";
 import type { XY } from "@/ocean/grid/geometry";
-import { CURVE_DAYS, waterAt, type Tide } from "./forecast";
 
 const STEP_MS = HOUR_MS / 4;
 /** Room for a height above the highest tide and below the lowest. */

@@ -5,6 +5,7 @@ import {
   hideOlder,
   MISSING,
   turnToSpeed,
+  valueBands,
   type Coding,
 } from "@/ocean/grid/cells";
 import { areaOf, boundsOf, columnAt, rowAt } from "@/ocean/grid/geometry";
@@ -156,6 +157,7 @@ function* countEveryCell(grid: Grid, bounds: Bounds, latestOnly: boolean): Work<
 
   for (const piece of cutAtTileRows(source, rect)) {
     const cells = yield* readCells(grid, source, piece, peekTile);
+    cells.bands = valueBands(grid.info.layerId, cells.bands);
     if (latestOnly) yield* hideOlder(cells);
     yield* turnToSpeed(cells, grid.coding);
     yield* eachRow(piece, (row) => {

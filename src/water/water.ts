@@ -3,8 +3,8 @@ import type { OpenGrids } from "@/downloads/openGrids";
 import type { LayerId, Variant } from "@/ocean/api/layers";
 import { daysBetween, shiftDate, type CalendarDate } from "@/ocean/calendar";
 import { MISSING } from "@/ocean/grid/cells";
-import type { Grid } from "@/ocean/grid/reader";
-import { HISTORY_DAYS } from "@/ocean/layers";
+import { stepOf, type Grid } from "@/ocean/grid/reader";
+import { HISTORY_DAYS, LAYERS } from "@/ocean/layers";
 import { KM_PER_DEGREE } from "@/ocean/measures";
 import type { Frame } from "@/ocean/picture/lattice";
 import { rasterize, type Raster, type RasterOptions } from "@/ocean/picture/raster";
@@ -30,6 +30,8 @@ export type Water = {
 export type WaterQuery = {
   /** By default, the latest. */
   day?: CalendarDate | null;
+  /** The hour that a forecast is asked for, in milliseconds. */
+  time?: number;
   /** How the map shows this variable, if it does. */
   onMap?: Variant | null;
   latestOnly?: boolean;
@@ -41,8 +43,9 @@ const MAX_DAYS_BEHIND = 2;
 export function waterOf(
   open: OpenGrids,
   layerId: LayerId,
-  { day, onMap, latestOnly = false }: WaterQuery = {},
+  { day, time, onMap, latestOnly = false }: WaterQuery = {},
 ): Water {
+  if (LAYERS[layerId].forecast) return forecastWater(layerId, open[layerId]?.[0], time);
   const newest = (variant: Variant): Grid[] =>
     (open[gridKey(layerId, variant)] ?? [])
       .filter(({ info }) => !day || !info.dataDate || info.dataDate <= day)
@@ -53,6 +56,15 @@ export function waterOf(
   return (onMap ? onMap === "high" : behind <= MAX_DAYS_BEHIND)
     ? { layerId, grids: [...high, ...standard], leftOut: [], latestOnly }
     : { layerId, grids: standard, leftOut: high, latestOnly };
+}
+
+/** The step nearest to the time. There is none outside the run: a forecast never repeats its last value. */
+function forecastWater(layerId: LayerId, run: Grid | undefined, time = NaN): Water {
+  const steps = run?.info.forecast?.steps ?? [];
+  const gaps = steps.map((step) => Math.abs(step - time));
+  const covered = run && time >= steps[0] && time <= steps[steps.length - 1];
+  const grids = covered ? [stepOf(run, gaps.indexOf(Math.min(...gaps)))] : [];
+  return { layerId, grids, leftOut: [], latestOnly: false };
 }
 
 export type WaterDay = { day: CalendarDate; water: Water };

@@ -5,6 +5,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { readHeadlines } from "@/alerts/headlines";
 import { alertPreferences } from "@/alerts/mutedTypes";
 import { alertsTable, readInboxState } from "@/alerts/tables";
+import { forecastTable, openedStations, stationTable } from "@/almanac/storage";
 import { regulationsTable, speciesTable } from "@/content/tables";
 import { downloader } from "@/downloads/appDownloader";
 import { useChoices } from "@/layers/choices";
@@ -20,7 +21,6 @@ import { pointTable } from "@/points/points";
 import { readingId, readingTable } from "@/points/readings";
 import { preferences } from "@/preferences/preferences";
 import { prepare } from "@/startup/prepare";
-import { forecastTable, openedStations, stationTable } from "@/tides/storage";
 import { DRAFTS, NICOYA_AREA } from "@tests/support/drafts";
 import { openTestDatabase } from "@tests/support/sqlite";
 

@@ -1,6 +1,6 @@
+import { waterAt, type Tide } from "@/almanac/tides";
 import { HOUR_MS } from "@/ocean/calendar";
 import { plotCurve } from "@/tides/curve";
-import { waterAt, type Tide } from "@/tides/forecast";
 
 const tidesAt = (hours: number[]): Tide[] =>
   hours.map((hour, i) => ({

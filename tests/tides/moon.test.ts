@@ -1,6 +1,6 @@
+import { comingMoons, moonOn } from "@/almanac/moon";
 import { shiftDate } from "@/ocean/calendar";
 import { COSTA_RICA } from "@/preferences/zones";
-import { comingMoons, moonOn } from "@/tides/moon";
 import { hasReferenceData } from "@tests/support/reference";
 import { referenceTable } from "@tests/support/referenceTable";
 

@@ -1,9 +1,9 @@
+import { refreshTides } from "@/almanac/refresh";
+import { forecastTable, openedStations, openStation, stationTable } from "@/almanac/storage";
+import { holdsCurve } from "@/almanac/tides";
 import { DAY_MS, shiftDate } from "@/ocean/calendar";
 import { createMemoryRepository } from "@/platform/repository/memory";
 import { setRepository } from "@/platform/repository/tables";
-import { holdsCurve } from "@/tides/forecast";
-import { refreshTides } from "@/tides/refresh";
-import { forecastTable, openedStations, openStation, stationTable } from "@/tides/storage";
 import { BALBOA, PUNTARENAS } from "./samples";
 
 // Still 6 January in Costa Rica, and already the 7th in Panama.

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { openStation } from "@/almanac/storage";
 import { StationList } from "@/tides/components/StationList";
-import { openStation } from "@/tides/storage";
 import { Sheet } from "@/ui/sheet/Sheet";
 
 function showStation(id: string): void {

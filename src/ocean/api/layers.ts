@@ -1,6 +1,10 @@
 import { z } from "zod";
 
-export const LAYER_IDS = ["sst", "chl", "currents", "sla", "thermocline", "bathy"] as const;
+/** What `/layers` lists. */
+export const SEA_LAYER_IDS = ["sst", "chl", "currents", "sla", "thermocline", "bathy"] as const;
+/** What `/forecasts` lists. */
+export const FORECAST_IDS = ["wind", "waves"] as const;
+export const LAYER_IDS = [...SEA_LAYER_IDS, ...FORECAST_IDS] as const;
 export const VARIANTS = ["standard", "high"] as const;
 
 export const layerIdSchema = z.enum(LAYER_IDS);
@@ -23,6 +27,8 @@ const publishedGridSchema = gridFileSchema.extend({
   updateHours: z.number().nonnegative(),
   source: z.string(),
   simulated: z.boolean(),
+  /** When a forecast's model was run. Its `dataDate` is that day. */
+  runAt: z.iso.datetime().optional(),
 });
 
 const earlierGridSchema = gridFileSchema.extend({ dataDate: z.iso.date() });
@@ -45,6 +51,8 @@ export const catalogSchema = z.array(
 );
 
 export type LayerId = z.infer<typeof layerIdSchema>;
+export type SeaLayerId = (typeof SEA_LAYER_IDS)[number];
+export type ForecastId = (typeof FORECAST_IDS)[number];
 export type Variant = z.infer<typeof variantSchema>;
 export type LayerProduct = z.infer<typeof layerProductSchema>;
 export type PublishedGrid = z.infer<typeof publishedGridSchema>;

@@ -77,6 +77,11 @@ export function cutStrips<Plane extends Uint8Array | Uint16Array>(
   );
 }
 
+/** Of a layer's bands, those that make its value: a vector's two parts, or else the first alone. */
+export function valueBands<Band>(layerId: LayerId, bands: Band[]): Band[] {
+  return bands.slice(0, LAYERS[layerId].bands[0] === "u" ? 2 : 1);
+}
+
 // Both steps rewrite the first band, which is the one that is drawn and counted.
 
 /** Makes missing the cells that were seen before the grid's date. */
@@ -90,7 +95,7 @@ function hideOlderIn(codes: Uint16Array, ages: Uint8Array, start: number, end: n
   for (let cell = start; cell < end; cell++) if (ages[cell]) codes[cell] = MISSING;
 }
 
-/** Turns currents into their speed, and leaves any other layer as it is. */
+/** Turns a vector into its speed, and leaves any other layer as it is. */
 export function* turnToSpeed(cells: Cells, coding: Coding): Work<void> {
   const { width, bands } = cells;
   if (bands.length === 1) return;

@@ -3,10 +3,11 @@ import { z } from "zod";
 import { LAYER_IDS, MAX_GRID_BYTES, VARIANTS } from "../api/layers";
 import type { Coding } from "./cells";
 import { boundsOf } from "./geometry";
-import type { Geometry, GridInfo } from "./types";
+import type { ForecastRun, Geometry, GridInfo } from "./types";
 
 const MAGIC = 0x5247434f; // "OCGR"
-const VERSION = 1;
+/** Only a forecast needs version 2, so any other grid is written as one that older apps read. */
+const VERSIONS = { day: 1, forecast: 2 };
 const VERSION_AT = 4;
 const HEADER_LENGTH_AT = 6;
 const CHUNK_COUNT_AT = 8;
@@ -27,7 +28,7 @@ export function writeContainer(header: Header, chunks: Uint8Array[]): Uint8Array
   const bytes = new Uint8Array(length);
   const view = new DataView(bytes.buffer);
   view.setUint32(0, MAGIC, true);
-  view.setUint16(VERSION_AT, VERSION, true);
+  view.setUint16(VERSION_AT, header.info.forecast ? VERSIONS.forecast : VERSIONS.day, true);
   view.setUint16(HEADER_LENGTH_AT, text.length, true);
   view.setUint32(CHUNK_COUNT_AT, chunks.length, true);
   bytes.set(text, HEADER_AT);
@@ -71,11 +72,11 @@ export function readContainer(bytes: Uint8Array): Container {
 }
 
 function checkVersion(version: number): void {
-  if (version > VERSION) {
+  if (version > VERSIONS.forecast) {
     const message = `The grid file is of a newer format (version ${version}): update the app.`;
     throw new GridFormatError("newer-version", message);
   }
-  if (version !== VERSION) throw corrupt(`there is no version ${version}`);
+  if (version < VERSIONS.day) throw corrupt(`there is no version ${version}`);
 }
 
 function parseHeader(text: Uint8Array): Header {
@@ -98,6 +99,8 @@ export type Header = {
 const MAX_SIDE = 16_384;
 const MAX_CELLS = 100_000_000;
 const MAX_MODELS = 64;
+const MAX_STEPS = 256;
+const LAST_TIME = Date.UTC(9999, 0);
 const MAX_SOURCE_LENGTH = 10_000;
 /** Web Mercator ends here. */
 const MAX_LATITUDE = 85;
@@ -118,7 +121,8 @@ export function checkHeader(header: unknown): Header {
 }
 
 function checkInfo(info: unknown): GridInfo {
-  const { layerId, variant, dataDate, source, updateHours, simulated, estimated } = fieldsOf(info);
+  const { layerId, variant, dataDate, source, updateHours, simulated, estimated, forecast } =
+    fieldsOf(info);
   if (dataDate !== null && (typeof dataDate !== "string" || !z.regexes.date.test(dataDate))) {
     throw fault("info.dataDate", "be a date or null");
   }
@@ -133,6 +137,19 @@ function checkInfo(info: unknown): GridInfo {
     updateHours: within("info.updateHours", updateHours, 0, Number.MAX_SAFE_INTEGER),
     simulated: oneOf("info.simulated", simulated, [true, false]),
     ...(estimated === true && { estimated }),
+    ...(forecast !== undefined && { forecast: checkForecast(forecast) }),
+  };
+}
+
+function checkForecast(forecast: unknown): ForecastRun {
+  const { runAt, steps } = fieldsOf(forecast);
+  if (!Array.isArray(steps)) throw fault("info.forecast.steps", "be a list");
+  whole("number of steps", steps.length, 1, MAX_STEPS);
+  return {
+    runAt: whole("info.forecast.runAt", runAt, 0, LAST_TIME),
+    steps: steps.map((time, at) =>
+      whole("info.forecast.steps", time, (steps[at - 1] ?? 0) + 1, LAST_TIME),
+    ),
   };
 }
 

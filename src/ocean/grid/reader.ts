@@ -19,6 +19,7 @@ export type Grid = Header &
   Omit<Container, "header"> & {
     /** Tells this opening's tiles from others' in the shared cache. */
     id: number;
+    /** Of a forecast, those of one step: the first, unless this came from `stepOf`. */
     levels: Level[];
     tileCount: number;
     /** Whether any cell is older than the grid's date. */
@@ -32,7 +33,8 @@ export function openGrid(bytes: Uint8Array): Grid {
   const { header, chunk, chunkCount } = readContainer(bytes);
   const { info, geometry, coding, oldestAge, modelCount } = header;
   const levels = levelsOf(geometry);
-  const tileCount = levels.reduce((sum, level) => sum + level.tileCount, 0);
+  const tilesPerStep = levels.reduce((sum, level) => sum + level.tileCount, 0);
+  const tileCount = tilesPerStep * (info.forecast?.steps.length ?? 1);
   if (chunkCount <= tileCount + modelCount) throw corrupt("tiles are missing");
   const hasAges = oldestAge > 0;
   return {
@@ -48,6 +50,23 @@ export function openGrid(bytes: Uint8Array): Grid {
     chunk,
     chunkCount,
   };
+}
+
+const stepGrids = new WeakMap<Grid, Grid[]>();
+
+/** One step of an opened forecast, which reads as any grid does. */
+export function stepOf(forecast: Grid, step: number): Grid {
+  const known = stepGrids.get(forecast) ?? [forecast];
+  stepGrids.set(forecast, known);
+  const tilesBefore = (step * forecast.tileCount) / forecast.info.forecast!.steps.length;
+  return (known[step] ??= {
+    ...forecast,
+    id: opened++,
+    levels: forecast.levels.map((level) => ({
+      ...level,
+      firstTile: level.firstTile + tilesBefore,
+    })),
+  });
 }
 
 /** Any block of a level. Cells beyond the grid are missing. */

@@ -113,12 +113,13 @@ function findStrips(reader: VarintReader, count: number): (number | null)[] {
   return starts;
 }
 
-const slotTables = new WeakMap<Grid, Int32Array[]>();
+// By file, since the steps of a forecast share their models.
+const slotTables = new WeakMap<Grid["chunk"], Int32Array[]>();
 
 function tableOf(grid: Grid, model: number): Int32Array {
   if (model >= grid.modelCount) throw corrupt("a tile has no model");
-  const tables = slotTables.get(grid) ?? [];
-  slotTables.set(grid, tables);
+  const tables = slotTables.get(grid.chunk) ?? [];
+  slotTables.set(grid.chunk, tables);
   return (tables[model] ??= slotTable(grid.chunk(grid.tileCount + model)));
 }
 

@@ -13,7 +13,7 @@ export type Geometry = {
 
 export type Field = {
   geometry: Geometry;
-  /** Row by row in the layer's unit, NaN where missing. Currents have two: u, then v. */
+  /** Row by row in the layer's unit, NaN where missing. One for each of the layer's `bands`. */
   bands: Float32Array[];
   /** How many days before the grid's date each cell was seen. Absent when all are 0. */
   ages?: Uint8Array;
@@ -28,7 +28,12 @@ export type GridInfo = {
   simulated: boolean;
   /** A gap-filled product: its cells are estimates for the day, and were not seen on it. */
   estimated?: boolean;
+  /** Only wind and waves have this. Their `dataDate` is the day of the run. */
+  forecast?: ForecastRun;
 };
+
+/** When a model was run, and the times of its steps in ascending order, in milliseconds. */
+export type ForecastRun = { runAt: number; steps: number[] };
 
 export type LonLat = [lon: number, lat: number];
 

@@ -7,13 +7,23 @@ import { encodeLines } from "./lines";
 import { encodeTiles } from "./tileCodec";
 import type { Field, GridInfo, GridLines } from "./types";
 
-/** The same values always give the same bytes. Impossible values are stored as missing. */
-export function encodeGrid(info: GridInfo, field: Field, lines: GridLines = {}): Uint8Array {
-  const { geometry } = field;
-  const source = quantize(info.layerId, field);
-  const oldestAge = source.ages?.reduce((oldest, age) => Math.max(oldest, age)) ?? 0;
+/**
+ * The same values always give the same bytes. Impossible values are stored as missing. A forecast
+ * has a field for each step, all on the same cells.
+ */
+export function encodeGrid(
+  info: GridInfo,
+  content: Field | Field[],
+  lines: GridLines = {},
+): Uint8Array {
+  const fields = [content].flat();
+  if (fields.length !== (info.forecast?.steps.length ?? 1))
+    throw new RangeError("A grid needs one field for each step.");
+  const [{ geometry }] = fields;
+  const sources = fields.map((field) => quantize(info.layerId, { ...field, geometry }));
+  const oldestAge = sources[0].ages?.reduce((oldest, age) => Math.max(oldest, age)) ?? 0;
   const { tiles, models } = encodeTiles(
-    levelsOf(geometry).flatMap((level) => cutTiles(source, level)),
+    sources.flatMap((source) => levelsOf(geometry).flatMap((level) => cutTiles(source, level))),
     oldestAge,
   );
   const header = {

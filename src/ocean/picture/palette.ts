@@ -26,6 +26,22 @@ const BLUE_TO_GREEN = [
   "#d3e03a",
 ];
 
+/** Calm to hurricane. A small boat's whole choice lies in the first third, so the hue turns fastest there. */
+const CALM_TO_STORM = [
+  "#dcebf7",
+  "#5fb3e0",
+  "#4cbf7a",
+  "#f2d93b",
+  "#f28c28",
+  "#dd3526",
+  "#b01552",
+  "#8c1a8f",
+  "#5f1f9e",
+  "#3b1a73",
+  "#22103f",
+  "#0d0618",
+];
+
 const RAMPS: Record<Layer["palette"], (fraction: number) => Rgba> = {
   // Turbo's ends are nearly black, which would hide lines and read as dimmed water.
   turbo: (fraction) => parseColour(interpolateTurbo(0.05 + 0.9 * fraction)),
@@ -33,6 +49,7 @@ const RAMPS: Record<Layer["palette"], (fraction: number) => Rgba> = {
   "pale-purple": (fraction) => parseColour(interpolateBuPu(0.1 + 0.75 * fraction)),
   "blue-white-red": (fraction) => parseColour(interpolateRdBu(0.95 - 0.9 * fraction)),
   viridis: (fraction) => parseColour(interpolateViridis(1 - fraction)),
+  force: (fraction) => blend(CALM_TO_STORM, fraction),
   blues: (fraction) => parseColour(interpolateBlues(0.12 + 0.88 * fraction)),
 };
 

@@ -1,5 +1,12 @@
 import type { LayerId } from "../api/layers";
-import { codingOf, hideOlder, turnToSpeed, type Cells, type Coding } from "../grid/cells";
+import {
+  codingOf,
+  hideOlder,
+  turnToSpeed,
+  valueBands,
+  type Cells,
+  type Coding,
+} from "../grid/cells";
 import { columnAt, rowAt, type XY } from "../grid/geometry";
 import type { Level } from "../grid/levels";
 import { readCells, type Grid } from "../grid/reader";
@@ -57,6 +64,7 @@ export function* rasterize(
   const [top, height] = cellsUnder(y, level.height, magnified);
 
   const cells = yield* readCells(grid, level, { left, top, width, height });
+  cells.bands = valueBands(layerId, cells.bands);
   if (latestOnly) yield* hideOlder(cells);
   const centres: Centres = { x, y };
   const coding = magnified ? codingOf(layerId, MAGNIFIED_CODES_PER_STEP) : grid.coding;

@@ -37,7 +37,7 @@ export function fitRange(
 ): ColourRange {
   const layer = LAYERS[layerId];
   const seen = summaries.flatMap(({ values }) => values ?? []);
-  if (seen.length === 0) return { min: layer.min, max: layer.max };
+  if (seen.length === 0 || layer.forecast) return { min: layer.min, max: layer.max };
 
   const ends = seen.flatMap(({ low, high }) => [low, high]).map((end) => toScale(layerId, end));
   if (layer.centredOnZero) ends.push(...ends.map((end) => -end));

@@ -10,6 +10,8 @@ export const grids = defineStrings(
     sla: "Sea level anomaly",
     thermocline: "Thermocline depth",
     bathy: "Bottom depth",
+    wind: "Wind",
+    waves: "Waves",
   },
   {
     sst: "Temperatura",
@@ -20,5 +22,7 @@ export const grids = defineStrings(
     sla: "Altimetría",
     thermocline: "Termoclina",
     bathy: "Profundidad",
+    wind: "Viento",
+    waves: "Olas",
   },
 );

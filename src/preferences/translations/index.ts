@@ -2,16 +2,21 @@ import { alerts } from "./alerts";
 import { common } from "./common";
 import type { Language } from "./define";
 import { downloads } from "./downloads";
+import { edges } from "./edges";
 import { grids } from "./grids";
+import { home } from "./home";
 import { layers } from "./layers";
 import { licenses } from "./licenses";
 import { map } from "./map";
 import { points } from "./points";
 import { probe } from "./probe";
 import { regulations } from "./regulations";
+import { search } from "./search";
 import { settings } from "./settings";
 import { species } from "./species";
 import { tides } from "./tides";
+import { today } from "./today";
+import { trip } from "./trip";
 
 const GROUPS = {
   common,
@@ -26,6 +31,11 @@ const GROUPS = {
   regulations,
   alerts,
   licenses,
+  home,
+  trip,
+  edges,
+  search,
+  today,
   settings,
 };
 

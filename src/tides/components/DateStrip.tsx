@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { moonOn } from "@/almanac/moon";
+import { datesFrom, FORECAST_DAYS } from "@/almanac/tides";
 import type { CalendarDate } from "@/ocean/calendar";
 import { useFormat } from "@/preferences/format";
 import type { Zone } from "@/preferences/zones";
 import { GUTTER, RADIUS, themedStyles } from "@/ui/styles";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
-import { datesFrom, FORECAST_DAYS } from "../forecast";
-import { moonOn } from "../moon";
 import { MoonDisc } from "./MoonDisc";
 
 type Props = {

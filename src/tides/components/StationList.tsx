@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { stationTable } from "@/almanac/storage";
 import { askForLocation, useBoatPosition } from "@/boat/position";
 import { useRows } from "@/platform/repository/hooks";
 import { Button } from "@/ui/Button";
@@ -12,7 +13,6 @@ import { SheetList } from "@/ui/sheet/Sheet";
 import { GUTTER } from "@/ui/styles";
 import { useTideRefresh } from "../hooks/useTideRefresh";
 import { matchesSearch, orderStations } from "../stations";
-import { stationTable } from "../storage";
 import { StationRow } from "./StationRow";
 
 export function StationList({ onPick }: { onPick: (id: string) => void }): ReactNode {

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { forecastTable } from "@/almanac/storage";
+import { FORECAST_DAYS, holdsCurve } from "@/almanac/tides";
 import type { TideStation } from "@/ocean/api/tides";
 import { daysBetween, type CalendarDate } from "@/ocean/calendar";
 import { useRow } from "@/platform/repository/hooks";
 import { dateIn, midnightIn } from "@/preferences/zones";
 import { EmptyState } from "@/ui/EmptyState";
 import { Pending } from "@/ui/Pending";
-import { FORECAST_DAYS, holdsCurve } from "../forecast";
 import { useTideRefresh } from "../hooks/useTideRefresh";
-import { forecastTable } from "../storage";
 import { TideCurve } from "./TideCurve";
 import { TideNow } from "./TideNow";
 import { TideTable } from "./TideTable";

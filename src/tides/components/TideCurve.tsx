@@ -1,12 +1,12 @@
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Circle, Line, Polygon, Polyline } from "react-native-svg";
+import { CURVE_DAYS, waterAt, type Tide } from "@/almanac/tides";
 import { DAY_MS } from "@/ocean/calendar";
 import { useFormat } from "@/preferences/format";
 import { useColours } from "@/preferences/theme";
 import { Chart, ChartLabel } from "@/ui/Chart";
 import { plotCurve } from "../curve";
-import { CURVE_DAYS, waterAt, type Tide } from "../forecast";
 
 const HEIGHT = 148;
 

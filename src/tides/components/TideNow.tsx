@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { waterAt, type Tide } from "@/almanac/tides";
 import { useFormat } from "@/preferences/format";
 import { clockTimeIn, type Zone } from "@/preferences/zones";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
-import { waterAt, type Tide } from "../forecast";
 
 type Props = { tides: Tide[]; zone: Zone; now: number };
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { CURVE_DAYS, datesFrom, type Tide } from "@/almanac/tides";
 import type { CalendarDate } from "@/ocean/calendar";
 import { useFormat } from "@/preferences/format";
 import { clockTimeIn, dateIn, type Zone } from "@/preferences/zones";
 import { themedStyles } from "@/ui/styles";
 import { Text } from "@/ui/Text";
-import { CURVE_DAYS, datesFrom, type Tide } from "../forecast";
 
 type Props = { tides: Tide[]; zone: Zone; date: CalendarDate };
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { openedStations, stationTable } from "@/almanac/storage";
 import type { CalendarDate } from "@/ocean/calendar";
 import { useNow } from "@/platform/clock";
 import { useRows } from "@/platform/repository/hooks";
@@ -8,7 +9,6 @@ import { useStore } from "@/platform/stores";
 import { COSTA_RICA, dateIn } from "@/preferences/zones";
 import { Notice } from "@/ui/Notice";
 import { Pending } from "@/ui/Pending";
-import { openedStations, stationTable } from "../storage";
 import { DateStrip } from "./DateStrip";
 import { MoonSection } from "./MoonSection";
 import { StationNotes } from "./StationNotes";

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
+import { refreshTides } from "@/almanac/refresh";
 import { log } from "@/platform/logger";
 import { onConnectionChange } from "@/platform/network";
-import { refreshTides } from "../refresh";
 
 type TideRefresh = { loading: boolean; retry(): void };
 

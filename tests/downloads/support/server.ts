@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { GRID_KEYS, layerOf, variantOf } from "@/downloads/keys";
-import { LAYER_IDS } from "@/ocean/api/layers";
+import { SEA_LAYER_IDS } from "@/ocean/api/layers";
 import { shiftDate } from "@/ocean/calendar";
 import { encodeGrid } from "@/ocean/grid/writer";
 import { network, type Fault } from "@tests/support/faultyNetwork";
@@ -50,7 +50,7 @@ export function makeGrid(key, { age = 0, side = 8, simulated = false, revision =
 export function publish(...grids) {
   grids.forEach(({ url, file }) => network.files.set(url, file));
   const entries = grids.map(({ file, ...entry }) => entry);
-  const catalog = LAYER_IDS.map((id) => ({
+  const catalog = SEA_LAYER_IDS.map((id) => ({
     ...{ id, name: id, unit: "", min: 0, max: 1, palette: "", updateHours: 24 },
     grids: GRID_KEYS.filter((key) => layerOf(key) === id).flatMap(
       (key) => entries.find((entry) => entry.key === key) ?? [],

@@ -3,8 +3,8 @@ import { stationsReply, tidesReply } from "@/api/replies";
 import { DAY_MS, shiftDate } from "@/ocean/calendar";
 import { defineTable, save } from "@/platform/repository/tables";
 import { dateIn } from "@/preferences/zones";
-import { CURVE_DAYS, FORECAST_DAYS, holdsCurve } from "./forecast";
 import { forecastTable, openedStations, stationTable } from "./storage";
+import { CURVE_DAYS, FORECAST_DAYS, holdsCurve } from "./tides";
 
 const STATION_LIST = "tide-stations";
 const STATION_LIST_LIFE_MS = 30 * DAY_MS;

@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { TideStation } from "@/ocean/api/tides";
 import { defineTable } from "@/platform/repository/tables";
 import { rememberedStore } from "@/platform/stores";
-import type { Forecast } from "./forecast";
+import type { Forecast } from "./tides";
 
 /** Someone who once browsed the whole coast should not pay for it every week. */
 const STATIONS_KEPT_FRESH = 8;
