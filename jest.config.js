@@ -21,7 +21,10 @@ export default {
   resolver: "react-native-worklets/jest/resolver.js",
   roots: ["<rootDir>/tests", "<rootDir>/src"],
   testMatch: ["**/*.test.ts?(x)"],
-  testPathIgnorePatterns: ["<rootDir>/tests/(ocean|water|layers/drawing|server|e2e)/"],
+  testPathIgnorePatterns: [
+    "<rootDir>/tests/(ocean|water|layers/drawing|server|e2e)/",
+    "\\.node\\.test\\.ts$",
+  ],
   setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.ts"],
   transform: { "\\.mjs$": expo.transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join("|")})`],

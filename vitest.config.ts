@@ -11,7 +11,7 @@ export default defineConfig({
     },
   },
   test: {
-    include: ["tests/{ocean,water,layers/drawing,server}/**/*.test.ts"],
+    include: ["tests/{ocean,water,layers/drawing,server}/**/*.test.ts", "tests/**/*.node.test.ts"],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
