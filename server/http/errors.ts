@@ -1,7 +1,8 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+import { log } from "@server/log";
 
-/** An error that is the caller's to mend. `fields` maps a dotted path to what is wrong there. */
+/** An error whose cause the caller is told. `fields` maps a dotted path to what is wrong there. */
 export class Refusal extends Error {
   constructor(
     readonly statusCode: number,
@@ -20,11 +21,13 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
     ]);
     const summary = faults.map((fault) => fault.filter(Boolean).join(": ")).join("; ");
     reply.code(400).send({ error: summary, fields: Object.fromEntries(faults) });
+  } else if (error instanceof Refusal) {
+    reply.code(error.statusCode).send({ error: error.message, fields: error.fields });
   } else if (error.statusCode && error.statusCode < 500) {
-    const fields = error instanceof Refusal ? error.fields : undefined;
-    reply.code(error.statusCode).send({ error: error.message, fields });
+    reply.code(error.statusCode).send({ error: error.message });
   } else {
-    request.log.error(error);
+    // The route's pattern, since the address itself may hold a user's area.
+    log("error", `${request.method} ${request.routeOptions.url}: ${error.stack}`);
     reply.code(500).send({ error: "The server failed. Its log has the cause." });
   }
 }

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { log } from "@server/log";
 import { messageOf } from "@server/messageOf";
 
 /** Runs `work` now, and again `pauseMs` after each run ends. A failed run is logged, not fatal. */
@@ -11,7 +12,7 @@ export async function repeat(
     try {
       await work();
     } catch (error) {
-      if (!signal.aborted) console.error(`error: ${messageOf(error)}`);
+      if (!signal.aborted) log("error", messageOf(error));
     }
     await sleep(pauseMs, undefined, { ref: false });
   }
