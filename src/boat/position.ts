@@ -1,46 +1,170 @@
-import * as Location from "expo-location";
-import { proxy } from "valtio/vanilla";
-import type { Position } from "@/ocean/region";
+import { getDistance } from "geolib";
+import { useEffect, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+import { proxy, ref, subscribe } from "valtio/vanilla";
+import { isLand } from "@/ocean/land";
+import { contains, REGION, type Position } from "@/ocean/region";
 import { log } from "@/platform/logger";
-import { useStore } from "@/platform/stores";
+import { createFixReader, OLD_AFTER_MS, type Access, type Fix } from "./fix";
+import { receiver } from "./receiver";
 
-const boat = proxy<{ position: Position | null }>({ position: null });
-let watch: Promise<Location.LocationSubscription> | null = null;
+type Boat = {
+  /** Null until the phone has been asked. */
+  access: Access | null;
+  last: Fix | null;
+  live: Fix | null;
+  position: Position | null;
+  /** Of the last fix. */
+  whereabouts: "sea" | "land" | "outside" | null;
+};
 
-// Offshore only satellites give a fix, and lower accuracies don't ask them.
-const FIXES = { accuracy: Location.Accuracy.High, distanceInterval: 25, timeInterval: 5000 };
+const boat = proxy<Boat>({
+  access: null,
+  last: null,
+  live: null,
+  position: null,
+  whereabouts: null,
+});
 
-/** Null unless location is allowed and has a fix. It never leaves the phone. */
-export function useBoatPosition(): Position | null {
-  return useStore(boat).position;
+const POSITION_STEP_M = 25;
+const RETRY_MS = 5000;
+/** Android reports no error when a watch dies, and a browser is silent while the boat is still. */
+const SILENCE_MS = 20_000;
+
+const readFix = createFixReader();
+const users = new Set<(fix: Fix) => void>();
+let appState: { remove(): void } | undefined;
+let watch: AbortController | undefined;
+let restartTimer: ReturnType<typeof setTimeout> | undefined;
+let ageTimer: ReturnType<typeof setTimeout> | undefined;
+
+function loseFix(): void {
+  boat.live = null;
+  boat.position = null;
 }
 
-async function follow(asking: boolean): Promise<boolean> {
+function takeFix(fix: Fix): void {
+  boat.last = ref(fix);
+  if (contains(REGION, fix)) boat.whereabouts = isLand(fix) ? "land" : "sea";
+  else boat.whereabouts = "outside";
+
+  clearTimeout(ageTimer);
+  const liveForMs = fix.fixedAt + OLD_AFTER_MS - Date.now();
+  if (liveForMs <= 0) return loseFix();
+  ageTimer = setTimeout(loseFix, liveForMs);
+  boat.live = fix;
+  if (!boat.position || getDistance(boat.position, fix) >= POSITION_STEP_M) {
+    boat.position = ref({ lat: fix.lat, lon: fix.lon });
+  }
+  for (const onFix of users) onFix(fix);
+}
+
+function restartIn(delayMs: number): void {
+  clearTimeout(restartTimer);
+  restartTimer = setTimeout(() => void restartWatch(), delayMs);
+}
+
+/** Ends the watch, and starts another if anyone needs it. `known` saves asking the phone again. */
+async function restartWatch(known?: Access): Promise<void> {
+  watch?.abort();
+  clearTimeout(restartTimer);
+  // Timers stand still while the phone sleeps.
+  if (!liveFix()) loseFix();
+  if (users.size === 0 || AppState.currentState === "background") return;
+
+  const { signal } = (watch = new AbortController());
   try {
-    const { granted } = await (asking
-      ? Location.requestForegroundPermissionsAsync()
-      : Location.getForegroundPermissionsAsync());
-    if (!granted) return false;
-    watch ??= Location.watchPositionAsync(
-      { ...FIXES, mayShowUserSettingsDialog: asking },
-      ({ coords }) => {
-        boat.position = { lat: coords.latitude, lon: coords.longitude };
+    const access = known ?? (await receiver.access(false));
+    if (signal.aborted) return;
+    boat.access = access;
+    if (access !== "allowed") {
+      loseFix();
+      return restartIn(RETRY_MS);
+    }
+    restartIn(SILENCE_MS);
+    let reports = 0;
+    const stop = await receiver.watch(
+      (report) => {
+        const fix = !signal.aborted && readFix(report, reports++ === 0);
+        if (!fix) return;
+        restartIn(SILENCE_MS);
+        takeFix(fix);
       },
+      () => signal.aborted || restartIn(RETRY_MS),
     );
-    await watch;
-    return true;
+    if (signal.aborted) stop();
+    else signal.addEventListener("abort", stop);
   } catch (error) {
     log.warn("Location is unavailable", error);
-    watch = null;
-    return false;
+    if (!signal.aborted) restartIn(RETRY_MS);
   }
 }
 
-/** Resolves to whether the boat can be followed. */
-export function askForLocation(): Promise<boolean> {
-  return follow(true);
+/**
+ * Calls back with each live fix, if location is allowed. The receiver runs only while someone
+ * watches and the app is in front. No position leaves the phone.
+ */
+export function watchFixes(onFix?: (fix: Fix) => void): () => void {
+  const user = (fix: Fix): void => onFix?.(fix);
+  if (users.add(user).size === 1) {
+    appState = AppState.addEventListener("change", () => void restartWatch());
+    void restartWatch();
+  }
+  return () => {
+    if (!users.delete(user) || users.size > 0) return;
+    appState?.remove();
+    void restartWatch();
+  };
 }
 
-export function followBoatIfAllowed(): Promise<boolean> {
-  return follow(false);
+/** Asks for permission and, where the system can, to switch location on. */
+export async function requestAccess(): Promise<Access> {
+  const access = await receiver.access(true).catch((error): Access => {
+    log.warn("Location is unavailable", error);
+    return "off";
+  });
+  boat.access = access;
+  await restartWatch(access);
+  return access;
 }
+
+export function liveFix(): Fix | null {
+  return boat.live && Date.now() - boat.live.fixedAt < OLD_AFTER_MS ? boat.live : null;
+}
+
+const onBoatChange = (changed: () => void): (() => void) => subscribe(boat, changed, true);
+
+/** One field, so that a screen is not drawn again by fixes that leave it alone. */
+function useBoat<Key extends keyof Boat>(key: Key): Boat[Key] {
+  useEffect(() => watchFixes(), []);
+  return useSyncExternalStore(onBoatChange, () => boat[key]);
+}
+
+/** Changes every second or two. Null once the fix is old. */
+export function useLiveFix(): Fix | null {
+  return useBoat("live");
+}
+
+/** However old: for showing where the boat was, never for steering. */
+export function useLastFix(): Fix | null {
+  return useBoat("last");
+}
+
+/** The live fix's place, which changes only once the boat has moved 25 m. */
+export function useBoatPosition(): Position | null {
+  return useBoat("position");
+}
+
+export function useWhereabouts(): Boat["whereabouts"] {
+  return useBoat("whereabouts");
+}
+
+export function useLocationAccess(): Access | null {
+  return useBoat("access");
+}
+
+export async function askForLocation(): Promise<boolean> {
+  return (await requestAccess()) === "allowed";
+}
+
+export async function followBoatIfAllowed(): Promise<void> {}
