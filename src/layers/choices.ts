@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { GRID_KEYS, layerOf, type GridKey } from "@/downloads/keys";
+import { GRID_KEYS, gridKey, layerOf, type GridKey } from "@/downloads/keys";
 import { layerIdSchema, type LayerId } from "@/ocean/api/layers";
-import { BREAK_LAYERS, type BreakLayer } from "@/ocean/layers";
+import { BREAK_LAYERS, hasBreaks, type BreakLayer } from "@/ocean/layers";
 import type { ColourRange } from "@/ocean/picture/scale";
 import { rememberedStore, useStore } from "@/platform/stores";
 
@@ -48,6 +48,12 @@ export function chooseBase(base: LayerId): void {
   const { overlay, opacity } = choices;
   const hides = overlay && layerOf(overlay) !== base && opacity === 1;
   choose({ base, overlay: hides || overlay === base ? null : overlay });
+}
+
+/** Shows the layer in HD, or temperature if the layer has none. It downloads nothing. */
+export function turnHighOn(): void {
+  const base = hasBreaks(choices.base) ? choices.base : BREAK_LAYERS[0];
+  choose({ base, overlay: gridKey(base, "high"), opacity: 1 });
 }
 
 export function chooseOverlay(overlay: GridKey | null): void {

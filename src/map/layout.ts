@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from "react";
 import { proxy } from "valtio/vanilla";
 import type { MapView } from "@/layers/drawing/types";
+import type { Box } from "@/ocean/grid/geometry";
 import type { Bounds } from "@/ocean/region";
 import { useStore } from "@/platform/stores";
 import { useSheetLayout } from "@/ui/sheet/layout";
@@ -18,6 +19,17 @@ export function useRestingView(): RestingView {
   return useMemo(
     () => ({ camera, screen, bounds: visibleBounds({ camera, screen }) }),
     [camera, screen],
+  );
+}
+
+/** The part of the screen that neither the strip nor a sheet hides. Null when there is none. */
+export function useUncoveredRect(): Box | null {
+  const { screen, legendBottom: top } = useStore(mapLayout);
+  const { left, bottom: covered } = useSheetLayout().covers;
+  const [right, bottom] = [screen.width, screen.height - covered];
+  return useMemo(
+    () => (bottom > top ? { left, top, right, bottom } : null),
+    [left, top, right, bottom],
   );
 }
 

@@ -4,7 +4,18 @@ import type { Position } from "@/ocean/region";
 
 export type Camera = Position & { zoom: number };
 
-export const SHAPE_KINDS = ["depth", "breaks", "area", "points", "boat", "selection"] as const;
+/** Bottom first. Land is drawn between the two lists. */
+export const SEA_SHAPES = ["depth", "earlierBreaks", "breaks", "arrows"] as const;
+export const MARK_SHAPES = [
+  "area",
+  "rings",
+  "trail",
+  "route",
+  "points",
+  "selection",
+  "boat",
+] as const;
+export const SHAPE_KINDS = [...SEA_SHAPES, ...MARK_SHAPES];
 
 export type ShapeKind = (typeof SHAPE_KINDS)[number];
 
@@ -20,6 +31,8 @@ export interface OceanMap {
   moveTo(camera: Camera): void;
   onTap: Listen<Position>;
   onLongPress: Listen<Position>;
+  /** The user is dragging the map. */
+  onDrag: Listen<void>;
   /** At every frame of a movement. */
   onMove: Listen<Camera>;
 }

@@ -1,4 +1,5 @@
 import { proxy } from "valtio/vanilla";
+import type { Box } from "@/ocean/grid/geometry";
 import { mercatorY } from "@/ocean/mercator";
 import type { Bounds, Position } from "@/ocean/region";
 import { clampCamera } from "./camera";
@@ -6,9 +7,6 @@ import type { Camera } from "./oceanMap";
 import { pointsPerDegree, project, unproject, type Viewpoint } from "./projection";
 
 type Target = { position: Position; centre?: boolean; fit?: Bounds };
-
-/** The part of the screen that neither the legend nor the sheet hides, in points. */
-export type UncoveredRect = { left: number; top: number; right: number; bottom: number };
 
 /** A target waits here until the sheet has left the map enough room to show it. */
 export const revealing = proxy<{ target: Target | null }>({ target: null });
@@ -30,7 +28,7 @@ export function revealBounds(fit: Bounds): void {
 const EDGE_POINTS = 20;
 const FITTED_SHARE = 0.7;
 
-function zoomToFit(fit: Bounds, uncovered: UncoveredRect): number {
+function zoomToFit(fit: Bounds, uncovered: Box): number {
   const across = (uncovered.right - uncovered.left) / (fit.east - fit.west);
   const down = (uncovered.bottom - uncovered.top) / (mercatorY(fit.north) - mercatorY(fit.south));
   return Math.log2((Math.min(across, down) * FITTED_SHARE) / pointsPerDegree(0));
@@ -40,7 +38,7 @@ function zoomToFit(fit: Bounds, uncovered: UncoveredRect): number {
 export function cameraFor(
   { position, centre, fit }: Target,
   from: Viewpoint,
-  uncovered: UncoveredRect,
+  uncovered: Box,
 ): Camera | null {
   const { left, top, right, bottom } = uncovered;
   const { x, y } = project(from, position);

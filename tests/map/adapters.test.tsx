@@ -49,7 +49,7 @@ const PHONE = {
   tap: (position) => mapView().onPress({ geometry: pointAt(position) }),
   hold: (position) => mapView().onLongPress({ geometry: pointAt(position) }),
   pan: ({ lat, lon, zoom }) =>
-    mapView().onCameraChanged({ properties: { center: [lon, lat], zoom } }),
+    mapView().onCameraChanged({ properties: { center: [lon, lat], zoom }, gestures: {} }),
   camera() {
     const [{ centerCoordinate, zoomLevel }] = mapbox.setCamera.mock.lastCall;
     return { center: centerCoordinate, zoom: zoomLevel };

@@ -1,7 +1,12 @@
 /** The third map adapter: it draws nothing, records each call, and lets a test press and move it. */
 export function createRecordingMap() {
   const calls: [string, ...unknown[]][] = [];
-  const listeners = { onTap: new Set(), onLongPress: new Set(), onMove: new Set() };
+  const listeners = {
+    onTap: new Set(),
+    onLongPress: new Set(),
+    onDrag: new Set(),
+    onMove: new Set(),
+  };
   const tell = (event) => (value) => listeners[event].forEach((listener) => listener(value));
 
   const commands = ["setLayer", "setOverlay", "setMask", "setShapes", "moveTo"].map((name) => [
@@ -21,6 +26,7 @@ export function createRecordingMap() {
     last: (name) => calls.findLast(([called]) => called === name)?.slice(1),
     tap: tell("onTap"),
     longPress: tell("onLongPress"),
+    drag: tell("onDrag"),
     move: tell("onMove"),
   };
 }

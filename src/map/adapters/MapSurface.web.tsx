@@ -54,6 +54,7 @@ export function MapSurface({ ref, startAt }: MapSurfaceProps): ReactNode {
     library.current = map;
     shown.current = [];
     reportPresses(map, events);
+    map.on("dragstart", () => events.drag.tell());
     map.on("move", () => {
       const { lat, lng } = map.getCenter();
       events.move.tell({ lat, lon: lng, zoom: map.getZoom() });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOffline } from "@/api/offline";
 import { REGION } from "@/ocean/region";
 import { useSheetLayout } from "@/ui/sheet/layout";
-import { MAX_ZOOM, MIN_ZOOM } from "../camera";
+import { currentCamera, MAX_ZOOM, MIN_ZOOM } from "../camera";
 import type { Camera } from "../oceanMap";
 import { positionOf } from "../shapes";
 import { emptyStyle } from "../style/describeMap";
@@ -57,7 +57,8 @@ export function MapboxMap({ ref, startAt }: MapSurfaceProps): ReactNode {
       attributionPosition={{ bottom, left: covers.left + 108 }}
       onPress={({ geometry }) => events.tap.tell(positionOf(geometry))}
       onLongPress={({ geometry }) => events.longPress.tell(positionOf(geometry))}
-      onCameraChanged={({ properties: { center, zoom } }) => {
+      onCameraChanged={({ properties: { center, zoom }, gestures }) => {
+        if (gestures.isGestureActive && zoom === currentCamera().zoom) events.drag.tell();
         // Before the starting camera applies, Mapbox reports its own view of the whole world.
         if (zoom >= MIN_ZOOM) events.move.tell({ lat: center[1], lon: center[0], zoom });
       }}

@@ -25,6 +25,7 @@ function createChannel<T>(): Channel<T> {
 export type MapEvents = {
   tap: Channel<Position>;
   longPress: Channel<Position>;
+  drag: Channel<void>;
   move: Channel<Camera>;
 };
 
@@ -41,6 +42,7 @@ export function useMapAdapter(
   const [events] = useState<MapEvents>(() => ({
     tap: createChannel(),
     longPress: createChannel(),
+    drag: createChannel(),
     move: createChannel(),
   }));
 
@@ -55,6 +57,7 @@ export function useMapAdapter(
       moveTo,
       onTap: events.tap.listen,
       onLongPress: events.longPress.listen,
+      onDrag: events.drag.listen,
       onMove: events.move.listen,
     };
   }, [events, moveTo]);

@@ -1,15 +1,13 @@
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useBoatPosition } from "@/boat/position";
 import { useShown } from "@/layers/hooks/useShown";
 import type { Position } from "@/ocean/region";
-import { trackCamera } from "../camera";
 import { useLines } from "../hooks/useLines";
 import { useLayerPictures, useMyWaterMask } from "../hooks/usePictures";
 import { usePresses } from "../hooks/usePresses";
-import { useReveal } from "../hooks/useReveal";
 import { SHAPE_KINDS, type OceanMap, type ShapeKind } from "../oceanMap";
-import { collectionOf, NO_SHAPES, pointAt, showShapes, useShapes } from "../shapes";
+import { useShapes } from "../shapes";
+import { CameraMoves } from "./CameraMoves";
 import { CurrentArrows } from "./CurrentArrows";
 import { MapLabels } from "./MapLabels";
 
@@ -24,17 +22,10 @@ type Props = { map: OceanMap; onLongPress: (position: Position) => void };
 /** Keeps a map showing what is chosen, and answers its touches. */
 export function LiveMap({ map, onLongPress }: Props): ReactNode {
   const { arrows } = useShown();
-  const boat = useBoatPosition();
-  useEffect(() => map.onMove(trackCamera), [map]);
-  useEffect(
-    () => showShapes("boat", boat ? collectionOf({ geometry: pointAt(boat) }) : NO_SHAPES),
-    [boat],
-  );
   useLayerPictures(map);
   useMyWaterMask(map);
   useLines();
   usePresses(map, onLongPress);
-  useReveal(map);
 
   return (
     <View aria-hidden style={styles.glass}>
@@ -42,6 +33,7 @@ export function LiveMap({ map, onLongPress }: Props): ReactNode {
         <ShapesOf key={kind} kind={kind} map={map} />
       ))}
       {arrows && <CurrentArrows {...arrows} />}
+      <CameraMoves map={map} />
       <MapLabels />
     </View>
   );

@@ -1,6 +1,6 @@
 import type { LayerPictures, Picture } from "@/layers/drawing/types";
 import type { Theme } from "@/preferences/theme";
-import type { ShapeKind } from "../oceanMap";
+import { MARK_SHAPES, SEA_SHAPES, type ShapeKind } from "../oceanMap";
 import { NO_SHAPES, type Shapes } from "../shapes";
 import { MARK_LAYERS } from "./marks";
 import { landParts, seaPart } from "./scenery";
@@ -55,13 +55,9 @@ export function describeMap(scene: Scene, theme: Theme, withStreets: boolean): S
     ...pictureParts("layer", scene.layer),
     ...pictureParts("overlay", scene.overlay, scene.opacity),
     ...pictureParts("mask", scene.mask),
-    marks("depth"),
-    marks("breaks"),
+    ...SEA_SHAPES.map(marks),
     ...landParts(theme, withStreets),
-    marks("area"),
-    marks("points"),
-    marks("boat"),
-    marks("selection"),
+    ...MARK_SHAPES.map(marks),
   ];
 }
 

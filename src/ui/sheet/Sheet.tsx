@@ -4,12 +4,12 @@ import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from "reac
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Divider } from "../Section";
 import { GUTTER } from "../styles";
-import { resizeSheet } from "./layout";
+import { resizeSheet, type SheetSize } from "./layout";
 import { TitleBar, type TitleBarProps } from "./TitleBar";
 
 type Props = TitleBarProps & {
   /** The height at which it opens. */
-  size?: "half" | "full";
+  size?: Exclude<SheetSize, "closed">;
   /** Off for content that scrolls itself, such as a SheetList. */
   scroll?: boolean;
   /** Buttons pinned below the content, and above the keyboard. */

@@ -32,10 +32,12 @@ function useSheetDrag(): ReturnType<typeof Gesture.Pan> {
     )
     .onEnd(({ translationY, velocityY }) => {
       const thrownTo = heights[size] - translationY - velocityY * FLING_SECONDS;
-      const next = thrownTo > (heights.half + heights.full) / 2 ? "full" : "half";
+      const [next] = (["low", "half", "full"] as const)
+        .slice()
+        .sort((a, b) => Math.abs(heights[a] - thrownTo) - Math.abs(heights[b] - thrownTo));
       height?.set(withTiming(heights[next], SETTLE));
       resizeSheet(next);
-      if (thrownTo < heights.half / 2) closeSheets();
+      if (thrownTo < heights.low / 2) closeSheets();
     });
 }
 

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { proxy } from "valtio/vanilla";
 import { useStore } from "@/platform/stores";
 
-export type SheetSize = "closed" | "half" | "full";
+export type SheetSize = "closed" | "low" | "half" | "full";
 
 const sheet = proxy<{ size: SheetSize }>({ size: "closed" });
 
@@ -14,6 +14,9 @@ export function resizeSheet(size: SheetSize): void {
 const SIDE_PANEL_FROM = 700;
 const SIDE_PANEL_WIDTH = 380;
 const GAP_ABOVE = 12;
+const LOW_SHARE = 0.3;
+/** A title and one row of values. */
+const LEAST_LOW = 196;
 
 export type SheetLayout = {
   size: SheetSize;
@@ -27,11 +30,21 @@ export type SheetLayout = {
 export function useSheetLayout(): SheetLayout {
   const { size } = useStore(sheet);
   const { width, height } = useWindowDimensions();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   if (width >= SIDE_PANEL_FROM) {
     const covers = { left: size === "closed" ? 0 : SIDE_PANEL_WIDTH, bottom: 0 };
-    return { size, beside: true, heights: { closed: 0, half: height, full: height }, covers };
+    return {
+      size,
+      beside: true,
+      heights: { closed: 0, low: height, half: height, full: height },
+      covers,
+    };
   }
-  const heights = { closed: 0, half: Math.round(height / 2), full: height - top - GAP_ABOVE };
+  const heights = {
+    closed: 0,
+    low: Math.max(LEAST_LOW, Math.round(height * LOW_SHARE)) + bottom,
+    half: Math.round(height / 2),
+    full: height - top - GAP_ABOVE,
+  };
   return { size, beside: false, heights, covers: { left: 0, bottom: heights[size] } };
 }
