@@ -29,6 +29,10 @@ export function stopSteering(): void {
   steering.target = null;
 }
 
+export function isFollowing(): boolean {
+  return steering.following;
+}
+
 export function setFollowing(following: boolean): void {
   steering.following = following;
 }
