@@ -1,4 +1,4 @@
-import { SearchMoonPhase } from "astronomy-engine";
+import { MoonPhase, SearchMoonPhase } from "astronomy-engine";
 import { DAY_MS, type CalendarDate } from "@/ocean/calendar";
 import { dateIn, midnightIn, type Zone } from "@/preferences/zones";
 
@@ -51,4 +51,14 @@ export function comingMoons(zone: Zone, date: CalendarDate): ComingMoon[] {
     date: dateIn(zone, SearchMoonPhase(degreesFromSun, start, SEARCH_DAYS)!.date.getTime()),
   });
   return [next("new", 0), next("full", 180)].sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+/** The sea answers the moon this much later. */
+const TIDE_AGE_MS = 1.5 * DAY_MS;
+const TIDE_RANGES = ["springs", "shrinking", "neaps", "growing"] as const;
+
+/** Springs follow the new and the full moon, and neaps the quarters. Each lasts about four days. */
+export function tideRangeOn(zone: Zone, date: CalendarDate): (typeof TIDE_RANGES)[number] {
+  const degreesFromSun = MoonPhase(new Date(midnightIn(zone, date) + DAY_MS / 2 - TIDE_AGE_MS));
+  return TIDE_RANGES[Math.round(degreesFromSun / 45) % TIDE_RANGES.length];
 }

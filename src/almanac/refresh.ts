@@ -1,8 +1,10 @@
 import { ApiError, getJson, tryGetJson } from "@/api/client";
 import { stationsReply, tidesReply } from "@/api/replies";
+import { getHomePort } from "@/boat/homePort";
 import { DAY_MS, shiftDate } from "@/ocean/calendar";
 import { defineTable, save } from "@/platform/repository/tables";
 import { dateIn } from "@/preferences/zones";
+import { nearestStation } from "./homeTides";
 import { forecastTable, openedStations, stationTable } from "./storage";
 import { CURVE_DAYS, FORECAST_DAYS, holdsCurve } from "./tides";
 
@@ -61,5 +63,7 @@ async function topUpForecast(id: string): Promise<void> {
 /** Asks only for what is running out. Network trouble leaves the cache as it is. */
 export async function refreshTides(): Promise<void> {
   await joinOrStart(STATION_LIST, topUpStations);
-  await Promise.all(openedStations.ids.map((id) => joinOrStart(id, () => topUpForecast(id))));
+  const home = nearestStation(await stationTable.all(), getHomePort());
+  const wanted = [...openedStations.ids, ...(home ? [home.id] : [])];
+  await Promise.all(wanted.map((id) => joinOrStart(id, () => topUpForecast(id))));
 }

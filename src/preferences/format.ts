@@ -2,9 +2,9 @@ import i18next from "i18next";
 import { useTranslation } from "react-i18next";
 import { utcDate, type CalendarDate } from "@/ocean/calendar";
 import { languageOf } from "./language";
-import { usePreferences, type Preferences } from "./preferences";
+import { usePreferences } from "./preferences";
 import type { Language } from "./translations/define";
-import { unitsOf, type Quantity } from "./units";
+import { unitsOf, type Quantity, type UnitChoices } from "./units";
 
 /** `shown` is the number as rounded, in the user's unit. */
 type Measure = { shown: number; number: string; unit: string; text: string };
@@ -34,8 +34,8 @@ function once<T>(key: unknown[], build: () => T): T {
 
 const DAY: Intl.DateTimeFormatOptions = { day: "numeric", month: "short" };
 
-function createFormat(locale: string, system: Preferences["units"]): Format {
-  const units = unitsOf(system, i18next.getFixedT(locale));
+function createFormat(locale: string, choices: UnitChoices): Format {
+  const units = unitsOf(choices, i18next.getFixedT(locale));
 
   const number: Format["number"] = (value, digits = 0) => {
     const options = { minimumFractionDigits: digits, maximumFractionDigits: digits };
@@ -79,8 +79,8 @@ function createFormat(locale: string, system: Preferences["units"]): Format {
 /** Numbers, units and dates as this user reads them. */
 export function useFormat(): Format {
   const locale = useTranslation().i18n.language;
-  const { units } = usePreferences();
-  return once([locale, units], () => createFormat(locale, units));
+  const { units, depthUnit } = usePreferences();
+  return once([locale, units, depthUnit], () => createFormat(locale, { units, depthUnit }));
 }
 
 /** A typed number, with a decimal point or comma. NaN if it is none, or if "1,500" could be either. */

@@ -31,14 +31,30 @@ const unit = (symbol: string, digits: number, factor = 1, offset = 0): Unit => (
   offset,
 });
 
-export function unitsOf(system: Preferences["units"], t: TFunction): Record<Quantity, Unit> {
+export type UnitChoices = Pick<Preferences, "units" | "depthUnit">;
+
+export function depthUnitOf({
+  units,
+  depthUnit,
+}: UnitChoices): Exclude<Preferences["depthUnit"], "auto"> {
+  if (depthUnit !== "auto") return depthUnit;
+  return units === "metric" ? "metres" : "fathoms";
+}
+
+export function unitsOf(choices: UnitChoices, t: TFunction): Record<Quantity, Unit> {
+  const depths = {
+    metres: unit("m", 0),
+    fathoms: unit(t("common.fathoms"), 0, 1 / METRES_PER_FATHOM),
+    feet: unit(t("common.feet"), 0, 1 / METRES_PER_FOOT),
+  };
   const nauticalMiles = unit(t("common.nauticalMiles"), 1, 1 / KM_PER_NAUTICAL_MILE);
   const shared = {
+    bathy: depths[depthUnitOf(choices)],
     wind: unit(t("common.knots"), 0, KNOTS_PER_METRE_A_SECOND),
     chl: { ...unit("mg/m³", 2), finerBelow: 0.0995 },
     seaDistance: nauticalMiles,
   };
-  if (system === "metric") {
+  if (choices.units === "metric") {
     return {
       ...shared,
       sst: unit("°C", 1),
@@ -46,7 +62,7 @@ export function unitsOf(system: Preferences["units"], t: TFunction): Record<Quan
       currents: unit("m/s", 2),
       sla: unit("m", 2),
       thermocline: unit("m", 0),
-      bathy: unit("m", 0),
+
       waves: unit("m", 1),
       tideHeight: unit("m", 2),
       fishLength: unit("cm", 0),
@@ -60,7 +76,7 @@ export function unitsOf(system: Preferences["units"], t: TFunction): Record<Quan
     currents: unit(t("common.knots"), 1, KNOTS_PER_METRE_A_SECOND),
     sla: unit(t("common.inches"), 1, 100 / CM_PER_INCH),
     thermocline: unit(t("common.feet"), 0, 1 / METRES_PER_FOOT),
-    bathy: unit(t("common.fathoms"), 0, 1 / METRES_PER_FATHOM),
+
     waves: unit(t("common.feet"), 0, 1 / METRES_PER_FOOT),
     tideHeight: unit(t("common.feet"), 1, 1 / METRES_PER_FOOT),
     fishLength: unit(t("common.inches"), 1, 1 / CM_PER_INCH),

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { moonOn } from "@/almanac/moon";
+import { MoonDisc } from "@/almanac/MoonDisc";
 import { datesFrom, FORECAST_DAYS } from "@/almanac/tides";
 import type { CalendarDate } from "@/ocean/calendar";
 import { useFormat } from "@/preferences/format";
@@ -9,7 +10,6 @@ import type { Zone } from "@/preferences/zones";
 import { GUTTER, RADIUS, themedStyles } from "@/ui/styles";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
-import { MoonDisc } from "./MoonDisc";
 
 type Props = {
   zone: Zone;

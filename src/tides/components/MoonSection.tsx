@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { comingMoons, moonOn } from "@/almanac/moon";
+import { MoonDisc } from "@/almanac/MoonDisc";
 import type { CalendarDate } from "@/ocean/calendar";
 import { useFormat } from "@/preferences/format";
 import type { Zone } from "@/preferences/zones";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Tile, Tiles } from "@/ui/Tile";
-import { MoonDisc } from "./MoonDisc";
 
 export function MoonSection({ zone, date }: { zone: Zone; date: CalendarDate }): ReactNode {
   const { t } = useTranslation();

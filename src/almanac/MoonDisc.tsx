@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import Svg, { Circle, Path } from "react-native-svg";
-import type { Moon } from "@/almanac/moon";
 import { useColours } from "@/preferences/theme";
+import type { Moon } from "./moon";
 
 // The lit side is the lighter one in either theme.
 const LIT = "#FBE9A7";

@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useHomePort } from "@/boat/homePort";
+import { useNow } from "@/platform/clock";
+import { NextTides, SunAndMoon } from "@/today/components/PortAlmanac";
+import { PortWeather } from "@/today/components/PortWeather";
+import { Button } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
+import { Sheet } from "@/ui/sheet/Sheet";
+
+export default function TodayRoute(): ReactNode {
+  const { t } = useTranslation();
+  const port = useHomePort();
+  const now = useNow();
+  return (
+    <Sheet title={t("today.title")} subtitle={port?.name}>
+      {port ? (
+        <>
+          <PortWeather port={port} />
+          <NextTides now={now} />
+          <SunAndMoon port={port} now={now} />
+        </>
+      ) : (
+        <EmptyState
+          icon="boat-outline"
+          text={t("today.noPort")}
+          action={{ label: t("today.choosePort"), onPress: () => router.push("/home") }}
+        />
+      )}
+      <Button
+        kind="secondary"
+        icon="moon"
+        label={t("tides.title")}
+        onPress={() => router.push("/tide")}
+      />
+    </Sheet>
+  );
+}
