@@ -1,9 +1,8 @@
 import cookie from "@fastify/cookie";
 import formBody from "@fastify/formbody";
-import type { Database } from "better-sqlite3";
 import type { FastifyPluginAsync } from "fastify";
 import type { Publisher } from "@server/content/publisher";
-import { guardPages } from "@server/http/routes";
+import { guardPages, type ServerOptions } from "@server/http/routes";
 import { EditorGate } from "./gate";
 import { pageRoutes } from "./pages/routes";
 import { scriptRoutes } from "./scriptRoutes";
@@ -14,10 +13,10 @@ const CONTENT_POLICY =
   "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; form-action 'self'; " +
   "base-uri 'none'; frame-ancestors 'none'";
 
-type AdminOptions = { publisher: Publisher; secret: string; database: Database };
+type AdminOptions = { publisher: Publisher; secret: string; server: ServerOptions };
 
 export const adminRoutes: FastifyPluginAsync<AdminOptions> = async (app, options) => {
-  const { publisher, secret, database } = options;
+  const { publisher, secret, server } = options;
   await guardPages(app);
   await app.register(cookie);
   await app.register(formBody);
@@ -26,7 +25,7 @@ export const adminRoutes: FastifyPluginAsync<AdminOptions> = async (app, options
     reply.headers({ "content-security-policy": CONTENT_POLICY, "cache-control": "no-store" });
   });
 
-  const gate = new EditorGate(app, secret, new EditorSessions(database, secret));
+  const gate = new EditorGate(app, secret, new EditorSessions(server.data.database, secret));
   await app.register(scriptRoutes, { publisher, gate });
-  await app.register(pageRoutes, { publisher, gate });
+  await app.register(pageRoutes, { publisher, gate, server });
 };

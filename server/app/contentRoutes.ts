@@ -10,7 +10,8 @@ import { SocketPush } from "@server/push/socketPush";
 
 const MAX_PUSH_CLIENTS = 10_000;
 
-export const contentRoutes: Routes = async (app, { data, env }) => {
+export const contentRoutes: Routes = async (app, server) => {
+  const { data, env } = server;
   const store = new ContentStore(data.database);
   const push = new SocketPush(MAX_PUSH_CLIENTS);
   const publisher = new Publisher(store, push);
@@ -19,5 +20,5 @@ export const contentRoutes: Routes = async (app, { data, env }) => {
 
   await app.register(syncRoutes, { store });
   await app.register(pushRoutes, { push });
-  await app.register(adminRoutes, { prefix: "/admin", publisher, secret, database: data.database });
+  await app.register(adminRoutes, { prefix: "/admin", publisher, secret, server });
 };

@@ -53,6 +53,22 @@ export class ContentStore {
     return this.database.prepare<[], string>(latest).pluck().get() ?? "";
   }
 
+  /** The cursors that `/alerts` and `/content` end on now. Each moves only with its own records. */
+  latestCursors(): { alerts: string; content: string } {
+    const latest = this.database
+      .prepare<[Kind, Kind], string>(
+        `SELECT cursor FROM contentRevisions WHERE revision IN (1,
+           (SELECT max(revision) FROM contentRecords WHERE kind = ?),
+           (SELECT max(revision) FROM contentRecords WHERE kind = ?))
+         ORDER BY revision DESC`,
+      )
+      .pluck();
+    return {
+      alerts: latest.get("alerts", "alerts") ?? "",
+      content: latest.get("species", "regulations") ?? "",
+    };
+  }
+
   /** Zero, which comes before everything, for a cursor that this database did not issue. */
   revisionAt(cursor = ""): number {
     const issued = "SELECT revision FROM contentRevisions WHERE cursor = ?";

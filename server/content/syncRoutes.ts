@@ -41,7 +41,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async 
           species: species.changed,
           regulations: regulations.changed,
           deleted: { species: species.deleted, regulations: regulations.deleted },
-          cursor: store.latestCursor(),
+          cursor: store.latestCursors().content,
         };
       }),
   );
@@ -62,7 +62,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async 
         return {
           alerts: changed,
           deleted,
-          cursor: stoppedAt ?? store.latestCursor(),
+          cursor: stoppedAt ?? store.latestCursors().alerts,
           more: stoppedAt !== undefined,
           serverTime: new Date().toISOString(),
         };

@@ -7,6 +7,8 @@ import { SPANISH } from "../words/es";
 
 export const LANGUAGE_COOKIE = "editor-language";
 
+export const TABS = [...KINDS, "status"] as const;
+
 const templates = new Eta({ views: packagePath("assets/admin"), cache: true });
 
 export function wordsFor({ cookies, headers }: FastifyRequest): Words {
@@ -16,7 +18,7 @@ export function wordsFor({ cookies, headers }: FastifyRequest): Words {
 
 export function renderPage(reply: FastifyReply, template: string, data: object): FastifyReply {
   const { request } = reply;
-  const frame = { words: wordsFor(request), kinds: KINDS, formToken: request.formToken };
+  const frame = { words: wordsFor(request), tabs: TABS, formToken: request.formToken };
   return reply
     .type("text/html; charset=utf-8")
     .send(templates.render(template, { ...frame, ...data }));

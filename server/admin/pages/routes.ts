@@ -2,18 +2,19 @@ import fastifyStatic from "@fastify/static";
 import type { FastifyPluginAsync } from "fastify";
 import type { Publisher } from "@server/content/publisher";
 import { KINDS } from "@server/content/store";
+import type { ServerOptions } from "@server/http/routes";
 import { packagePath } from "@server/paths";
 import type { EditorGate } from "../gate";
 import { addEditingPages } from "./editing";
 import { addListPage } from "./list";
 import { showRefusal } from "./refusal";
 import { addRemovalPages } from "./removal";
-import { LANGUAGE_COOKIE, renderPage } from "./render";
+import { LANGUAGE_COOKIE, renderPage, TABS } from "./render";
 
 const HOME = "/admin/alerts";
 const YEAR_S = 365 * 24 * 3600;
 
-type Options = { publisher: Publisher; gate: EditorGate };
+type Options = { publisher: Publisher; gate: EditorGate; server: ServerOptions };
 
 export const pageRoutes: FastifyPluginAsync<Options> = async (app, { publisher, gate }) => {
   app.setErrorHandler(showRefusal);
@@ -42,7 +43,7 @@ export const pageRoutes: FastifyPluginAsync<Options> = async (app, { publisher, 
     async ({ params, query }, reply) =>
       reply
         .setCookie(LANGUAGE_COOKIE, params.language, { path: "/admin", maxAge: YEAR_S })
-        .redirect(`/admin/${KINDS.find((kind) => kind === query.from) ?? ""}`, 303),
+        .redirect(`/admin/${TABS.find((tab) => tab === query.from) ?? ""}`, 303),
   );
 
   await app.register(async (editorsOnly) => {

@@ -18,6 +18,7 @@ export const ENGLISH = {
   secret: "Editor's secret",
   secretHint: "Whoever runs this server has it.",
   kinds: {
+    status: { list: "Status" },
     alerts: {
       list: "Alerts",
       add: "New alert",

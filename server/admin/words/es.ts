@@ -18,6 +18,7 @@ export const SPANISH: Words = {
   secret: "Clave de edición",
   secretHint: "La tiene quien administra este servidor.",
   kinds: {
+    status: { list: "Estado" },
     alerts: {
       list: "Alertas",
       add: "Nueva alerta",

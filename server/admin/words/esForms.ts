@@ -78,6 +78,8 @@ export const SPANISH_FORMS: typeof ENGLISH_FORMS = {
     webAddress: "Escriba una dirección web completa, que empiece con https://",
     date: "Escriba una fecha que exista, como año-mes-día",
     dateTime: "Escriba una fecha y una hora, como 2027-05-01 06:00",
+    dayOfYear: "Indique un mes y un día que existan",
+    countryTwice: "Indique cada país una sola vez",
     endBeforeStart: "El fin debe ser posterior al inicio",
     aboveMaximum: "Es mayor que la talla máxima",
     unknownSpecies: "Una de estas especies no existe",

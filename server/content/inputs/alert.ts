@@ -1,20 +1,18 @@
 import { z } from "zod";
 import { ALERT_TYPES, type Alert } from "@/ocean/api/alerts";
 import { contentLanguageSchema, type Draft } from "@/ocean/api/records";
-import { circleInput, outlineCircle } from "./circle";
+import { areaInput, withCircleOutline } from "./circle";
 import { optionalText, requiredText, TEXT_LIMITS, whenValid } from "./fields";
-import { areaGeoJsonInput } from "./geoJson";
 import { PROBLEMS } from "./problems";
 
 const instant = z.iso.datetime({ offset: true, error: PROBLEMS.dateTime });
 
-export const alertInput: z.ZodType<Draft<Alert>> = z
-  .object({
+export const alertInput: z.ZodType<Draft<Alert>> = areaInput
+  .safeExtend({
     type: z.enum(ALERT_TYPES),
     title: requiredText(TEXT_LIMITS.title),
     body: requiredText(TEXT_LIMITS.body),
-    areaGeoJson: areaGeoJsonInput,
-    areaCircle: circleInput.nullable().default(null),
+    placeName: optionalText(TEXT_LIMITS.name),
     validFrom: instant,
     validTo: instant.nullable().default(null),
     translation: z
@@ -22,6 +20,7 @@ export const alertInput: z.ZodType<Draft<Alert>> = z
         language: contentLanguageSchema,
         title: optionalText(TEXT_LIMITS.title),
         body: optionalText(TEXT_LIMITS.body),
+        placeName: optionalText(TEXT_LIMITS.name),
       })
       .nullable()
       .default(null),
@@ -31,16 +30,4 @@ export const alertInput: z.ZodType<Draft<Alert>> = z
     error: PROBLEMS.endBeforeStart,
     when: whenValid("validFrom", "validTo"),
   })
-  // A published alert holds both a circle and its outline, and may be posted back as it is.
-  .refine(
-    ({ areaCircle, areaGeoJson }) =>
-      !areaCircle || !areaGeoJson || areaGeoJson === outlineCircle(areaCircle),
-    {
-      path: ["areaGeoJson"],
-      error: PROBLEMS.twoAreas,
-      when: whenValid("areaCircle", "areaGeoJson"),
-    },
-  )
-  .transform((alert) =>
-    alert.areaCircle ? { ...alert, areaGeoJson: outlineCircle(alert.areaCircle) } : alert,
-  );
+  .transform(withCircleOutline);

@@ -1,25 +1,42 @@
 import { computeDestinationPoint } from "geolib";
 import { z } from "zod";
-import { centreSchema } from "@/ocean/api/alerts";
+import { centreSchema } from "@/ocean/api/area";
 import { contains, REGION } from "@/ocean/region";
-import { writeArea } from "./geoJson";
+import { whenValid } from "./fields";
+import { areaGeoJsonInput, writeArea } from "./geoJson";
 import { PROBLEMS } from "./problems";
 
 const CORNERS = 48;
 
-export const circleInput = z.object({
-  centre: centreSchema.superRefine(({ lat, lon }, context) => {
-    if (contains(REGION, { lat, lon })) return;
-    const swapped = contains(REGION, { lat: lon, lon: lat });
-    context.addIssue(swapped ? PROBLEMS.swappedCentre : PROBLEMS.outsideRegion);
-  }),
-  radiusKm: z.number().min(0.1).max(1_000),
+const centreInput = centreSchema.superRefine(({ lat, lon }, context) => {
+  if (contains(REGION, { lat, lon })) return;
+  const swapped = contains(REGION, { lat: lon, lon: lat });
+  context.addIssue(swapped ? PROBLEMS.swappedCentre : PROBLEMS.outsideRegion);
 });
 
-export function outlineCircle({ centre, radiusKm }: z.infer<typeof circleInput>): string {
+const circleInput = z.object({ centre: centreInput, radiusKm: z.number().min(0.1).max(1_000) });
+
+function outlineCircle({ centre, radiusKm }: z.infer<typeof circleInput>): string {
   const ring = Array.from({ length: CORNERS }, (_, corner) => {
     const point = computeDestinationPoint(centre, radiusKm * 1000, (360 * corner) / CORNERS);
     return [point.longitude, point.latitude];
   });
   return writeArea([[ring]]);
+}
+
+export const areaInput = z
+  .object({ areaGeoJson: areaGeoJsonInput, areaCircle: circleInput.nullable().default(null) })
+  // A published record holds both a circle and its outline, and may be posted back as it is.
+  .refine(
+    ({ areaCircle, areaGeoJson }) =>
+      !areaCircle || !areaGeoJson || areaGeoJson === outlineCircle(areaCircle),
+    {
+      path: ["areaGeoJson"],
+      error: PROBLEMS.twoAreas,
+      when: whenValid("areaCircle", "areaGeoJson"),
+    },
+  );
+
+export function withCircleOutline<T extends z.output<typeof areaInput>>(record: T): T {
+  return record.areaCircle ? { ...record, areaGeoJson: outlineCircle(record.areaCircle) } : record;
 }

@@ -6,6 +6,8 @@ export const PROBLEMS = {
   webAddress: "Give a full web address, starting with https://",
   date: "Give a date that exists, as year-month-day",
   dateTime: "Give a date and a time with its zone, such as 2027-05-01T06:00:00-06:00",
+  dayOfYear: "Give a month and a day that exist, such as 03-01 for 1 March",
+  countryTwice: "Give each country once",
   endBeforeStart: "The end must come after the start",
   aboveMaximum: "This is above the maximum size",
   unknownSpecies: "One of these species does not exist",

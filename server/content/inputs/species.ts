@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { BODY_SHAPES, type Species } from "@/ocean/api/content";
+import { BODY_SHAPES, COUNTRIES, DRAWINGS, type Species } from "@/ocean/api/content";
 import { contentLanguageSchema, type Draft } from "@/ocean/api/records";
 import {
   optionalText,
@@ -14,6 +14,23 @@ import { PROBLEMS } from "./problems";
 const lengthCm = z.int().min(1).max(2_000).nullable().default(null);
 const months = recordedList(z.int().min(1).max(12), 12);
 const methods = recordedList(requiredText(TEXT_LIMITS.name), 20);
+
+const legalCm = z.number().min(0.1).max(2_000);
+const legalSize = z
+  .object({
+    country: z.enum(COUNTRIES),
+    minCm: legalCm,
+    maxCm: legalCm.nullable().default(null),
+    tail: z.boolean().default(false),
+  })
+  .refine(({ minCm, maxCm }) => minCm <= (maxCm ?? Infinity), {
+    path: ["minCm"],
+    error: PROBLEMS.aboveMaximum,
+  });
+const legalSizes = recordedList(legalSize, COUNTRIES.length).refine(
+  (sizes) => !sizes || new Set(sizes.map(({ country }) => country)).size === sizes.length,
+  PROBLEMS.countryTwice,
+);
 
 const optionalTexts = {
   spawnPlace: optionalText(TEXT_LIMITS.title),
@@ -30,10 +47,12 @@ export const speciesInput: z.ZodType<Draft<Species>> = z
     typicalCm: lengthCm,
     maxCm: lengthCm,
     minLegalCm: lengthCm,
+    legalSizes,
     spawnMonths: months,
     peakSpawnMonths: months,
     ...optionalTexts,
     bodyShape: z.enum(BODY_SHAPES).default("snapper"),
+    drawing: z.enum(DRAWINGS).nullable().default(null),
     imageUrl: optionalWebAddress,
     source: optionalText(TEXT_LIMITS.source),
     sourceUrl: optionalWebAddress,

@@ -1,20 +1,27 @@
 import { z } from "zod";
+import { DAY_MS } from "../calendar";
+import { areaSchema } from "./area";
 import { contentLanguageSchema, recordSchema, syncQuerySchema, syncReplySchema } from "./records";
 
 export const ALERT_TYPES = ["weather", "red_tide", "ban", "tournament", "other"] as const;
 
-const alertTextSchema = z.object({ title: z.string(), body: z.string() });
+const alertTextSchema = z.object({
+  title: z.string(),
+  body: z.string(),
+  placeName: z.string().optional().describe("The name of its area"),
+});
 
-export const centreSchema = z.object({ lat: z.number(), lon: z.number() });
+/** For this long after its end an alert is still sent to phones, and kept by them. */
+export const ENDED_ALERT_KEPT_MS = 30 * DAY_MS;
 
 export const alertSchema = recordSchema.extend({
   ...alertTextSchema.shape,
   type: z.enum(ALERT_TYPES),
-  areaGeoJson: z.string().nullable().describe("A Polygon or MultiPolygon geometry"),
-  areaCircle: z.object({ centre: centreSchema, radiusKm: z.number() }).nullable(),
+  ...areaSchema.shape,
   validFrom: z.iso.datetime({ offset: true }),
   validTo: z.iso.datetime({ offset: true }).nullable(),
   sentAt: z.iso.datetime(),
+  notifiedAt: z.iso.datetime().optional().describe("When an edit last asked to notify again"),
   translation: alertTextSchema.extend({ language: contentLanguageSchema }).nullable(),
 });
 
@@ -25,7 +32,7 @@ export const alertsQuerySchema = syncQuerySchema.extend({
 export const alertsReplySchema = syncReplySchema.extend({
   alerts: z.array(alertSchema),
   deleted: z.array(z.string()),
-  more: z.boolean().describe("`limit` cut the reply short: call again with this cursor"),
+  more: z.boolean().describe("The reply was cut short: call again with this cursor"),
   serverTime: z.iso.datetime(),
 });
 
@@ -33,7 +40,11 @@ export const alertsReplySchema = syncReplySchema.extend({
 export const pushMessageSchema = z.discriminatedUnion("event", [
   z.object({ event: z.literal("registered"), token: z.string() }),
   z.object({ event: z.literal("alert"), alert: alertSchema }),
-  z.object({ event: z.literal("revised") }),
+  z.object({
+    event: z.literal("revised"),
+    alert: alertSchema.optional().describe("The alert as it now stands"),
+    withdrawnId: z.string().optional(),
+  }),
 ]);
 
 export type AlertType = (typeof ALERT_TYPES)[number];

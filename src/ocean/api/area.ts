@@ -1,7 +1,16 @@
 import type { MultiPolygon, Polygon, Position } from "geojson";
+import { z } from "zod";
 import type { Bounds } from "../region";
 
 export type Area = Polygon | MultiPolygon;
+
+export const centreSchema = z.object({ lat: z.number(), lon: z.number() });
+
+/** A circle comes with its outline, so a reader needs only `areaGeoJson`. */
+export const areaSchema = z.object({
+  areaGeoJson: z.string().nullable().describe("A Polygon or MultiPolygon geometry"),
+  areaCircle: z.object({ centre: centreSchema, radiusKm: z.number() }).nullable(),
+});
 
 export function boundsOfPositions(positions: Position[]): Bounds {
   const lons = positions.map(([lon]) => lon);
@@ -14,7 +23,7 @@ export function boundsOfPositions(positions: Position[]): Bounds {
   };
 }
 
-/** Opens a published alert's `areaGeoJson`. */
+/** Opens a published record's `areaGeoJson`. */
 export function openArea(areaGeoJson: string): { geometry: Area; bounds: Bounds } {
   const geometry: Area = JSON.parse(areaGeoJson);
   const rings = geometry.type === "Polygon" ? geometry.coordinates : geometry.coordinates.flat();
