@@ -1,9 +1,9 @@
+import { alertsTable, headlineChanges, readHeadlines } from "@/content/alerts";
 import { mirrorChanges } from "@/content/tables";
 import { hasEnded, type Alert, type AlertsReply } from "@/ocean/api/alerts";
 import { createMutex } from "@/platform/mutex";
 import { save } from "@/platform/repository/tables";
-import { headlineChanges, readHeadlines } from "./headlines";
-import { alertsTable, inboxStateTable, readInboxState } from "./tables";
+import { inboxStateTable, readInboxState } from "./tables";
 
 export type News = { arrived: Alert[]; withdrawnIds: string[] };
 

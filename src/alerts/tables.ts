@@ -1,8 +1,4 @@
-import type { Alert } from "@/ocean/api/alerts";
 import { defineTable } from "@/platform/repository/tables";
-
-/** Exactly what the server published. */
-export const alertsTable = defineTable<Alert>("alerts");
 
 /** What only this phone knows. It is one small row, so the bell never has to read the alerts. */
 export type InboxState = {

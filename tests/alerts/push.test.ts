@@ -1,6 +1,6 @@
 import { listenForAlerts } from "@/alerts/listen";
 import { keepRegistered } from "@/alerts/registration";
-import { alertsTable } from "@/alerts/tables";
+import { alertsTable } from "@/content/alerts";
 import { onConnectionChange } from "@/platform/network";
 import { openSheet } from "@/ui/sheet/navigation";
 import { answerWith, installInbox, notifiedTitles, publishedAlert } from "@tests/support/inbox";

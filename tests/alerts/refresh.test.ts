@@ -1,7 +1,8 @@
 import { markRead } from "@/alerts/inbox";
 import { setTypeEnabled } from "@/alerts/mutedTypes";
 import { receivePushed, refreshAlerts } from "@/alerts/refresh";
-import { alertsTable, readInboxState } from "@/alerts/tables";
+import { readInboxState } from "@/alerts/tables";
+import { alertsTable } from "@/content/alerts";
 import { DAY_MS, HOUR_MS } from "@/ocean/calendar";
 import { setPreferences } from "@/preferences/preferences";
 import { answerWith, installInbox, notifiedTitles, publishedAlert } from "@tests/support/inbox";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RoundButton } from "@/ui/RoundButton";
+import { MapButton } from "@/ui/MapButton";
 import { openSheet } from "@/ui/sheet/navigation";
 import { useInboxState } from "../hooks/useInboxState";
 
@@ -8,9 +8,10 @@ export function AlertBell(): ReactNode {
   const { t } = useTranslation();
   const unread = useInboxState().unreadIds.length;
   return (
-    <RoundButton
+    <MapButton
       icon={unread > 0 ? "notifications" : "notifications-outline"}
       label={unread > 0 ? t("alerts.bell", { unread }) : t("alerts.title")}
+      word={t("alerts.title")}
       count={unread}
       onPress={() => openSheet("/inbox")}
     />

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useTimeWords } from "@/content/useTimeWords";
 import { hasEnded, type Alert } from "@/ocean/api/alerts";
 import { inLanguage } from "@/ocean/api/records";
 import { useNow } from "@/platform/clock";
@@ -9,14 +10,12 @@ import { Badge } from "@/ui/Badge";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/sheet/Sheet";
 import { Text } from "@/ui/Text";
-import { useAlertTime } from "../hooks/useAlertTime";
 import { markRead } from "../inbox";
-import { AreaButtons } from "./AreaButtons";
 
-export function AlertDetail({ alert }: { alert: Alert }): ReactNode {
+export function AlertDetail({ alert, footer }: { alert: Alert; footer: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const spellTime = useAlertTime(now);
+  const spellTime = useTimeWords(now).time;
   const { title, body } = inLanguage(alert, useFormat().language);
   const ended = hasEnded(alert, now);
   const colour = ended ? "textMuted" : "text";
@@ -27,9 +26,7 @@ export function AlertDetail({ alert }: { alert: Alert }): ReactNode {
     <Sheet
       title={t(`alerts.types.${alert.type}`)}
       subtitle={t("alerts.sent", { time: spellTime(alert.sentAt) })}
-      footer={
-        alert.areaGeoJson && <AreaButtons alertId={alert.id} areaGeoJson={alert.areaGeoJson} />
-      }
+      footer={footer}
     >
       {ended && <Badge label={t("alerts.ended")} />}
       <Text role="heading" aria-level={2} variant="title" colour={colour}>

@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { HEADLINES_ID, headlinesTable } from "@/content/alerts";
 import { useNow } from "@/platform/clock";
 import { useRow } from "@/platform/repository/hooks";
 import { EmptyState } from "@/ui/EmptyState";
 import { Pending } from "@/ui/Pending";
 import { SheetList } from "@/ui/sheet/Sheet";
-import { HEADLINES_ID, headlinesTable } from "../headlines";
 import { useInboxState } from "../hooks/useInboxState";
 import { useManualCheck } from "../hooks/useManualCheck";
 import { AlertRow } from "./AlertRow";

@@ -1,22 +1,22 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { Headline } from "@/content/alerts";
+import { ALERT_LOOKS } from "@/content/notices";
+import { useTimeWords } from "@/content/useTimeWords";
 import { hasEnded } from "@/ocean/api/alerts";
 import { inLanguage } from "@/ocean/api/records";
 import { useFormat } from "@/preferences/format";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import type { Headline } from "../headlines";
-import { useAlertTime } from "../hooks/useAlertTime";
-import { TYPE_LOOKS } from "../typeLooks";
 
 type Props = { alert: Headline; unread: boolean; now: number };
 
 export const AlertRow = memo(function AlertRow({ alert, unread, now }: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const spellTime = useAlertTime(now);
-  const { icon, tone } = TYPE_LOOKS[alert.type];
+  const spellTime = useTimeWords(now).time;
+  const { icon, tone } = ALERT_LOOKS[alert.type];
   const ended = hasEnded(alert, now);
   return (
     <Row

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useOffline } from "@/api/offline";
+import { useTimeWords } from "@/content/useTimeWords";
 import { log } from "@/platform/logger";
 import { Badge } from "@/ui/Badge";
 import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
-import { useAlertTime } from "../hooks/useAlertTime";
 import type { ManualCheck } from "../hooks/useManualCheck";
 import { markRead } from "../inbox";
 import type { InboxState } from "../tables";
@@ -16,7 +16,7 @@ type Props = { state: InboxState; check: ManualCheck; now: number };
 
 export function InboxToolbar({ state, check, now }: Props): ReactNode {
   const { t } = useTranslation();
-  const spellTime = useAlertTime(now);
+  const spellTime = useTimeWords(now).time;
   const offline = useOffline();
   const { checkedAt, unreadIds } = state;
   const lastCheck = checkedAt

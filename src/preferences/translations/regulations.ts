@@ -12,6 +12,11 @@ export const regulations = defineStrings(
     countries: COUNTRY_NAMES.en,
     effectiveFrom: "Effective date",
     relatedSpecies: "Related species",
+    near: "Near {{name}}; boundary not drawn",
+    notInForce: "{{name}} (not in force today)",
+    closedArea: "Closed area",
+    more: "{{total}} more",
+    onlyOutlines: "Only areas with an outline are shown",
   },
   {
     title: "Normativa",
@@ -24,5 +29,10 @@ export const regulations = defineStrings(
     countries: COUNTRY_NAMES.es,
     effectiveFrom: "Vigente desde",
     relatedSpecies: "Especies relacionadas",
+    near: "Cerca de: {{name}}; límite sin trazar",
+    notInForce: "{{name}} (hoy no rige)",
+    closedArea: "Zona cerrada a la pesca",
+    more: "{{total}} más",
+    onlyOutlines: "Solo se ven las zonas con límite trazado",
   },
 );

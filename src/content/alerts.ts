@@ -3,9 +3,13 @@ import type { ContentLanguage } from "@/ocean/api/records";
 import { defineTable } from "@/platform/repository/tables";
 import type { Change } from "@/platform/repository/types";
 
-/** What the inbox lists of an alert. */
-export type Headline = Pick<Alert, "id" | "type" | "title" | "sentAt" | "validTo"> & {
-  translation: { language: ContentLanguage; title: string } | null;
+/** Exactly what the server published. */
+export const alertsTable = defineTable<Alert>("alerts");
+
+/** What lists need of an alert. */
+export type Headline = Omit<Alert, "body" | "areaGeoJson" | "areaCircle" | "translation"> & {
+  hasArea: boolean;
+  translation: { language: ContentLanguage; title: string; placeName?: string } | null;
 };
 
 export const HEADLINES_ID = "alert-headlines";
@@ -17,9 +21,16 @@ export async function readHeadlines(): Promise<Headline[]> {
   return (await headlinesTable.get(HEADLINES_ID))?.headlines ?? [];
 }
 
-function headlineOf({ id, type, title, sentAt, validTo, translation }: Alert): Headline {
-  const translated = translation && { language: translation.language, title: translation.title };
-  return { id, type, title, sentAt, validTo, translation: translated };
+function headlineOf({ body, areaGeoJson, areaCircle, translation, ...rest }: Alert): Headline {
+  return {
+    ...rest,
+    hasArea: areaGeoJson !== null,
+    translation: translation && {
+      language: translation.language,
+      title: translation.title,
+      placeName: translation.placeName,
+    },
+  };
 }
 
 /** Belongs in the same write as the alerts themselves. */

@@ -1,0 +1,162 @@
+import type { Href } from "expo-router";
+import { useEffect, useMemo } from "react";
+import { proxy, ref } from "valtio/vanilla";
+import type { AlertType } from "@/ocean/api/alerts";
+import type { RuleEffect } from "@/ocean/api/content";
+import { inLanguage, type ContentLanguage } from "@/ocean/api/records";
+import type { Position } from "@/ocean/region";
+import { useNow } from "@/platform/clock";
+import { log } from "@/platform/logger";
+import { createMutex } from "@/platform/mutex";
+import { watchTable } from "@/platform/repository/tables";
+import { useStore } from "@/platform/stores";
+import { useFormat } from "@/preferences/format";
+import type { IconName } from "@/ui/Icon";
+import type { Tone } from "@/ui/tones";
+import { alertsTable } from "./alerts";
+import { isCrossed, isInside } from "./outlines";
+import { phaseOf, readPublished, type Published } from "./published";
+import { regulationsTable } from "./tables";
+
+export type Look = { icon: IconName; tone: Tone };
+
+/** An alert or a rule, as the map, the probe and Today name it. */
+export type Notice = Published &
+  Look & {
+    title: string;
+    /** Blank if the editor gave its area no name. */
+    placeName: string;
+    href: Href;
+    /** The outline shows roughly where, and is no boundary. */
+    rough: boolean;
+  };
+
+export const ALERT_LOOKS: Record<AlertType, Look> = {
+  weather: { icon: "thunderstorm", tone: "warning" },
+  red_tide: { icon: "water", tone: "danger" },
+  ban: { icon: "ban", tone: "danger" },
+  tournament: { icon: "trophy", tone: "success" },
+  other: { icon: "megaphone", tone: "accent" },
+};
+
+export const RULE_LOOKS: Record<RuleEffect | "other", Look> = {
+  closed: ALERT_LOOKS.ban,
+  release: { icon: "return-down-back", tone: "warning" },
+  other: { icon: "document-text", tone: "warning" },
+};
+
+const GRAVEST_FIRST: Tone[] = ["danger", "warning", "accent", "success"];
+
+function noticeOf(published: Published, language: ContentLanguage): Notice {
+  const { id, alert, rule } = published;
+  const { title, placeName = "" } = inLanguage(alert ?? rule, language);
+  return {
+    ...published,
+    ...(alert ? ALERT_LOOKS[alert.type] : RULE_LOOKS[rule.effect ?? "other"]),
+    title,
+    placeName,
+    href: alert ? `/inbox/${id}` : `/regulations/${id}`,
+    rough: rule?.areaRough ?? false,
+  };
+}
+
+function byGravity(a: Notice, b: Notice): number {
+  return (
+    GRAVEST_FIRST.indexOf(a.tone) - GRAVEST_FIRST.indexOf(b.tone) ||
+    Number(a.rough) - Number(b.rough)
+  );
+}
+
+// One copy for every reader, so that a probe finds the outlines already open.
+const store = proxy({ published: ref<Published[]>([]), previewedId: null as string | null });
+const withLock = createMutex();
+let reloadWaits = false;
+let readers = 0;
+let watchers: (() => void)[] = [];
+
+function reload(): void {
+  if (reloadWaits) return;
+  reloadWaits = true;
+  withLock(async () => {
+    reloadWaits = false;
+    store.published = ref(await readPublished(store.published, store.previewedId));
+  }).catch((error) => log.error("Reading alerts and rules failed", error));
+}
+
+function addReader(): () => void {
+  if (readers++ === 0) {
+    watchers = [alertsTable, regulationsTable].map(({ name }) => watchTable(name, reload));
+    reload();
+  }
+  return () => {
+    if (--readers === 0) watchers.forEach((stop) => stop());
+  };
+}
+
+/** Every alert and rule in force now, gravest first. */
+export function useNotices(): Notice[] {
+  useEffect(addReader, []);
+  const { published } = useStore(store);
+  const { language } = useFormat();
+  const now = useNow();
+  // As text, so that a minute in which nothing starts or ends redraws nothing.
+  const inForce = useMemo(
+    () => published.map((one) => Number(phaseOf(one, now) === "inForce")).join(""),
+    [published, now],
+  );
+  return useMemo(
+    () =>
+      published
+        .filter((_, index) => inForce[index] === "1")
+        .map((one) => noticeOf(one, language))
+        .sort(byGravity),
+    [published, inForce, language],
+  );
+}
+
+/** Puts an area that is not in force on the map, or with null takes it off. */
+export function setPreviewed(id: string | null): void {
+  store.previewedId = id;
+  reload();
+}
+
+export function usePreviewed(): Notice | undefined {
+  const { published, previewedId } = useStore(store);
+  const { language } = useFormat();
+  const previewed = published.find(({ id }) => id === previewedId);
+  return useMemo(() => previewed && noticeOf(previewed, language), [previewed, language]);
+}
+
+/** Everything in force whose area holds the position. */
+export function useNoticesAt(position: Position | null): Notice[] {
+  const notices = useNotices();
+  const { lat = NaN, lon = NaN } = position ?? {};
+  return useMemo(
+    () => notices.filter(({ outline }) => outline && isInside(outline, { lat, lon })),
+    [notices, lat, lon],
+  );
+}
+
+const concernsCourse = ({ alert }: Notice): boolean => alert?.type !== "tournament";
+
+/** The areas that a boat is in and should be told of. A `rough` one means only that it is near. */
+export function useAreasAt(position: Position | null): Notice[] {
+  return useNoticesAt(position).filter(concernsCourse);
+}
+
+/** The areas that a boat would enter on the straight line to its target. */
+export function useAreasCrossed(from: Position | null, to: Position | null): Notice[] {
+  const notices = useNotices();
+  const { lat = NaN, lon = NaN } = from ?? {};
+  const { lat: toLat = NaN, lon: toLon = NaN } = to ?? {};
+  return useMemo(() => {
+    if (Number.isNaN(lat + toLat)) return [];
+    const start = { lat, lon };
+    const end = { lat: toLat, lon: toLon };
+    return notices
+      .filter(
+        ({ outline }) => outline && isCrossed(outline, start, end) && !isInside(outline, start),
+      )
+      .filter(concernsCourse);
+  }, [notices, lat, lon, toLat, toLon]);
+}
