@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { guardHistory } from "@/platform/history";
 import { confirm } from "./confirm";
 import { guardSheets } from "./sheet/navigation";
 
@@ -10,20 +11,30 @@ export function useDiscardGuard(unsaved: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const released = useRef(false);
-  const mayLeave = useCallback(async () => {
-    released.current ||= await confirm({
-      title: t("common.discardTitle"),
-      confirmLabel: t("common.discard"),
-      cancelLabel: t("common.keepEditing"),
-      destructive: true,
-    });
-    return released.current;
-  }, [t]);
+  const beforeLeaving = useCallback(
+    async (leave: () => void) => {
+      // Once released nothing is awaited: a dismissal put off would also close the next sheet.
+      released.current ||= await confirm({
+        title: t("common.discardTitle"),
+        confirmLabel: t("common.discard"),
+        cancelLabel: t("common.keepEditing"),
+        destructive: true,
+      });
+      if (released.current) leave();
+    },
+    [t],
+  );
 
-  useEffect(() => (unsaved ? guardSheets(mayLeave) : undefined), [unsaved, mayLeave]);
-  usePreventRemove(unsaved, async ({ data }) => {
-    if (await mayLeave()) navigation.dispatch(data.action);
-  });
+  usePreventRemove(unsaved, ({ data }) => beforeLeaving(() => navigation.dispatch(data.action)));
+  useEffect(() => {
+    if (!unsaved) return;
+    const stops = [
+      guardSheets(beforeLeaving),
+      guardHistory(() => !released.current, beforeLeaving),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [unsaved, beforeLeaving]);
+
   return () => {
     released.current = true;
   };

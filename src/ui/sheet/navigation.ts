@@ -1,12 +1,13 @@
 import { router, type Href } from "expo-router";
+import type { LeaveGuard } from "@/platform/history";
 
-/** Set while the open form holds unsaved text. It resolves with whether the form may be left. */
-let askToLeave: (() => Promise<boolean>) | null = null;
+/** Set while the open form holds unsaved text. */
+let beforeLeaving: LeaveGuard | null = null;
 
-export function guardSheets(ask: () => Promise<boolean>): () => void {
-  askToLeave = ask;
+export function guardSheets(guard: LeaveGuard): () => void {
+  beforeLeaving = guard;
   return () => {
-    if (askToLeave === ask) askToLeave = null;
+    if (beforeLeaving === guard) beforeLeaving = null;
   };
 }
 
@@ -20,6 +21,6 @@ export function openSheet(href: Href): void {
     if (router.canDismiss()) router.dismissAll();
     router.push(href);
   }
-  if (askToLeave) void askToLeave().then((leave) => leave && open());
+  if (beforeLeaving) beforeLeaving(open);
   else open();
 }
