@@ -1,25 +1,35 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
+import type { LayerId } from "@/ocean/api/layers";
 import type { Position } from "@/ocean/region";
+import type { Sample } from "@/ocean/sample";
 import { runInSlices } from "@/ocean/work";
 import { log } from "@/platform/logger";
 import { defineTable, save } from "@/platform/repository/tables";
+import { foldName } from "@/preferences/names";
 import { onNewWater } from "@/water/arrivals";
 import type { Water } from "@/water/water";
-import { forgetReadings, readingRows, readingTable } from "./readings";
+import { readingRows, readingsOf, readingTable } from "./readings";
+import { SYMBOL_IDS, type SymbolId } from "./symbols";
 
-const MAX_NAME_LENGTH = 40;
+export const MAX_NAME_LENGTH = 40;
 const MAX_NOTE_LENGTH = 500;
+/** Older Garmins keep only this much of a name. */
+const PLOTTER_NAME_LENGTH = 10;
 
-type Words = { name: string; note: string };
+type Details = { name: string; note: string; symbol?: SymbolId };
 
-export type PointDraft = Position & Words & { id: string };
+/** What one variable read at the moment of a mark. */
+export type MarkedValue = Sample & { layerId: LayerId; simulated: boolean };
+
+export type PointDraft = Position & Details & { id: string; water?: MarkedValue[] };
 
 export type SavedPoint = PointDraft & { createdAt: string; updatedAt: string };
 
 export const pointTable = defineTable<SavedPoint>("points");
 
-export function pointRules(t: TFunction): z.ZodType<Words, Words> {
+/** An imported note is kept whole, so `note` may stay as long as it was. */
+export function pointRules(t: TFunction, { note }: Details): z.ZodType<Details, Details> {
   const upTo = (max: number): z.ZodString =>
     z
       .string()
@@ -31,7 +41,8 @@ export function pointRules(t: TFunction): z.ZodType<Words, Words> {
       });
   return z.object({
     name: upTo(MAX_NAME_LENGTH).min(1, t("points.nameMissing")),
-    note: upTo(MAX_NOTE_LENGTH),
+    note: upTo(Math.max(MAX_NOTE_LENGTH, [...note].length)),
+    symbol: z.enum(SYMBOL_IDS).optional(),
   });
 }
 
@@ -40,8 +51,32 @@ export function savePoint(point: PointDraft | SavedPoint): Promise<void> {
   return save(pointTable.put([{ createdAt: now, ...point, updatedAt: now }]));
 }
 
-export function removePoint(id: string): Promise<void> {
-  return save(pointTable.remove([id]), forgetReadings(id));
+/** Resolves with a function that puts the points and their readings back. */
+export async function removePoints(points: SavedPoint[]): Promise<() => Promise<void>> {
+  const ids = points.map(({ id }) => id);
+  const readings = await readingsOf(ids);
+  await save(pointTable.remove(ids), readingTable.remove(readings.map(({ id }) => id)));
+  return () => save(pointTable.put(points), readingTable.put(readings));
+}
+
+/** What is left of a name after a stay in an old plotter. */
+export function plotterName(name: string): string {
+  return foldName(name.slice(0, PLOTTER_NAME_LENGTH).trim());
+}
+
+/** "Mark 7", "Mark 8" and so on, after the highest in use. No plotter cuts two to the same name. */
+export function* automaticNames(word: string, points: Details[]): Generator<string, never> {
+  const alike = points.map(({ name }) => name).filter((name) => name.startsWith(`${word} `));
+  const taken = new Set(alike.map(plotterName));
+  const numbers = 10 ** (PLOTTER_NAME_LENGTH - word.length - 1);
+  let number = alike.reduce(
+    (last, name) => Math.max(last, parseInt(name.slice(word.length)) || 0),
+    0,
+  );
+  for (;;) {
+    const name = `${word} ${(number = (number + 1) % numbers)}`;
+    if (!taken.has(plotterName(name)) || taken.size >= numbers) yield name;
+  }
 }
 
 /** Keeps the values at these points, unless a point is deleted while they are being read. */

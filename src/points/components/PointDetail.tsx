@@ -18,7 +18,7 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/sheet/Sheet";
 import { Text } from "@/ui/Text";
 import { useWriteAttempt } from "@/ui/useWriteAttempt";
-import { recordReadings, removePoint, type SavedPoint } from "../points";
+import { recordReadings, removePoints, type SavedPoint } from "../points";
 import { HistoryChart } from "./HistoryChart";
 import { RecordedReading } from "./RecordedReading";
 import { WithPoint } from "./WithPoint";
@@ -49,7 +49,12 @@ function PointSheet({ point }: { point: SavedPoint }): ReactNode {
 
   const edit = (): void => router.push({ pathname: "/points/edit", params: { id } });
   const remove = async (): Promise<void> => {
-    if (await attemptDelete(t("points.deleteTitle", { name }), () => removePoint(id)))
+    if (
+      await attemptDelete(
+        t("points.deleteTitle", { name }),
+        async () => void (await removePoints([point])),
+      )
+    )
       router.back();
   };
   return (

@@ -8,7 +8,7 @@ import { useFormat } from "@/preferences/format";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import type { SavedPoint } from "../points";
-import { useReading } from "../readings";
+import { useReading } from "../hooks/useReading";
 
 function Temperature({ point }: { point: SavedPoint }): ReactNode {
   const { t } = useTranslation();

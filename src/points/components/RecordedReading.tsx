@@ -6,7 +6,7 @@ import { useFormat } from "@/preferences/format";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import type { SavedPoint } from "../points";
-import { useReading } from "../readings";
+import { useReading } from "../hooks/useReading";
 
 /** The last value seen at a point, shown only while the water has none there. */
 export function RecordedReading({
