@@ -1,5 +1,4 @@
 import { gridKey, type GridKey } from "@/downloads/keys";
-import type { LayerId } from "@/ocean/api/layers";
 import { LAYERS } from "@/ocean/layers";
 import type { Reading } from "@/ocean/probe";
 import type { Position } from "@/ocean/region";

@@ -2,25 +2,27 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { writeDegrees } from "@/preferences/coordinates";
+import { writeMinutes } from "@/preferences/coordinates";
 import { FormField } from "@/ui/FormField";
 import { FormSheet } from "@/ui/FormSheet";
 import { pointRules, savePoint, type PointDraft } from "../points";
+import { symbolOf } from "../symbols";
+import { SymbolPicker } from "./Symbols";
 
 type Props = { title: string; point: PointDraft; onSaved: () => void };
 
 export function PointForm({ point, ...sheet }: Props): ReactNode {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: zodResolver(pointRules(t)),
-    defaultValues: { name: point.name, note: point.note },
+    resolver: zodResolver(pointRules(t, point)),
+    defaultValues: { name: point.name, note: point.note, symbol: symbolOf(point) },
   });
   return (
     <FormSheet
       {...sheet}
-      subtitle={writeDegrees(point)}
+      subtitle={writeMinutes(point, t)}
       form={form}
-      onSave={(words) => savePoint({ ...point, ...words })}
+      onSave={(details) => savePoint({ ...point, ...details })}
     >
       {(submit) => (
         <>
@@ -32,6 +34,7 @@ export function PointForm({ point, ...sheet }: Props): ReactNode {
             enterKeyHint="done"
             onSubmitEditing={submit}
           />
+          <SymbolPicker />
           <FormField name="note" label={t("points.note")} hint={t("points.noteHint")} multiline />
         </>
       )}
