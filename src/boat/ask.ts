@@ -37,7 +37,7 @@ function nextFix(): Promise<Fix | null> {
 
 /** One live fix, which may take a minute. Null once the user has been told why there is none. */
 export async function askForFix(): Promise<Fix | null> {
-  if (!liveFix() && !(await turnOnLocation())) return null;
+  if (!(await turnOnLocation())) return null;
   const fix = liveFix() ?? (await nextFix());
   if (fix) return fix;
   const again = await confirm({

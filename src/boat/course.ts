@@ -6,11 +6,26 @@ import type { Position } from "@/ocean/region";
 import { useFormat } from "@/preferences/format";
 import { usePreferences } from "@/preferences/preferences";
 
-export const MPS_PER_KNOT = KM_PER_NAUTICAL_MILE / 3.6;
+const MPS_PER_KNOT = KM_PER_NAUTICAL_MILE / 3.6;
 
 /** Three digits, as a bearing is spoken. */
 export function writeBearing(degrees: number): string {
   return `${String((Math.round(degrees) + 360) % 360).padStart(3, "0")}°`;
+}
+
+/** Hours and minutes, and never under a minute. Both languages write them so. */
+export function durationParts(seconds: number): { number: string; unit: string }[] {
+  const minutes = Math.max(1, Math.round(seconds / 60));
+  return [
+    { number: String(Math.floor(minutes / 60)), unit: "h" },
+    { number: String(minutes % 60), unit: "min" },
+  ].filter(({ number }) => number !== "0");
+}
+
+export function writeDuration(seconds: number): string {
+  return durationParts(seconds)
+    .map(({ number, unit }) => `${number} ${unit}`)
+    .join(" ");
 }
 
 // The model is too slow to run for each row of a list, and changes by 0.1° in a tenth of a degree.
@@ -30,6 +45,8 @@ type CourseWords = {
   course(from: Position, to: Position): string;
   /** "1 h 20 min", at the cruising speed unless another is given. */
   runTime(from: Position, to: Position, speedMps?: number): string;
+  /** The number alone, with a tenth at trolling speeds. */
+  knots(speedMps: number): string;
   cruiseMps: number;
 };
 
@@ -51,16 +68,13 @@ export function useCourseWords(): CourseWords {
   return {
     bearing,
     cruiseMps,
+    knots: (speedMps) => format.number(speedMps / MPS_PER_KNOT, speedMps < 5 ? 1 : 0),
     course: (from, to) =>
       t("trip.course", {
         distance: format.measure("seaDistance", getDistance(from, to) / 1000).text,
         bearing: bearing(getRhumbLineBearing(from, to), from).text,
       }),
-    runTime(from, to, speedMps = cruiseMps) {
-      const total = Math.max(1, Math.round(getDistance(from, to) / speedMps / 60));
-      const [hours, minutes] = [Math.floor(total / 60), total % 60];
-      return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(" ");
-    },
+    runTime: (from, to, speedMps = cruiseMps) => writeDuration(getDistance(from, to) / speedMps),
   };
 }
 

@@ -36,6 +36,13 @@ export type Receiver = {
 /** At 20 knots a boat goes 300 m in this time. */
 export const OLD_AFTER_MS = 30_000;
 
+/** Three knots: faster than a drift or a walk. */
+const MAKING_WAY_MPS = 1.5;
+
+export function makesWay(fix: Fix): fix is Fix & { speedMps: number } {
+  return (fix.speedMps ?? 0) >= MAKING_WAY_MPS;
+}
+
 const SLOWEST_WITH_COURSE_MPS = 0.5;
 /** Anything faster is a jump in the position. */
 const FASTEST_MPS = 40;

@@ -14,7 +14,7 @@ export function useOrigin(): Origin | null {
   const port = useHomePort();
   const boat = whereabouts === "sea" || (whereabouts === "land" && !port) ? position : null;
   return useMemo(() => {
-    if (boat) return { ...boat, kind: "boat" };
+    if (boat) return { lat: boat.lat, lon: boat.lon, kind: "boat" };
     return port && { lat: port.lat, lon: port.lon, kind: "home", name: port.name };
   }, [boat, port]);
 }

@@ -2,10 +2,9 @@ import { getDistance } from "geolib";
 import { useEffect, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { proxy, ref, subscribe } from "valtio/vanilla";
-import { isLand } from "@/ocean/land";
-import { contains, REGION, type Position } from "@/ocean/region";
+import { placeOf, type Probe } from "@/ocean/probe";
 import { log } from "@/platform/logger";
-import { createFixReader, OLD_AFTER_MS, type Access, type Fix } from "./fix";
+import { createFixReader, makesWay, OLD_AFTER_MS, type Access, type Fix } from "./fix";
 import { receiver } from "./receiver";
 
 type Boat = {
@@ -13,9 +12,10 @@ type Boat = {
   access: Access | null;
   last: Fix | null;
   live: Fix | null;
-  position: Position | null;
+  position: Fix | null;
   /** Of the last fix. */
-  whereabouts: "sea" | "land" | "outside" | null;
+  whereabouts: Probe["place"] | null;
+  moving: boolean;
 };
 
 const boat = proxy<Boat>({
@@ -24,15 +24,19 @@ const boat = proxy<Boat>({
   live: null,
   position: null,
   whereabouts: null,
+  moving: false,
 });
 
 const POSITION_STEP_M = 25;
+/** A boat that stops for a fish is still on its trip. One at the dock soon is not. */
+const LONGEST_STOP_MS = { sea: 3_600_000, land: 120_000, outside: 0 };
 const RETRY_MS = 5000;
 /** Android reports no error when a watch dies, and a browser is silent while the boat is still. */
 const SILENCE_MS = 20_000;
 
 const readFix = createFixReader();
 const users = new Set<(fix: Fix) => void>();
+let madeWayAt = -Infinity;
 let appState: { remove(): void } | undefined;
 let watch: AbortController | undefined;
 let restartTimer: ReturnType<typeof setTimeout> | undefined;
@@ -45,8 +49,9 @@ function loseFix(): void {
 
 function takeFix(fix: Fix): void {
   boat.last = ref(fix);
-  if (contains(REGION, fix)) boat.whereabouts = isLand(fix) ? "land" : "sea";
-  else boat.whereabouts = "outside";
+  boat.whereabouts = placeOf(fix);
+  if (boat.whereabouts === "sea" && makesWay(fix)) madeWayAt = fix.fixedAt;
+  boat.moving = Date.now() - madeWayAt < LONGEST_STOP_MS[boat.whereabouts];
 
   clearTimeout(ageTimer);
   const liveForMs = fix.fixedAt + OLD_AFTER_MS - Date.now();
@@ -54,7 +59,7 @@ function takeFix(fix: Fix): void {
   ageTimer = setTimeout(loseFix, liveForMs);
   boat.live = fix;
   if (!boat.position || getDistance(boat.position, fix) >= POSITION_STEP_M) {
-    boat.position = ref({ lat: fix.lat, lon: fix.lon });
+    boat.position = fix;
   }
   for (const onFix of users) onFix(fix);
 }
@@ -119,6 +124,7 @@ export function watchFixes(onFix?: (fix: Fix) => void): () => void {
 
 /** Asks for permission and, where the system can, to switch location on. */
 export async function requestAccess(): Promise<Access> {
+  if (liveFix()) return "allowed";
   const access = await receiver.access(true).catch((error): Access => {
     log.warn("Location is unavailable", error);
     return "off";
@@ -150,13 +156,18 @@ export function useLastFix(): Fix | null {
   return useBoat("last");
 }
 
-/** The live fix's place, which changes only once the boat has moved 25 m. */
-export function useBoatPosition(): Position | null {
+/** As `useLiveFix`, but it changes only once the boat has moved 25 m. */
+export function useBoatPosition(): Fix | null {
   return useBoat("position");
 }
 
 export function useWhereabouts(): Boat["whereabouts"] {
   return useBoat("whereabouts");
+}
+
+/** Whether the boat has made way at sea of late. */
+export function useMoving(): boolean {
+  return useBoat("moving");
 }
 
 export function useLocationAccess(): Access | null {

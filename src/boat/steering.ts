@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { rememberedStore, useStore } from "@/platform/stores";
-import { useWhereabouts } from "./position";
+import { useMoving, useWhereabouts } from "./position";
 
 const targetSchema = z.object({ lat: z.number(), lon: z.number(), name: z.string() });
 
@@ -10,8 +10,6 @@ const schema = z.object({
   target: targetSchema.nullable().catch(null),
   /** Whether the map keeps the boat in view. */
   following: z.boolean().catch(false),
-  /** Whether the boat has made way at sea of late. */
-  moving: z.boolean().catch(false),
 });
 
 const steering = rememberedStore("steering", schema);
@@ -37,13 +35,10 @@ export function setFollowing(following: boolean): void {
   steering.following = following;
 }
 
-export function setMoving(moving: boolean): void {
-  steering.moving = moving;
-}
-
 /** Steering somewhere, or at sea and moving or followed. A lost fix does not end it. */
 export function useUnderWay(): boolean {
-  const { target, following, moving } = useSteering();
+  const { target, following } = useSteering();
+  const moving = useMoving();
   const atSea = useWhereabouts() === "sea";
-  return target !== null || (atSea && (following || moving));
+  return target !== null || moving || (atSea && following);
 }

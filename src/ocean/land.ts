@@ -1,6 +1,7 @@
 import land from "@assets/land.json";
 import type { FeatureCollection, Polygon, Position as Vertex } from "geojson";
 import type { Geometry } from "./grid/types";
+import { clamp, KM_PER_DEGREE } from "./measures";
 import type { Position } from "./region";
 
 export const LAND = land as FeatureCollection<Polygon>;
@@ -46,6 +47,50 @@ function coastCrossings(lat: number): Float64Array {
 
 export function isLand({ lat, lon }: Position): boolean {
   return coastCrossings(lat).findIndex((crossing) => crossing > lon) % 2 === 1;
+}
+
+/** Where a straight line meets the coast, as shares of its length, in order. */
+function coastAlong(from: Position, to: Position): Float64Array {
+  const strips = (coastStrips ??= indexCoast());
+  const [east, north] = [to.lon - from.lon, to.lat - from.lat];
+  const lonAt = (strip: number, ifLevel: number): number => {
+    const share = north ? (strip / STRIPS_PER_DEGREE - 90 - from.lat) / north : ifLevel;
+    return from.lon + east * clamp(share, 0, 1);
+  };
+  // A set, since an edge is in every strip that it reaches.
+  const shares = new Set<number>();
+  const last = stripOf(Math.max(from.lat, to.lat));
+  for (let strip = stripOf(Math.min(from.lat, to.lat)); strip <= last; strip++) {
+    const ends = strips[strip] ?? [];
+    const least = Math.min(lonAt(strip, 0), lonAt(strip + 1, 1));
+    const most = Math.max(lonAt(strip, 0), lonAt(strip + 1, 1));
+    for (let edge = 0; edge < ends.length; edge += 2) {
+      const a = ends[edge];
+      const b = ends[edge + 1];
+      if (a[0] < least ? b[0] < least : a[0] > most && b[0] > most) continue;
+      const sideA = east * (a[1] - from.lat) - north * (a[0] - from.lon);
+      const sideB = east * (b[1] - from.lat) - north * (b[0] - from.lon);
+      if (sideA > 0 === sideB > 0) continue;
+      const share =
+        ((a[0] - from.lon) * (b[1] - a[1]) - (a[1] - from.lat) * (b[0] - a[0])) / (sideB - sideA);
+      if (share >= 0 && share <= 1) shares.add(share);
+    }
+  }
+  return new Float64Array(shares).sort();
+}
+
+/** A port's position is its town's, and a dock may lie inside the coast as drawn. */
+const DOCK_KM = 1.5;
+
+/** Whether the straight line passes over land, other than the last stretch to an end just ashore. */
+export function crossesLand(from: Position, to: Position): boolean {
+  const km = Math.hypot(to.lon - from.lon, to.lat - from.lat) * KM_PER_DEGREE;
+  const stops = [0, ...coastAlong(from, to), 1];
+  for (let at = isLand(from) ? 0 : 1; at + 1 < stops.length; at += 2) {
+    const atAnEnd = at === 0 || at + 2 === stops.length;
+    if (!atAnEnd || (stops[at + 1] - stops[at]) * km > DOCK_KM) return true;
+  }
+  return false;
 }
 
 type Columns = Pick<Geometry, "west" | "cellWidth" | "width">;
