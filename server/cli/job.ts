@@ -1,11 +1,12 @@
 import { Worker } from "node:worker_threads";
 import { openDataFolder } from "@server/dataFolder";
 import { DEMO_JOB } from "@server/demo/start";
-import { INGEST_JOB } from "@server/feeds/context";
+import { MEND_JOB, WITHDRAW_JOB } from "@server/grids/jobs";
+import { INGEST_JOB } from "@server/ingest/job";
 import type { Job, JobMessage, JobReply, JobRequest } from "@server/jobs/run";
 import { messageOf } from "@server/messageOf";
 
-const JOBS: Job<never, unknown>[] = [INGEST_JOB, DEMO_JOB];
+const JOBS: Job<never, unknown>[] = [INGEST_JOB, DEMO_JOB, MEND_JOB, WITHDRAW_JOB];
 
 /**
  * The system closes our input however the parent ends. A thread of its own watches for that, since

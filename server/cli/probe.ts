@@ -6,13 +6,11 @@ import type { Position } from "@/ocean/region";
 import { currentDirection } from "@/ocean/sample";
 import { openDataFolder } from "@server/dataFolder";
 import { listLayers, pathOf } from "@server/grids/catalog";
-import { forgetLostFiles } from "@server/grids/files";
 
 type ProbeFlags = { at: Position[]; json?: boolean; data: string };
 
 export function probe(flags: ProbeFlags): void {
   const data = openDataFolder(flags.data);
-  forgetLostFiles(data);
   const grids = listLayers(data)
     .flatMap((layer) => layer.grids)
     .map(({ checksum }) => openGrid(readFileSync(pathOf(data, checksum))));

@@ -1,53 +1,94 @@
 import { createHash } from "node:crypto";
-import { readFileSync } from "node:fs";
-import { MAX_GRID_BYTES } from "@/ocean/api/layers";
-import { decodeField, openGrid } from "@/ocean/grid/reader";
-import type { Field } from "@/ocean/grid/types";
+import { decodeField, stepOf } from "@/ocean/grid/reader";
+import type { Field, GridInfo } from "@/ocean/grid/types";
 import { encodeGrid } from "@/ocean/grid/writer";
+import { HISTORY_DAYS, LAYERS } from "@/ocean/layers";
 import type { DataFolder } from "@server/dataFolder";
 import { findLines } from "@server/lines/findLines";
 import { fillGaps } from "./clouds";
-import { ageOn, drawsOn, type ObservedDay } from "./days";
-import { gridPath, storeFile } from "./files";
+import { ageOn, drawsOn, type ObservedDay, type SeriesDay } from "./days";
+import { openStored, storeFile } from "./files";
 import { resolutionOf, type BuiltGrid } from "./published";
+import { seaShareOf } from "./seaShare";
+
+/** What a grid says of its source. It can change while the values stay. */
+export type Labels = Pick<GridInfo, "source" | "updateHours" | "estimated">;
+
+export function hasLabels(grid: Labels, { source, updateHours, estimated }: Labels): boolean {
+  return (
+    grid.source === source && grid.updateHours === updateHours && !grid.estimated === !estimated
+  );
+}
 
 /**
- * Writes the file that phones get for one of `days`, which are newest first. It reads nothing
- * but those stored days, so the order in which they arrived cannot matter.
+ * The files that phones get for a series' `days`, which are newest first. Grids from `before` are
+ * used again unless they draw on a `changed` day. Nothing is read but the stored days, so the
+ * order in which those arrived cannot matter.
  */
-export function buildGrid(
+export function buildGrids(
+  data: DataFolder,
+  days: ObservedDay[],
+  before: BuiltGrid[],
+  changed: SeriesDay[],
+): BuiltGrid[] {
+  return days
+    .filter(({ layerId }, index) => index < (LAYERS[layerId].history ? HISTORY_DAYS : 1))
+    .map((day) => {
+      const previous = before.find(
+        (grid) => grid.dataDate === day.dataDate && hasLabels(grid, day),
+      );
+      const isAffected = changed.some((other) => drawsOn(day, other));
+      return previous?.fingerprint && !isAffected ? previous : buildGrid(data, day, days, previous);
+    });
+}
+
+function buildGrid(
   data: DataFolder,
   day: ObservedDay,
   days: ObservedDay[],
   previous?: BuiltGrid,
 ): BuiltGrid {
-  const field = readDay(data, day);
+  const fields = readFields(data, day);
+  const [field] = fields;
   for (const other of days) {
     if (other !== day && drawsOn(day, other))
-      fillGaps(field, readDay(data, other), ageOn(day, other));
+      fillGaps(field, decodeField(openStored(data, other)), ageOn(day, other));
   }
   const fingerprint = fingerprintOf(day, field);
   if (previous?.fingerprint === fingerprint) return previous;
 
-  const file = encodeGrid(day, field, findLines(day.layerId, field));
-  if (file.length > MAX_GRID_BYTES) {
-    throw new Error(`the grid is over the ${MAX_GRID_BYTES / 1024 ** 2} MB that phones accept`);
-  }
-  const resolutionDeg = resolutionOf(field.geometry);
+  const file = encodeGrid(day, fields, findLines(day.layerId, field));
   return {
     ...day,
     checksum: storeFile(data, file),
     bytes: file.length,
-    resolutionDeg,
+    resolutionDeg: resolutionOf(field.geometry),
+    seaShare: seaShareOf(field),
     fingerprint,
   };
-}
-
-function readDay(data: DataFolder, { checksum }: ObservedDay): Field {
-  return decodeField(openGrid(readFileSync(gridPath(data, checksum))));
 }
 
 function fingerprintOf({ checksum }: ObservedDay, { bands, ages }: Field): string {
   if (!ages) return checksum;
   return createHash("sha256").update(checksum).update(bands[0]).update(ages).digest("hex");
+}
+
+/** A stored day's file. It has no labels, so that equal values have one checksum. */
+export function encodeDay(info: GridInfo, fields: Field[]): Uint8Array {
+  return encodeGrid({ ...info, source: "", updateHours: 0, estimated: false }, fields);
+}
+
+/** Writes a stored day's file again, from the cells of its grid that are of the grid's own date. */
+export function restoreDay(data: DataFolder, grid: BuiltGrid): void {
+  const fields = readFields(data, grid).map(({ geometry, bands, ages }) => ({
+    geometry,
+    bands: bands.map((band) => band.map((value, cell) => (ages?.[cell] ? NaN : value))),
+  }));
+  storeFile(data, encodeDay(grid, fields));
+}
+
+/** A day's field, or one for each step of a forecast. */
+function readFields(data: DataFolder, day: ObservedDay): Field[] {
+  const grid = openStored(data, day);
+  return (day.forecast?.steps.map((_, step) => stepOf(grid, step)) ?? [grid]).map(decodeField);
 }

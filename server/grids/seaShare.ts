@@ -1,7 +1,11 @@
 import { columnAt, rowAt } from "@/ocean/grid/geometry";
+import { decodeField } from "@/ocean/grid/reader";
 import type { Field } from "@/ocean/grid/types";
 import { waterRuns } from "@/ocean/land";
 import { REGION } from "@/ocean/region";
+import type { DataFolder } from "@server/dataFolder";
+import type { ObservedDay } from "./days";
+import { openStored } from "./files";
 
 const SPACING_DEG = 0.05;
 
@@ -27,4 +31,9 @@ export function seaShareOf({ geometry, bands: [values] }: Field): number {
     }
   }
   return seen / sea;
+}
+
+/** The same for a stored day or a published grid. */
+export function coverOf(data: DataFolder, file: ObservedDay): number {
+  return file.seaShare ?? seaShareOf(decodeField(openStored(data, file)));
 }

@@ -2,40 +2,50 @@ import type { Variant } from "@/ocean/api/layers";
 import type { CalendarDate } from "@/ocean/calendar";
 import { LAYERS } from "@/ocean/layers";
 import type { DataFolder } from "@server/dataFolder";
-import { publishArrivals, toArrival, type Arrival, type Publication } from "@server/grids/publish";
+import {
+  publishArrivals,
+  toArrival,
+  toPublication,
+  type Arrival,
+  type Publication,
+  type PublishOptions,
+} from "@server/grids/publish";
 import { textOf, type Dataset } from "./netcdf/dataset";
-import { withDataset } from "./netcdf/open";
+import { withDataset, type ReadingListener } from "./netcdf/open";
 import { EmptyStep } from "./possible";
 import { findLayer, type LayerChoice } from "./readFields";
 
 const LONGEST_CREDIT = 200;
 
-export type IngestOptions = LayerChoice & {
-  variant: Variant;
-  /** For a file that has no date of its own. */
-  date?: CalendarDate;
-  /** The credit that the app shows. By default, the file's institution and title. */
-  source?: string;
-  updateHours?: number;
-  /** A file whose day is earlier than this is "outdated", and nothing of it is stored. */
-  notBefore?: CalendarDate;
-};
+export type IngestOptions = LayerChoice &
+  PublishOptions & {
+    estimated?: boolean;
+    variant: Variant;
+    /** For a file that has no date of its own. */
+    date?: CalendarDate;
+    /** The credit that the app shows. By default, the file's institution and title. */
+    source?: string;
+    updateHours?: number;
+    /** A file whose day is earlier than this is "outdated", and nothing of it is stored. */
+    notBefore?: CalendarDate;
+  };
 
 /** Publishes a NetCDF file. A refused one throws an error that says why, and changes nothing. */
 export async function ingestFile(
   data: DataFolder,
   path: string,
   options: IngestOptions,
+  onReading?: ReadingListener,
 ): Promise<Publication> {
   if (!LAYERS[options.layerId].variants.includes(options.variant)) {
     throw new Error(`${options.layerId} has no high variant: only sst and chl do`);
   }
-  const arrivals = await withDataset(path, (dataset) => readArrivals(dataset, options));
-  const [{ day, seaShare }] = arrivals;
+  const arrivals = await withDataset(path, (dataset) => readArrivals(dataset, options), onReading);
+  const [{ day }] = arrivals;
   if (day.dataDate && options.notBefore && day.dataDate < options.notBefore) {
-    return { outcome: "outdated", dataDate: day.dataDate, bytes: 0, seaShare };
+    return toPublication("outdated", day);
   }
-  return publishArrivals(data, arrivals);
+  return publishArrivals(data, arrivals, options);
 }
 
 function readArrivals(dataset: Dataset, options: IngestOptions): Arrival[] {

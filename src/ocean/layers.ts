@@ -1,4 +1,11 @@
-import { LAYER_IDS, VARIANTS, type LayerId, type LayerProduct, type Variant } from "./api/layers";
+import {
+  LAYER_IDS,
+  VARIANTS,
+  type ForecastId,
+  type LayerId,
+  type LayerProduct,
+  type Variant,
+} from "./api/layers";
 import type { GridLines } from "./grid/types";
 
 /** A span of values that keeps to its own stretch of the palette, whatever the colour range. */
@@ -197,6 +204,10 @@ export function hasBreaks(layerId: LayerId): layerId is BreakLayer {
 }
 
 export const BREAK_LAYERS = LAYER_IDS.filter(hasBreaks);
+
+export function isForecast(layerId: LayerId): layerId is ForecastId {
+  return LAYERS[layerId].forecast === true;
+}
 
 export function hueOf(layerId: LayerId, value: number): Hue["name"] | undefined {
   return LAYERS[layerId].hues?.find(({ below }) => value < below)?.name;

@@ -7,19 +7,37 @@ import { buffer } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { createGunzip } from "node:zlib";
 import { openClassic } from "./classic";
-import type { Dataset } from "./dataset";
+import type { Dataset, Variable } from "./dataset";
 
 const MAX_GUNZIPPED_BYTES = 1024 ** 3;
 
+/** Told when each use of the file begins and ends, since a damaged one can make a read endless. */
+export type ReadingListener = (isReading: boolean) => void;
+
 /** Opens a NetCDF file, gzipped or not, for the length of `work`. Its first bytes say what it is. */
-export async function withDataset<T>(path: string, work: (dataset: Dataset) => T): Promise<T> {
+export async function withDataset<T>(
+  path: string,
+  work: (dataset: Dataset) => T,
+  onReading: ReadingListener = () => {},
+): Promise<T> {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats) throw new Error("there is no such file");
   if (!stats.isFile()) throw new Error("this is a folder or a pipe, not a file");
   const isGzipped = (await firstBytes(path)).startsWith("\x1f\x8b");
+  onReading(true);
   const dataset = await (isGzipped ? openGzippedFile(path) : openPlainFile(path));
+  onReading(false);
+  const variables = dataset.variables.map((variable): Variable => ({
+    ...variable,
+    read(slices) {
+      onReading(true);
+      const values = variable.read(slices);
+      onReading(false);
+      return values;
+    },
+  }));
   try {
-    return work(dataset);
+    return work({ ...dataset, variables });
   } finally {
     dataset.close();
   }

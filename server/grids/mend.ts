@@ -1,0 +1,26 @@
+import type { DataFolder } from "@server/dataFolder";
+import { dayName, hasSoundFile, type SeriesDay } from "./days";
+
+/** The days whose grid or stored file is cut short, changed or gone. */
+export function damagedGrids(data: DataFolder): SeriesDay[] {
+  const files = data.database.prepare<[], SeriesDay & { checksum: string }>(
+    `SELECT checksum, layerId, variant, dataDate FROM observedDays UNION
+     SELECT checksum, layerId, variant, dataDate FROM publishedGrids WHERE supersededAt IS NULL
+     ORDER BY dataDate DESC`,
+  );
+  const unsound = files.all().flatMap((file) => (hasSoundFile(data, file) ? [] : file.checksum));
+  // Read again, since another process may have replaced a day and removed its file meanwhile.
+  const days = files
+    .all()
+    .flatMap(({ checksum, ...day }) => (unsound.includes(checksum) ? day : []));
+  return [...new Map(days.map((day) => [dayName(day), day])).values()];
+}
+
+/** The damaged days, and those that a migration wants built again. */
+export function gridsToMend(data: DataFolder): SeriesDay[] {
+  const outdated = data.database.prepare<[], SeriesDay>(
+    `SELECT layerId, variant, dataDate FROM publishedGrids
+     WHERE supersededAt IS NULL AND fingerprint = ''`,
+  );
+  return [...damagedGrids(data), ...outdated.all()];
+}
