@@ -2,10 +2,12 @@ import { getBoundsOfDistance } from "geolib";
 import { snapshot } from "valtio/vanilla";
 import { subscribeKey } from "valtio/vanilla/utils";
 import { z } from "zod";
+import { inWholeDegrees } from "@/ocean/cuts";
+import { KM_PER_NAUTICAL_MILE } from "@/ocean/measures";
 import { intersect, REGION, type Bounds } from "@/ocean/region";
 import { rememberedStore, useStore } from "@/platform/stores";
 
-const METRES_PER_NMI = 1852;
+export const METRES_PER_NMI = 1000 * KM_PER_NAUTICAL_MILE;
 
 const portSchema = z.object({
   name: z.string(),
@@ -70,11 +72,5 @@ export function reachOf({ lat, lon, reachNmi }: Reach): Bounds {
 
 /** What is downloaded. Whole degrees let phones share files, and name only a stretch of coast. */
 export function areaOf(port: Reach): Bounds {
-  const { west, south, east, north } = reachOf(port);
-  return {
-    west: Math.floor(west),
-    south: Math.floor(south),
-    east: Math.ceil(east),
-    north: Math.ceil(north),
-  };
+  return inWholeDegrees(reachOf(port));
 }

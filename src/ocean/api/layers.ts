@@ -17,7 +17,11 @@ const gridFileSchema = z.object({
   checksum: z.string().regex(/^[0-9a-f]{64}$/),
   /** A path on the same server. It holds the checksum, so it never serves two contents. */
   url: z.string().startsWith("/layers/"),
+  /** The area that it was cut to, as it was asked for. A whole grid has none. */
+  area: z.string().optional(),
 });
+
+const earlierGridSchema = gridFileSchema.extend({ dataDate: z.iso.date() });
 
 const publishedGridSchema = gridFileSchema.extend({
   variant: variantSchema,
@@ -29,9 +33,9 @@ const publishedGridSchema = gridFileSchema.extend({
   simulated: z.boolean(),
   /** When a forecast's model was run. Its `dataDate` is that day. */
   runAt: z.iso.datetime().optional(),
+  /** A high grid's earlier days, newest first. They are listed only for an area. */
+  history: z.array(earlierGridSchema).optional(),
 });
-
-const earlierGridSchema = gridFileSchema.extend({ dataDate: z.iso.date() });
 
 const layerProductSchema = z.object({
   id: layerIdSchema,
@@ -47,8 +51,17 @@ export const catalogSchema = z.array(
   layerProductSchema.extend({
     grids: z.array(publishedGridSchema),
     history: z.array(earlierGridSchema).optional(),
+    /** Days that the operator took back, which phones must drop too. */
+    withdrawn: z.array(publishedGridSchema.pick({ variant: true, dataDate: true })).optional(),
   }),
 );
+
+/** `grids` changes when `/layers` or `/forecasts` does. The others are their calls' latest cursors. */
+export const changesSchema = z.object({
+  grids: z.string(),
+  alerts: z.string(),
+  content: z.string(),
+});
 
 export type LayerId = z.infer<typeof layerIdSchema>;
 export type SeaLayerId = (typeof SEA_LAYER_IDS)[number];

@@ -1,3 +1,3 @@
 /** Addresses that the server answers itself. Any other page is a screen of the browser app. */
 export const SERVER_PATHS =
-  /^\/(layers|tides|content|alerts|admin|health|checkout|push|openapi\.json)([/?]|$)/;
+  /^\/(layers|forecasts|changes|tides|content|alerts|admin|health|checkout|push|openapi\.json)([/?]|$)/;

@@ -1,3 +1,4 @@
+import { METRES_PER_FATHOM } from "../measures";
 import type { Bounds } from "../region";
 import { corrupt } from "./container";
 import { columnAt, enclose, longSide, rowAt, sizeOf, type Box } from "./geometry";
@@ -34,6 +35,12 @@ export const DEPTH_LINES: LineKind<DepthLine> = {
   // Centimetres hold hundreds of fathoms exactly.
   toFacts: ({ depthM }) => [Math.round(depthM * 100)],
   toLine: ([depth], points) => ({ points, depthM: depth / 100 }),
+};
+
+/** The depths of a fine relief's lines. Those in fathoms are round figures in feet too. */
+export const DEPTH_LEVELS_M = {
+  metres: [20, 50, 100, 200, 500, 1000, 2000],
+  fathoms: [10, 20, 50, 100, 200, 500, 1000].map((fathoms) => fathoms * METRES_PER_FATHOM),
 };
 
 /** Points are stored in line units from the grid's north-west corner. */

@@ -1,7 +1,7 @@
 import type { LayerId } from "../api/layers";
 import { LAYERS } from "../layers";
 import { bandCount, codingOf, copyCells, emptyCells, MISSING, toCode, type Cells } from "./cells";
-import { writeContainer } from "./container";
+import { writeContainer, type Header } from "./container";
 import { levelsOf, tilesUnder, wholeOf, type Level } from "./levels";
 import { encodeLines } from "./lines";
 import { encodeTiles } from "./tileCodec";
@@ -21,18 +21,21 @@ export function encodeGrid(
     throw new RangeError("A grid needs one field for each step.");
   const [{ geometry }] = fields;
   const sources = fields.map((field) => quantize(info.layerId, { ...field, geometry }));
+  return encodeCells({ info, geometry, coding: codingOf(info.layerId) }, sources, lines);
+}
+
+/** As `encodeGrid`, for values that are codes already. Each block starts at row and column 0. */
+export function encodeCells(
+  { info, geometry, coding }: Pick<Header, "info" | "geometry" | "coding">,
+  sources: Cells[],
+  lines: GridLines,
+): Uint8Array {
   const oldestAge = sources[0].ages?.reduce((oldest, age) => Math.max(oldest, age)) ?? 0;
   const { tiles, models } = encodeTiles(
     sources.flatMap((source) => levelsOf(geometry).flatMap((level) => cutTiles(source, level))),
     oldestAge,
   );
-  const header = {
-    info,
-    geometry,
-    coding: codingOf(info.layerId),
-    oldestAge,
-    modelCount: models.length,
-  };
+  const header = { info, geometry, coding, oldestAge, modelCount: models.length };
   return writeContainer(header, [...tiles, ...models, ...encodeLines(geometry, lines)]);
 }
 
