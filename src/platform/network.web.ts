@@ -12,7 +12,11 @@ export async function getConnection(): Promise<Connection> {
 export function onConnectionChange(listener: (connection: Connection) => void): () => void {
   const listening = new AbortController();
   const options = { signal: listening.signal };
-  const report = (): void => listener(current());
+  // "change" also fires for each new estimate of the connection's speed.
+  let last = current();
+  const report = (): void => {
+    if (current() !== last) listener((last = current()));
+  };
   window.addEventListener("online", report, options);
   window.addEventListener("offline", report, options);
   connection?.addEventListener("change", report, options);
