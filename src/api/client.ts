@@ -27,8 +27,10 @@ async function request<T>(path: string, schema: ZodType<T>, signal: AbortSignal)
   const body = await response.text();
   try {
     return schema.parse(JSON.parse(body));
-  } catch {
-    throw new ApiError("unreadable", path);
+  } catch (error) {
+    // On Android `text()` resolves with whatever came before the connection broke.
+    const isCutShort = error instanceof SyntaxError && /^([[{]|$)/.test(body);
+    throw new ApiError(isCutShort ? "unreachable" : "unreadable", path);
   }
 }
 

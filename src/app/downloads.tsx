@@ -4,39 +4,46 @@ import { downloader, useEveryDownload } from "@/downloads/appDownloader";
 import { DownloadAllButton } from "@/downloads/components/DownloadAllButton";
 import { DownloadRow } from "@/downloads/components/DownloadRow";
 import { DownloadSummary } from "@/downloads/components/DownloadSummary";
-import { variantOf } from "@/downloads/keys";
-import { VARIANTS } from "@/ocean/api/layers";
+import { HomePortRow } from "@/home/components/HomePortRow";
+import { useInstallOffer } from "@/platform/install";
 import { setPreferences, usePreferences } from "@/preferences/preferences";
+import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/sheet/Sheet";
 import { SwitchRow } from "@/ui/SwitchRow";
-import { Text } from "@/ui/Text";
 
 export default function DownloadsScreen(): ReactNode {
   const { t } = useTranslation();
   const { wifiOnly } = usePreferences();
   const downloads = useEveryDownload();
+  const offer = useInstallOffer();
   useEffect(() => void downloader.refresh(), []);
   return (
     <Sheet title={t("downloads.title")} footer={<DownloadAllButton downloads={downloads} />}>
       <DownloadSummary downloads={downloads} />
-      <SwitchRow
-        icon="wifi"
-        title={t("downloads.wifiOnly")}
-        subtitle={t("downloads.wifiOnlyHint")}
-        value={wifiOnly}
-        onChange={(value) => setPreferences({ wifiOnly: value })}
-      />
-      {VARIANTS.map((variant) => (
-        <Section key={variant} rows title={t(`downloads.group.${variant}`)}>
-          {downloads
-            .filter(({ key }) => variantOf(key) === variant)
-            .map((download) => (
-              <DownloadRow key={download.key} download={download} />
-            ))}
-        </Section>
-      ))}
-      <Text variant="detail">{t("downloads.highHint")}</Text>
+      <Section rows>
+        <HomePortRow />
+        <SwitchRow
+          icon="wifi"
+          title={t("downloads.wifiOnly")}
+          subtitle={t("downloads.wifiOnlyHint")}
+          value={wifiOnly}
+          onChange={(value) => setPreferences({ wifiOnly: value })}
+        />
+      </Section>
+      <Section rows>
+        {downloads.map((download) => (
+          <DownloadRow key={download.key} download={download} />
+        ))}
+      </Section>
+      {offer && (
+        <Notice
+          text={t("downloads.mayBeCleared")}
+          action={
+            offer.install ? { label: t("downloads.install"), onPress: offer.install } : undefined
+          }
+        />
+      )}
     </Sheet>
   );
 }

@@ -3,9 +3,14 @@ import { t } from "i18next";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { subscribeKey } from "valtio/vanilla/utils";
+import { useHomeTides } from "@/almanac/homeTides";
+import { CURVE_DAYS } from "@/almanac/tides";
 import { getJson, serverUrl } from "@/api/client";
 import { reportCall } from "@/api/offline";
 import { catalogReply } from "@/api/replies";
+import { areaOf, getHomePort, onHomePortChange, useHomePort } from "@/boat/homePort";
+import { DAY_MS } from "@/ocean/calendar";
+import { writeArea } from "@/ocean/cuts";
 import { useNow } from "@/platform/clock";
 import { readAsset } from "@/platform/files/assets";
 import * as folder from "@/platform/files/folder";
@@ -14,13 +19,14 @@ import { getConnection, onConnectionChange } from "@/platform/network";
 import { defineTable, save } from "@/platform/repository/tables";
 import { preferences } from "@/preferences/preferences";
 import { confirm } from "@/ui/confirm";
-import { createDownloader, type CheckedCatalog, type DownloaderDependencies } from "./downloader";
+import { createDownloader, type DownloaderDependencies } from "./downloader";
 import { GRID_KEYS, type GridKey } from "./keys";
 import { setOpenGrids } from "./openGrids";
 import type { GridRecord } from "./records";
 import { formatSize } from "./sizes";
-import type { DownloadSnapshot } from "./snapshot";
-import { describeDownload, type Download } from "./status";
+import type { CheckedCatalog, DownloadSnapshot } from "./snapshot";
+import { describeDownload, judgeReadiness, type Download, type Readiness } from "./status";
+import { countUsage } from "./usage";
 
 const CATALOG_ID = "catalog";
 const recordTable = defineTable<GridRecord>("grids");
@@ -35,7 +41,12 @@ export const DEVICE: DownloaderDependencies = {
     put: (checked) => save(catalogTable.put([{ ...checked, id: CATALOG_ID }])),
   },
   readBundled: async () => [await readAsset(reliefAsset)],
-  fetchCatalog: () => getJson("/layers", catalogReply),
+  fetchCatalog: (path) => getJson(path, catalogReply),
+  getArea() {
+    const port = getHomePort();
+    return port && writeArea(areaOf(port));
+  },
+  countUsage,
   transfer: (request) => transfer({ ...request, url: serverUrl(request.url) }),
   reportServer: (outcome) => reportCall("grids", outcome),
   getConnection,
@@ -43,6 +54,7 @@ export const DEVICE: DownloaderDependencies = {
   appState: () => AppState.currentState,
   watchDevice(changed) {
     onConnectionChange(changed);
+    onHomePortChange(changed);
     subscribeKey(preferences, "wifiOnly", () => changed(), true);
     AppState.addEventListener("change", () => changed());
   },
@@ -68,4 +80,10 @@ export function useDownload(key: GridKey): Download {
 export function useEveryDownload(): Download[] {
   const [snapshot, now] = [useDownloadSnapshot(), useNow()];
   return GRID_KEYS.map((key) => describeDownload(snapshot, key, now));
+}
+
+export function useReadiness(): Readiness {
+  const [port, tides, now] = [useHomePort(), useHomeTides()?.tides ?? [], useNow()];
+  const holdsTides = tides.some(({ at }) => at > now + CURVE_DAYS * DAY_MS);
+  return judgeReadiness(useEveryDownload(), port ? { holdsTides } : undefined);
 }

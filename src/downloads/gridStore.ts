@@ -5,10 +5,17 @@ import { sha256 } from "@/platform/files/sha256";
 import type { Bytes, GridFolder } from "@/platform/files/types";
 import { log } from "@/platform/logger";
 import { createMutex } from "@/platform/mutex";
-import { keyOfGrid, type GridKey } from "./keys";
-import { pendingFiles, type MissingFile } from "./offers";
+import { GRID_KEYS, isEssential, keyOfGrid, type GridKey } from "./keys";
+import { obsoleteFiles, pendingFiles, type MissingFile } from "./offers";
 import { DownloadError, findReceived } from "./receive";
-import { filesOf, withEarlier, withLatest, type GridRecord, type StoredGrid } from "./records";
+import {
+  filesOf,
+  withEarlier,
+  withLatest,
+  without,
+  type GridRecord,
+  type StoredGrid,
+} from "./records";
 import type { DownloadState } from "./snapshot";
 
 export type GridStoreDependencies = {
@@ -23,7 +30,10 @@ type RecordChange = (record: GridRecord) => Partial<GridRecord>;
 export type GridStore = {
   /** Opens the latest day of each grid. The earlier ones follow. */
   restore(): Promise<void>;
-  changeRecord(key: GridKey, change: RecordChange): Promise<void>;
+  /** Resolves with whether it was saved, which the screens also learn. */
+  saveChoice(key: GridKey, change: RecordChange): Promise<boolean>;
+  /** Forgets the held files that the server's lists have made obsolete. */
+  dropObsolete(): Promise<void>;
   /** Keeps a downloaded file, unless it is no longer wanted. Throws if it is not what was listed. */
   install(file: MissingFile, bytes: Bytes): Promise<void>;
   /** Removes the files that nothing needs, and measures the unfinished ones. */
@@ -113,7 +123,7 @@ export function createGridStore(
   const tidy = (): Promise<void> =>
     removeStrays().catch((error) => log.warn("Tidying grids", error));
 
-  const changeRecord: GridStore["changeRecord"] = (key, change) =>
+  const changeRecord = (key: GridKey, change: RecordChange): Promise<void> =>
     withLock(async () => {
       const before = state.get().records[key];
       const after = { ...before, ...change(before) };
@@ -122,9 +132,28 @@ export function createGridStore(
       await tidy();
     });
 
+  async function dropObsolete(): Promise<void> {
+    for (const key of GRID_KEYS) {
+      if (obsoleteFiles(state.get(), key).length === 0) continue;
+      await changeRecord(key, (record) => without(record, obsoleteFiles(state.get(), key)));
+    }
+  }
+
   return {
-    changeRecord,
+    dropObsolete,
     tidy: () => withLock(tidy),
+
+    async saveChoice(key, change) {
+      try {
+        await changeRecord(key, change);
+        state.update({ unsaved: state.get().unsaved.filter((other) => other !== key) });
+        return true;
+      } catch (error) {
+        log.warn(`Saving a choice about ${key}`, error);
+        state.update({ unsaved: [...state.get().unsaved, key] });
+        return false;
+      }
+    },
 
     async restore() {
       await openBundled().catch((error) => log.warn("Opening the bundled grids", error));
@@ -137,7 +166,7 @@ export function createGridStore(
     },
 
     async install(file, content) {
-      const { key, checksum, bytes, dataDate, resolutionDeg, simulated } = file;
+      const { key, checksum, bytes, dataDate, resolutionDeg, simulated, area } = file;
       const grid = openGrid(content);
       if (
         keyOfGrid(grid) !== key ||
@@ -147,14 +176,25 @@ export function createGridStore(
         throw new DownloadError("corrupt");
       }
       const [fileUri, downloadedAt] = [`${checksum}.grid`, new Date().toISOString()];
-      const stored = { checksum, bytes, dataDate, resolutionDeg, simulated, fileUri, downloadedAt };
+      const stored = {
+        checksum,
+        bytes,
+        dataDate,
+        resolutionDeg,
+        simulated,
+        area,
+        fileUri,
+        downloadedAt,
+      };
       await folder.writeFile(fileUri, content);
       opened.set(stored, grid);
       await changeRecord(key, (record) => {
         // The user may have cancelled it, or the server withdrawn it, since its last byte came.
         if (!pendingFiles(state.get()).some((pending) => pending.checksum === checksum)) return {};
-        return (file.isLatest ? withLatest : withEarlier)(record, stored);
+        if (!file.isLatest) return withEarlier(record, stored);
+        return withLatest(record, stored, isEssential(key) || file.history !== undefined);
       });
+      await dropObsolete();
     },
   };
 }

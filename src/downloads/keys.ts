@@ -1,4 +1,5 @@
 import { LAYER_IDS, type LayerId, type Variant } from "@/ocean/api/layers";
+import { comesCut } from "@/ocean/cuts";
 import type { Grid } from "@/ocean/grid/reader";
 import { LAYERS, type BreakLayer } from "@/ocean/layers";
 
@@ -25,6 +26,15 @@ export function variantOf(key: GridKey): Variant {
 export function isEssential(key: GridKey): boolean {
   return LAYERS[layerOf(key)].history && variantOf(key) === "standard";
 }
+
+export function isForecast(key: GridKey): boolean {
+  return LAYERS[layerOf(key)].forecast === true;
+}
+
+/** What choosing a home port brings: the grids that come cut to its area, and the essential ones. */
+export const HOME_KEYS = GRID_KEYS.filter(
+  (key) => isEssential(key) || comesCut(layerOf(key), variantOf(key)),
+);
 
 export function keyOfGrid({ info }: Grid): GridKey {
   return gridKey(info.layerId, info.variant);

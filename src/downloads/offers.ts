@@ -1,7 +1,7 @@
 import type { Catalog, PublishedGrid } from "@/ocean/api/layers";
 import { LAYERS } from "@/ocean/layers";
 import { GRID_KEYS, isEssential, layerOf, variantOf, type GridKey } from "./keys";
-import { dayOf, EARLIER_DAYS, filesOf } from "./records";
+import { dayOf, EARLIER_DAYS, filesOf, type StoredGrid } from "./records";
 import type { DownloadSnapshot } from "./snapshot";
 
 /** A file on the server that the phone lacks. */
@@ -35,8 +35,13 @@ export function offeredGrid(snapshot: DownloadSnapshot, key: GridKey): Published
 }
 
 function isStepBack(snapshot: DownloadSnapshot, key: GridKey, offered: PublishedGrid): boolean {
-  const { latest } = snapshot.records[key];
+  const held = snapshot.records[key].latest;
+  // A cut of other waters is no match for any file of these.
+  const latest = held?.area && held.area !== offered.area ? null : held;
   if (LAYERS[layerOf(key)].dated) return latest !== null && dayOf(latest) > dayOf(offered);
+  const isPartOfHeld =
+    offered.area && !latest?.area && offered.resolutionDeg === latest?.resolutionDeg;
+  if (isPartOfHeld) return true;
   const bundled = snapshot.bundled[key];
   const finest = latest?.resolutionDeg ?? bundled?.grid.geometry.cellHeight ?? Infinity;
   return offered.checksum === bundled?.checksum || offered.resolutionDeg > finest * SAME_RESOLUTION;
@@ -48,7 +53,7 @@ function offeredHistory(
   key: GridKey,
   latest: MissingFile,
 ): MissingFile[] {
-  const listed = (isEssential(key) && listing(snapshot, key)?.history) || [];
+  const listed = (isEssential(key) ? listing(snapshot, key)?.history : latest.history) ?? [];
   const days = new Set([...listed, ...filesOf(snapshot.records[key])].map(dayOf));
   return [...days]
     .filter((day) => day < dayOf(latest))
@@ -70,6 +75,23 @@ export function missingFiles(snapshot: DownloadSnapshot, key: GridKey): MissingF
   );
 }
 
+/** Held files to drop: the demo's once it is over, withdrawn days, and an old area's once the new has come. */
+export function obsoleteFiles(snapshot: DownloadSnapshot, key: GridKey): StoredGrid[] {
+  if (!snapshot.catalog) return [];
+  const demoIsOver = !isDemo(snapshot.catalog);
+  const offered = offeredGrid(snapshot, key);
+  const hasArrived = offered !== null && missingFiles(snapshot, key).length === 0;
+  const withdrawnDates = (listing(snapshot, key)?.withdrawn ?? [])
+    .filter(({ variant }) => variant === variantOf(key))
+    .map(({ dataDate }) => dataDate);
+  return filesOf(snapshot.records[key]).filter(
+    ({ simulated, dataDate, area }) =>
+      (simulated && demoIsOver) ||
+      withdrawnDates.includes(dataDate) ||
+      (hasArrived && area !== undefined && area !== offered.area),
+  );
+}
+
 /** The files to fetch as soon as the connection allows. A grid's history waits for its latest. */
 export function pendingFiles(snapshot: DownloadSnapshot): MissingFile[] {
   return GRID_KEYS.flatMap((key) => {
@@ -85,11 +107,13 @@ export const UNASKED_CELLULAR_BYTES = 500_000;
 
 export function mayUseCellular(
   { records, wifiOnly }: DownloadSnapshot,
-  { key, checksum, bytes }: MissingFile,
+  { key, checksum, bytes, area }: MissingFile,
 ): boolean {
   const { allowedOnCellular, tappedFiles } = records[key];
   if (allowedOnCellular.includes(checksum)) return true;
-  return !wifiOnly && (bytes <= UNASKED_CELLULAR_BYTES || tappedFiles.includes(checksum));
+  // The user saw what an area costs before choosing it.
+  const agreed = area !== undefined || tappedFiles.includes(checksum);
+  return !wifiOnly && (agreed || bytes <= UNASKED_CELLULAR_BYTES);
 }
 
 export function connectionAllows(snapshot: DownloadSnapshot, file: MissingFile): boolean {

@@ -34,6 +34,8 @@ export type TransferOptions = Pick<Transfer, "signal" | "mayRunUnattended"> & {
   /** Takes a path on the server as its `url`. */
   transfer(request: Transfer): Promise<void>;
   onProgress(share: number): void;
+  /** Called as each request ends, with the bytes that it brought, of use or not. */
+  onReceived(bytes: number): void;
 };
 
 const RANGE_NOT_SATISFIABLE = 416;
@@ -45,6 +47,7 @@ async function receiveFrom(from: number, file: Remote, options: TransferOptions)
   const stop = new AbortController();
   let failure: Failure = "unreachable";
   let silentMs = 0;
+  let reported = 0;
   const giveUp = (reason: Failure): void => {
     failure = reason;
     stop.abort();
@@ -63,6 +66,7 @@ async function receiveFrom(from: number, file: Remote, options: TransferOptions)
       signal: AbortSignal.any([options.signal, stop.signal]),
       onProgress(received) {
         silentMs = 0;
+        reported = received;
         if (received > file.bytes) giveUp("unreadable");
         options.onProgress(Math.min(1, (from + received) / file.bytes));
       },
@@ -73,14 +77,31 @@ async function receiveFrom(from: number, file: Remote, options: TransferOptions)
   } finally {
     clearInterval(watchdog);
     stop.abort();
+    // Native tasks report progress now and then, and may not report the last of it.
+    const { length } = await findReceived(options.folder, file.checksum);
+    options.onReceived(Math.max(reported, length - from));
   }
 }
 
-async function verifyPieces(folder: GridFolder, { checksum, bytes }: Remote): Promise<Bytes> {
+const TAB = 9;
+
+/** A page is text, and all but the shortest stretch of a grid file has control bytes. */
+function isPage(reply: Bytes): boolean {
+  return reply.every((byte) => byte >= TAB);
+}
+
+async function verifyPieces(
+  folder: GridFolder,
+  { checksum, bytes }: Remote,
+  from: number,
+): Promise<Bytes> {
   const joined = await joinPieces(folder, await findReceived(folder, checksum));
   // A server that ignores `Range` sends the whole file, which then follows the earlier pieces.
   const whole = joined.length > bytes ? joined.slice(-bytes) : joined;
   if ((await sha256(whole)) === checksum) return whole;
+  // A reply that states no length ends without an error when the connection breaks.
+  if (joined.length < bytes && !isPage(joined.subarray(from)))
+    throw new DownloadError("unreachable");
   throw new DownloadError(joined.length === bytes ? "corrupt" : "unreadable");
 }
 
@@ -91,7 +112,7 @@ export async function receive(file: Remote, options: TransferOptions): Promise<B
     options.onProgress(Math.min(1, from / file.bytes));
     try {
       if (from < file.bytes) await receiveFrom(from, file, options);
-      return await verifyPieces(folder, file);
+      return await verifyPieces(folder, file, from);
     } catch (error) {
       const failure = error instanceof DownloadError && error.failure;
       if (failure !== "corrupt" && failure !== "unreadable") throw error;

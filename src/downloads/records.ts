@@ -5,7 +5,7 @@ import type { Failure } from "./receive";
 
 export type StoredGrid = Pick<
   PublishedGrid,
-  "checksum" | "bytes" | "dataDate" | "resolutionDeg" | "simulated"
+  "checksum" | "bytes" | "dataDate" | "resolutionDeg" | "simulated" | "area"
 > & {
   /** A name inside the grid folder, never a whole path. */
   fileUri: string;
@@ -61,9 +61,13 @@ export function dayOf({ dataDate }: Pick<StoredGrid, "dataDate">): string {
 }
 
 /** The grid that was the latest becomes history, unless this is a revision of the same day. */
-export function withLatest(record: GridRecord, latest: StoredGrid): GridRecord {
+export function withLatest(
+  record: GridRecord,
+  latest: StoredGrid,
+  keepsHistory: boolean,
+): GridRecord {
   const before = filesOf(record).filter((held) => dayOf(held) < dayOf(latest));
-  const earlier = isEssential(record.id) ? before.slice(-EARLIER_DAYS) : [];
+  const earlier = keepsHistory ? before.slice(-EARLIER_DAYS) : [];
   return {
     ...withAllowanceSpent(record, latest),
     latest,
@@ -80,6 +84,12 @@ export function withEarlier(record: GridRecord, day: StoredGrid): GridRecord {
     ...withAllowanceSpent(record, day),
     earlier: [...before, day, ...after].slice(-EARLIER_DAYS),
   };
+}
+
+/** If the latest goes, the newest day that is left takes its place. */
+export function without(record: GridRecord, files: StoredGrid[]): GridRecord {
+  const earlier = filesOf(record).filter((file) => !files.includes(file));
+  return { ...record, latest: (record.latest && earlier.pop()) ?? null, earlier };
 }
 
 /** A yes pays for a file once, though it may be damaged and needed again. */

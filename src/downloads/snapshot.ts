@@ -6,8 +6,20 @@ import type { OpenGrids } from "./openGrids";
 import type { Failure } from "./receive";
 import { emptyRecord, type GridRecord } from "./records";
 
+/** The server's last answer. All is null until there is one. */
+export type CheckedCatalog = {
+  /** Layers, then forecasts. */
+  catalog: Catalog | null;
+  /** The area that it was asked for, if any. */
+  catalogArea: string | null;
+  /** What `/changes` called these lists, if it was asked. */
+  catalogTag: string | null;
+  /** In milliseconds. */
+  checkedAt: number | null;
+};
+
 /** All that a downloader knows. Each change replaces it whole. */
-export type DownloadSnapshot = {
+export type DownloadSnapshot = CheckedCatalog & {
   records: Record<GridKey, GridRecord>;
   /** The grids that ship inside the app. */
   bundled: Partial<Record<GridKey, { grid: Grid; checksum: string }>>;
@@ -15,14 +27,12 @@ export type DownloadSnapshot = {
   /** By checksum, the bytes on disk of each unfinished download. */
   partBytes: Record<string, number>;
 
-  /** Null until a server has answered. */
-  catalog: Catalog | null;
-  /** When it last did, in milliseconds. */
-  checkedAt: number | null;
   /** What went wrong, if the last check failed. */
   checkFailure: Failure | null;
   connection: Connection;
   wifiOnly: boolean;
+  /** The home port's. It runs ahead of `catalogArea` until the server answers. */
+  area: string | null;
 
   /** Tapped, and waiting for the server to say what its latest is. */
   checking: readonly GridKey[];
@@ -49,10 +59,13 @@ export function firstSnapshot(): DownloadSnapshot {
     openGrids: {},
     partBytes: {},
     catalog: null,
+    catalogArea: null,
+    catalogTag: null,
     checkedAt: null,
     checkFailure: null,
     connection: "cellular",
     wifiOnly: true,
+    area: null,
     checking: [],
     unsaved: [],
     attempts: {},

@@ -1,7 +1,9 @@
 import type { PublishedGrid } from "@/ocean/api/layers";
 import { isStale, type CalendarDate } from "@/ocean/calendar";
+import { comesCut, readArea } from "@/ocean/cuts";
 import { LAYERS } from "@/ocean/layers";
-import { isEssential, layerOf, variantOf, type GridKey } from "./keys";
+import { encloses } from "@/ocean/region";
+import { isEssential, isForecast, layerOf, variantOf, type GridKey } from "./keys";
 import {
   bytesToFetch,
   connectionAllows,
@@ -35,6 +37,8 @@ export type Download = {
   stale: boolean;
   /** The server's latest is worth downloading. */
   hasNewer: boolean;
+  /** The home port has changed, and this grid has yet to come for its waters. */
+  lacksArea: boolean;
   waitingForWifi: boolean;
   /** Its latest file is under way, paused or failed, and would be tried again. */
   cancellable: boolean;
@@ -54,7 +58,7 @@ export function describeDownload(snapshot: DownloadSnapshot, key: GridKey, now: 
   const newer = missing.find(({ isLatest }) => isLatest);
   const pending = newer && record.wanted && !record.skippedFiles[newer.checksum] ? newer : null;
   const waitingForWifi = pending !== null && !connectionAllows(snapshot, pending);
-  const lacking = newer !== undefined || info === undefined;
+  const lacking = newer !== undefined || info === undefined || lacksArea();
   const stale = info !== undefined && isStale(info, now);
 
   function progressNow(): number | null {
@@ -73,6 +77,14 @@ export function describeDownload(snapshot: DownloadSnapshot, key: GridKey, now: 
   function lastFailure(): Failure | null {
     if (snapshot.unsaved.includes(key)) return "storage";
     return (record.requested && checkFailure) || (newer ? failureOf(newer) : null);
+  }
+
+  function lacksArea(): boolean {
+    const { area, catalogArea } = snapshot;
+    if (!area || !comesCut(layerOf(key), variantOf(key))) return false;
+    const { latest, wanted } = record;
+    if (!latest) return area !== catalogArea;
+    return wanted && !!latest.area && !encloses(readArea(latest.area), readArea(area));
   }
 
   const progress = progressNow();
@@ -99,6 +111,7 @@ export function describeDownload(snapshot: DownloadSnapshot, key: GridKey, now: 
     dataDate: info?.dataDate ?? null,
     stale,
     hasNewer: newer !== undefined,
+    lacksArea: lacksArea(),
     waitingForWifi: waitingForWifi && progress === null,
     cancellable:
       progress !== null ||
@@ -110,16 +123,33 @@ export function describeDownload(snapshot: DownloadSnapshot, key: GridKey, now: 
 }
 
 export type Readiness = {
-  verdict: "downloading" | "lacking" | "behind" | "stale" | "ready";
+  verdict:
+    | "downloading"
+    | "lacking"
+    | "elsewhere"
+    | "noForecast"
+    | "noTides"
+    | "behind"
+    | "stale"
+    | "ready";
   /** The grids that the verdict is about. */
   grids: Download[];
 };
 
-/** Whether the phone can leave coverage now, and if not, the first thing in the way. */
-export function judgeReadiness(downloads: Download[]): Readiness {
+/**
+ * Whether the phone can leave coverage now, and if not, the first thing in the way. `home` is given
+ * when there is a home port.
+ */
+export function judgeReadiness(downloads: Download[], home?: { holdsTides: boolean }): Readiness {
   const obstacles: [Readiness["verdict"], (download: Download) => boolean][] = [
     ["downloading", ({ state }) => state === "downloading"],
     ["lacking", ({ key, usable }) => !usable && isEssential(key)],
+    ["elsewhere", ({ lacksArea }) => lacksArea],
+    [
+      "noForecast",
+      ({ key, usable, unavailable }) => !!home && isForecast(key) && !usable && !unavailable,
+    ],
+    ["noTides", () => home?.holdsTides === false],
     // The bundled depths will do for any trip.
     ["behind", ({ key, wanted, hasNewer }) => wanted && hasNewer && LAYERS[layerOf(key)].dated],
     ["stale", ({ stale }) => stale],

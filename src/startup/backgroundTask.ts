@@ -5,10 +5,9 @@ import {
   registerTaskAsync,
 } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
-import { refreshAlerts } from "@/alerts/refresh";
-import { downloader } from "@/downloads/appDownloader";
 import { log } from "@/platform/logger";
 import { prepare } from "./prepare";
+import { refreshChanged } from "./refreshChanged";
 
 const TASK = "refresh-alerts-and-grids";
 /** The system takes this as a lower bound. */
@@ -18,7 +17,7 @@ const INTERVAL_MINUTES = 180;
 defineTask(TASK, async () => {
   try {
     await prepare();
-    await Promise.all([refreshAlerts(), downloader.refresh()]);
+    await refreshChanged();
     return BackgroundTaskResult.Success;
   } catch (error) {
     log.error("The background refresh failed", error);

@@ -1,27 +1,18 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { listenForAlerts } from "@/alerts/listen";
-import { refreshAlerts } from "@/alerts/refresh";
 import { refreshTides } from "@/almanac/refresh";
 import { forgetFailures, setOffline, useOffline } from "@/api/offline";
-import { followBoatIfAllowed } from "@/boat/position";
-import { syncContent } from "@/content/sync";
-import { downloader } from "@/downloads/appDownloader";
+import { keepStorage } from "@/platform/install";
 import { log } from "@/platform/logger";
 import { onConnectionChange } from "@/platform/network";
 import { scheduleBackgroundTask } from "./backgroundTask";
+import { refreshChanged } from "./refreshChanged";
 
 const WHILE_OPEN_MS = 30 * 60_000;
 const WHILE_OFFLINE_MS = 2 * 60_000;
 
-const REFRESHES = [
-  downloader.refresh,
-  refreshAlerts,
-  syncContent,
-  refreshTides,
-  followBoatIfAllowed,
-  scheduleBackgroundTask,
-];
+const REFRESHES = [refreshChanged, refreshTides, scheduleBackgroundTask];
 
 function refreshEverything(): void {
   forgetFailures();
@@ -36,6 +27,7 @@ function refreshIfOpen(): void {
 export function useRefreshing(): void {
   const offline = useOffline();
   useEffect(() => listenForAlerts(), []);
+  useEffect(() => void keepStorage().catch(log.warn), []);
   useEffect(() => {
     const timer = setInterval(refreshIfOpen, offline ? WHILE_OFFLINE_MS : WHILE_OPEN_MS);
     return () => clearInterval(timer);

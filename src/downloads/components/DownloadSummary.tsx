@@ -6,9 +6,11 @@ import { log } from "@/platform/logger";
 import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { Tile, Tiles } from "@/ui/Tile";
+import { useReadiness } from "../appDownloader";
 import { useHoldsSimulated } from "../openGrids";
 import { formatSize } from "../sizes";
-import { judgeReadiness, type Download, type Readiness } from "../status";
+import { type Download, type Readiness } from "../status";
+import { useUsage } from "../usage";
 import { SimulatedBadge } from "./SimulatedBadge";
 
 /** In bytes, measured again whenever the space in use changes. Null until it is known. */
@@ -26,14 +28,26 @@ export function DownloadSummary({ downloads }: { downloads: Download[] }): React
   const simulated = useHoldsSimulated();
   const used = downloads.reduce((sum, { storedBytes }) => sum + storedBytes, 0);
   const free = useFreeSpace(used);
+  const usage = useUsage();
+  const size = (bytes: number): string => formatSize(bytes, t);
   return (
     <Section>
-      <ReadinessNotice {...judgeReadiness(downloads)} simulated={simulated} />
+      <ReadinessNotice {...useReadiness()} simulated={simulated} />
       <SimulatedBadge />
       {offline && <Notice icon="cloud-offline" text={t("downloads.offline")} />}
       <Tiles>
-        <Tile testID="space-used" label={t("downloads.used")} value={formatSize(used, t)} />
-        <Tile label={t("downloads.free")} value={free === null ? "…" : formatSize(free, t)} />
+        <Tile
+          testID="space-used"
+          label={t("downloads.used")}
+          value={size(used)}
+          notes={free === null ? [] : [t("downloads.free", { size: size(free) })]}
+        />
+        <Tile
+          testID="data-used"
+          label={t("downloads.thisMonth")}
+          value={size(usage.bytes)}
+          notes={[t("downloads.withoutWifi", { size: size(usage.cellularBytes) })]}
+        />
       </Tiles>
     </Section>
   );
@@ -42,6 +56,9 @@ export function DownloadSummary({ downloads }: { downloads: Download[] }): React
 const LOOKS = {
   downloading: { tone: "accent", icon: "arrow-down-circle" },
   lacking: { tone: "warning", icon: "alert-circle" },
+  elsewhere: { tone: "warning", icon: "alert-circle" },
+  noForecast: { tone: "warning", icon: "alert-circle" },
+  noTides: { tone: "warning", icon: "alert-circle" },
   behind: { tone: "warning", icon: "arrow-down-circle" },
   stale: { tone: "warning", icon: "time" },
   ready: { tone: "success", icon: "checkmark-circle" },

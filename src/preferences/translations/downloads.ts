@@ -18,12 +18,17 @@ export const downloads = defineStrings(
     wifiOnly: "Wi-Fi only",
     wifiOnlyHint: "Ask before using mobile data",
     used: "Storage used",
-    free: "Free space",
+    free: "{{size}} free",
+    thisMonth: "Data this month",
+    withoutWifi: "{{size}} off Wi-Fi",
     offline: "No connection to the server",
-    group: { standard: "Layers", high: "High resolution" },
-    highHint:
-      "High-resolution files are large, so you choose each one. After that they update by themselves, only on Wi-Fi.",
+    mayBeCleared:
+      "This browser may erase your points and downloads. Add the app to your home screen to keep them.",
+    install: "Install the app",
     readiness: {
+      elsewhere: "Not ready: your home waters have not come yet",
+      noForecast: "Not ready: the forecast is missing",
+      noTides: "Not ready: no tides for your port",
       downloading_one: "Downloading, 1 layer to go",
       downloading_other: "Downloading, {{count}} layers to go",
       lacking_one: "Not ready: no {{name}}",
@@ -86,12 +91,17 @@ export const downloads = defineStrings(
     wifiOnly: "Solo con Wi-Fi",
     wifiOnlyHint: "Pregunta antes de usar datos",
     used: "Espacio usado",
-    free: "Espacio libre",
+    free: "{{size}} libres",
+    thisMonth: "Datos del mes",
+    withoutWifi: "{{size}} sin Wi-Fi",
     offline: "Sin conexión con el servidor",
-    group: { standard: "Capas", high: "Alta resolución" },
-    highHint:
-      "Los archivos de alta resolución pesan más, así que usted elige cada uno. Después se actualizan solos, únicamente con Wi-Fi.",
+    mayBeCleared:
+      "Este navegador puede borrar sus puntos y descargas. Agregue la app a la pantalla de inicio para conservarlos.",
+    install: "Instalar la app",
     readiness: {
+      elsewhere: "Aún faltan los datos de su zona",
+      noForecast: "Le falta el pronóstico",
+      noTides: "Le faltan las mareas de su puerto",
       downloading_one: "Descargando, falta 1 capa",
       downloading_other: "Descargando, faltan {{count}} capas",
       lacking_one: "Le falta la {{name}}",

@@ -60,11 +60,13 @@ export function publish(...grids) {
   network.files.set("/layers", new TextEncoder().encode(JSON.stringify(catalog)));
 }
 
-export const gridRequests = () => network.requests.filter(({ path }) => path !== "/layers");
+const isGrid = ({ path }) => path.includes("/grids/");
+
+export const gridRequests = () => network.requests.filter(isGrid);
 
 /** The catalog keeps working. With no fault, so do the grids. */
 export function breakGrids(fault: Fault | false) {
-  network.fault = ({ path }) => path !== "/layers" && fault;
+  network.fault = (request) => isGrid(request) && fault;
 }
 
 /** The grid URLs requested while the action ran. */

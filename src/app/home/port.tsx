@@ -1,0 +1,1 @@
+export { PortSearch as default } from "@/home/components/PortSearch";
