@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { createHash, timingSafeEqual } from "node:crypto";
 import { Refusal } from "@server/http/errors";
+import { log } from "@server/log";
 import { SESSION_IDLE_MS, type EditorSessions } from "./sessions";
 
 declare module "fastify" {
@@ -43,9 +44,9 @@ export class EditorGate {
     this.countGuess = app.createRateLimit(WRONG_SECRETS);
   }
 
-  /** Closes every route of `scope` to everyone else. */
-  guard(scope: FastifyInstance): void {
-    scope.addHook("preValidation", async (request, reply) => {
+  /** Closes every route of `scope` to everyone else. At `onRequest`, no stranger's body is read. */
+  guard(scope: FastifyInstance, stage: "preValidation" | "onRequest" = "preValidation"): void {
+    scope.addHook(stage, async (request: FastifyRequest, reply: FastifyReply) => {
       const bearer = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? "");
       if (bearer) return this.checkSecret(request, reply, bearer[1]);
       // A form that outlived its session is sent again with the secret.
@@ -53,7 +54,7 @@ export class EditorGate {
       if (!this.recognise(request, reply)) {
         throw new Refusal(401, "Send the editor's secret as Authorization: Bearer");
       }
-      const formToken = postedText(request, "formToken");
+      const formToken = postedText(request, "formToken") || String(request.headers["x-form-token"]);
       if (request.method === "POST" && !isSameSecret(formToken, request.formToken)) {
         throw new Refusal(403, "This form did not come from the editor's page");
       }
@@ -70,6 +71,7 @@ export class EditorGate {
   async signIn(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     await this.checkSecret(request, reply, postedText(request, "secret"));
     this.admit(request, reply, this.sessions.start());
+    log("sign-in", `an editor signed in from ${request.ip}`);
   }
 
   signOut(request: FastifyRequest, reply: FastifyReply): void {
@@ -94,6 +96,7 @@ export class EditorGate {
     }
     if (isSameSecret(given.trim(), this.secret)) return;
     await this.countGuess(request);
+    log("sign-in", `a wrong secret came from ${request.ip}`);
     throw new Refusal(401, "That is not the editor's secret");
   }
 }

@@ -7,11 +7,13 @@ import { EditorGate } from "./gate";
 import { pageRoutes } from "./pages/routes";
 import { scriptRoutes } from "./scriptRoutes";
 import { EditorSessions } from "./sessions";
+import { uploadRoutes } from "./uploads";
 
-// The pages run no script at all, so nothing that an editor types can ever run as one.
+// Only our own files run as script, so nothing that an editor types or uploads can. The map starts
+// its worker from a blob, and has its buttons' icons as data.
 const CONTENT_POLICY =
-  "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; form-action 'self'; " +
-  "base-uri 'none'; frame-ancestors 'none'";
+  "default-src 'none'; script-src 'self'; worker-src blob:; connect-src 'self'; style-src 'self'; " +
+  "font-src 'self'; img-src 'self' data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'";
 
 type AdminOptions = { publisher: Publisher; secret: string; server: ServerOptions };
 
@@ -27,5 +29,6 @@ export const adminRoutes: FastifyPluginAsync<AdminOptions> = async (app, options
 
   const gate = new EditorGate(app, secret, new EditorSessions(server.data.database, secret));
   await app.register(scriptRoutes, { publisher, gate });
+  await app.register(uploadRoutes, { publisher, gate, data: server.data });
   await app.register(pageRoutes, { publisher, gate, server });
 };

@@ -17,6 +17,8 @@ const versionSchema = z.object({
   updatedAt: z.string("Give the updatedAt of the version that you are changing"),
 });
 
+const alertEditSchema = versionSchema.extend({ notifyAgain: z.boolean().optional() });
+
 type Options = { publisher: Publisher; gate: EditorGate };
 
 export const scriptRoutes: FastifyPluginAsyncZod<Options> = async (app, { publisher, gate }) => {
@@ -43,12 +45,14 @@ export const scriptRoutes: FastifyPluginAsyncZod<Options> = async (app, { publis
         schema: {
           summary: `Replace one of the ${kind}`,
           params,
-          body: publisher.inputs[kind].and(versionSchema),
+          body: publisher.inputs[kind].and(kind === "alerts" ? alertEditSchema : versionSchema),
           response: { 200: RECORD_SCHEMAS[kind] },
         },
       },
-      async ({ params: { id }, body: { updatedAt, ...draft } }) =>
-        publisher.edit(kind, id, draft, updatedAt),
+      async ({ params: { id }, body }) => {
+        const { updatedAt, notifyAgain, ...draft } = { notifyAgain: false, ...body };
+        return publisher.edit(kind, id, draft, updatedAt, notifyAgain);
+      },
     );
 
     app.post(
@@ -65,6 +69,18 @@ export const scriptRoutes: FastifyPluginAsyncZod<Options> = async (app, { publis
         publisher.remove(kind, id, body?.updatedAt);
         return { deleted: id };
       },
+    );
+
+    app.post(
+      `/${kind}/:id/restore`,
+      {
+        schema: {
+          summary: `Bring back one of the deleted ${kind}`,
+          params,
+          response: { 200: RECORD_SCHEMAS[kind] },
+        },
+      },
+      async ({ params: { id } }) => publisher.restore(kind, id),
     );
   }
 };

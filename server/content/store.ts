@@ -1,20 +1,28 @@
-import type { Database } from "better-sqlite3";
-import type { Alert } from "@/ocean/api/alerts";
-import type { Regulation, Species } from "@/ocean/api/content";
+import type { Database, Statement } from "better-sqlite3";
+import { ENDED_ALERT_KEPT_MS, type Alert } from "@/ocean/api/alerts";
+import type { Regulation, RuleEffect, Species } from "@/ocean/api/content";
+import type { Draft } from "@/ocean/api/records";
 
 export const KINDS = ["alerts", "regulations", "species"] as const;
 export type Kind = (typeof KINDS)[number];
 export type Records = { alerts: Alert; regulations: Regulation; species: Species };
+export type Drafts = { [K in Kind]: Draft<Records[K]> };
+
+export const VERSIONS_KEPT = 100;
 
 type Row = { id: string; document: string | null };
+type Slice = { offset: number; limit: number };
+type Link = { ruleId: string; effect: RuleEffect | null };
+type AreaTexts = { title: string | null; placeName: string | null };
+type NamedArea = AreaTexts & { kind: Kind; id: string; translation: AreaTexts };
 
 /** `stoppedAt` is the cursor to go on from, when a limit was reached. */
 type Changes<K extends Kind> = { changed: Records[K][]; deleted: string[]; stoppedAt?: string };
 
-const NO_LIMIT = -1;
-
-/** Published records, and the order in which they changed. */
+/** Published records, the order in which they changed, and their earlier versions. */
 export class ContentStore {
+  private readonly statements = new Map<string, Statement>();
+
   constructor(private readonly database: Database) {}
 
   /** Runs `work` with other writers held off; all of it is stored or none. */
@@ -29,40 +37,100 @@ export class ContentStore {
 
   /** Null for a deleted record, undefined for one that never was. */
   find<K extends Kind>(kind: K, id: string): Records[K] | null | undefined {
-    const row = this.database
-      .prepare<string[], Row>("SELECT id, document FROM contentRecords WHERE kind = ? AND id = ?")
-      .get(kind, id);
-    return row?.document && JSON.parse(row.document);
+    const found = "SELECT document FROM contentRecords WHERE kind = ? AND id = ?";
+    return this.documents<Records[K] | null>(found, kind, id)[0];
   }
 
+  /** Latest change first. Alerts pile up over the years: read those with `sentAlerts`. */
   list<K extends Kind>(kind: K): Records[K][] {
     return this.changesAfter(kind, 0).changed;
   }
 
-  /** Null deletes the record. */
-  put<K extends Kind>(kind: K, id: string, record: Records[K] | null): void {
-    const revision = this.database.prepare("INSERT INTO contentRevisions DEFAULT VALUES").run();
-    this.database
-      .prepare("REPLACE INTO contentRecords (kind, id, revision, document) VALUES (?, ?, ?, ?)")
-      .run(kind, id, revision.lastInsertRowid, record && JSON.stringify(record));
+  /** Newest first, however long ago they ended. */
+  sentAlerts(slice: Slice): Alert[] {
+    return this.documents(
+      `SELECT document FROM contentRecords WHERE sentAt IS NOT NULL
+       ORDER BY sentAt DESC LIMIT :limit OFFSET :offset`,
+      slice,
+    );
   }
 
-  /** Empty until something is stored. */
-  latestCursor(): string {
-    const latest = "SELECT cursor FROM contentRevisions ORDER BY revision DESC LIMIT 1";
-    return this.database.prepare<[], string>(latest).pluck().get() ?? "";
+  /** The last version of each deleted record, latest deletion first. */
+  deleted<K extends Kind>(kind: K, slice: Slice): Records[K][] {
+    return this.sql<Row>(
+      `SELECT id FROM contentRecords WHERE kind = :kind AND document IS NULL
+         AND id IN (SELECT id FROM contentVersions WHERE kind = :kind)
+       ORDER BY revision DESC LIMIT :limit OFFSET :offset`,
+    )
+      .all({ kind, ...slice })
+      .flatMap(({ id }) => this.earlierVersions(kind, id, 1));
+  }
+
+  /** Newest first. */
+  earlierVersions<K extends Kind>(kind: K, id: string, limit = VERSIONS_KEPT): Records[K][] {
+    return this.documents(
+      `SELECT document FROM contentVersions WHERE kind = :kind AND id = :id
+       ORDER BY revision DESC LIMIT :limit`,
+      { kind, id, limit },
+    );
+  }
+
+  /** The latest record of each name that has a boundary: rules first, then the newest alerts. */
+  namedAreas(limit: number): NamedArea[] {
+    return this.sql<{ kind: Kind; id: string; areaNames: string }>(
+      `SELECT kind, id, areaNames, max(revision) AS latest FROM contentRecords
+       WHERE areaNames IS NOT NULL GROUP BY areaNames ORDER BY kind DESC, latest DESC LIMIT ?`,
+    )
+      .all(limit)
+      .map(({ kind, id, areaNames }) => ({ kind, id, ...JSON.parse(areaNames) }));
+  }
+
+  /** Null deletes the record. What it replaces is kept as an earlier version. */
+  put<K extends Kind>(kind: K, id: string, record: Records[K] | null): void {
+    this.sql(
+      `INSERT INTO contentVersions SELECT revision, kind, id, document FROM contentRecords
+       WHERE kind = ? AND id = ? AND document IS NOT NULL`,
+    ).run(kind, id);
+    this.sql(
+      `DELETE FROM contentVersions WHERE revision IN (SELECT revision FROM contentVersions
+       WHERE kind = ? AND id = ? ORDER BY revision DESC LIMIT -1 OFFSET ?)`,
+    ).run(kind, id, VERSIONS_KEPT);
+    const revision = this.sql("INSERT INTO contentRevisions DEFAULT VALUES").run().lastInsertRowid;
+    this.sql(
+      `INSERT INTO contentRecords (kind, id, revision, firstRevision, document)
+       VALUES (:kind, :id, :revision, :revision, :document)
+       ON CONFLICT DO UPDATE SET revision = :revision, document = :document`,
+    ).run({ kind, id, revision, document: record && JSON.stringify(record) });
+  }
+
+  noteUnlinked(speciesId: string, { id, effect = null }: Regulation): void {
+    this.sql("INSERT INTO unlinkedSpecies VALUES (?, ?, ?)").run(speciesId, id, effect);
+  }
+
+  /** Returns and forgets the rules that this species was taken off, with their effect then. */
+  takeUnlinked(speciesId: string): Link[] {
+    return this.sql<Link>("DELETE FROM unlinkedSpecies WHERE speciesId = ? RETURNING *").all(
+      speciesId,
+    );
+  }
+
+  lastSeed<K extends Kind>(kind: K, id: string): Drafts[K] | undefined {
+    const found = "SELECT document FROM contentSeeds WHERE kind = ? AND id = ?";
+    return this.documents<Drafts[K]>(found, kind, id)[0];
+  }
+
+  noteSeed<K extends Kind>(kind: K, id: string, seed: Drafts[K]): void {
+    this.sql("REPLACE INTO contentSeeds VALUES (?, ?, ?)").run(kind, id, JSON.stringify(seed));
   }
 
   /** The cursors that `/alerts` and `/content` end on now. Each moves only with its own records. */
   latestCursors(): { alerts: string; content: string } {
-    const latest = this.database
-      .prepare<[Kind, Kind], string>(
-        `SELECT cursor FROM contentRevisions WHERE revision IN (1,
-           (SELECT max(revision) FROM contentRecords WHERE kind = ?),
-           (SELECT max(revision) FROM contentRecords WHERE kind = ?))
-         ORDER BY revision DESC`,
-      )
-      .pluck();
+    const latest = this.sql<string>(
+      `SELECT cursor FROM contentRevisions WHERE revision IN (1,
+         (SELECT max(revision) FROM contentRecords WHERE kind = ?),
+         (SELECT max(revision) FROM contentRecords WHERE kind = ?))
+       ORDER BY revision DESC`,
+    ).pluck();
     return {
       alerts: latest.get("alerts", "alerts") ?? "",
       content: latest.get("species", "regulations") ?? "",
@@ -71,23 +139,50 @@ export class ContentStore {
 
   /** Zero, which comes before everything, for a cursor that this database did not issue. */
   revisionAt(cursor = ""): number {
-    const issued = "SELECT revision FROM contentRevisions WHERE cursor = ?";
-    return this.database.prepare<[string], number>(issued).pluck().get(cursor) ?? 0;
+    const issued = this.sql<number>("SELECT revision FROM contentRevisions WHERE cursor = ?");
+    return issued.pluck().get(cursor) ?? 0;
   }
 
-  /** The first `limit` changes after `revision`, latest first. */
-  changesAfter<K extends Kind>(kind: K, revision: number, limit = NO_LIMIT): Changes<K> {
-    const rows = this.database
-      .prepare<[string, number, number], Row & { cursor: string }>(
-        `SELECT id, document, cursor FROM contentRecords JOIN contentRevisions USING (revision)
-         WHERE kind = ? AND revision > ? ORDER BY revision LIMIT ?`,
-      )
-      .all(kind, revision, limit)
-      .reverse();
-    return {
-      changed: rows.flatMap(({ document }) => (document ? [JSON.parse(document)] : [])),
-      deleted: revision === 0 ? [] : rows.flatMap(({ id, document }) => (document ? [] : [id])),
-      stoppedAt: rows.length === limit ? rows[0].cursor : undefined,
-    };
+  /**
+   * The first changes after `revision` that fit `most`, latest first. An alert that ended long ago
+   * counts as deleted for a phone that may hold it, and is not mentioned to any other.
+   */
+  changesAfter<K extends Kind>(
+    kind: K,
+    revision: number,
+    most = { changes: Infinity, characters: Infinity },
+  ): Changes<K> {
+    const rows = this.sql<Row & { cursor: string }>(
+      `SELECT id, cursor, iif(endsAt < :longAgo, NULL, document) AS document
+       FROM contentRecords CROSS JOIN contentRevisions USING (revision)
+       WHERE kind = :kind AND revision > :revision
+         AND (endsAt IS NULL OR endsAt >= :longAgo OR firstRevision <= nullif(:revision, 0))
+       ORDER BY revision`,
+    ).iterate({ kind, revision, longAgo: Date.now() - ENDED_ALERT_KEPT_MS });
+
+    const page: Changes<K> = { changed: [], deleted: [] };
+    let characters = 0;
+    let reached = "";
+    for (const { id, cursor, document } of rows) {
+      const changes = page.changed.length + page.deleted.length;
+      if (changes >= most.changes || characters >= most.characters) {
+        return { ...page, stoppedAt: reached };
+      }
+      if (document) page.changed.unshift(JSON.parse(document));
+      else if (revision > 0) page.deleted.unshift(id);
+      characters += document?.length ?? 0;
+      reached = cursor;
+    }
+    return page;
+  }
+
+  private documents<T>(source: string, ...parameters: unknown[]): T[] {
+    const rows = this.sql<Row>(source).all(...parameters);
+    return rows.map(({ document }) => document && JSON.parse(document));
+  }
+
+  private sql<Result>(source: string): Statement<unknown[], Result> {
+    if (!this.statements.has(source)) this.statements.set(source, this.database.prepare(source));
+    return this.statements.get(source) as Statement<unknown[], Result>;
   }
 }

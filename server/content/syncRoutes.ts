@@ -5,6 +5,8 @@ import { syncQuerySchema } from "@/ocean/api/records";
 import { PHONE_CALL_RATE } from "@server/http/routes";
 import type { ContentStore } from "./store";
 
+const ALERTS_PAGE = { changes: 1_000, characters: 1_000_000 };
+
 export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async (
   app,
   { store },
@@ -58,7 +60,11 @@ export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async 
     },
     async ({ query }) =>
       replySince(query.since, (revision) => {
-        const { changed, deleted, stoppedAt } = store.changesAfter("alerts", revision, query.limit);
+        const changes = Math.min(query.limit ?? Infinity, ALERTS_PAGE.changes);
+        const { changed, deleted, stoppedAt } = store.changesAfter("alerts", revision, {
+          ...ALERTS_PAGE,
+          changes,
+        });
         return {
           alerts: changed,
           deleted,

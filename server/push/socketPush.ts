@@ -1,7 +1,7 @@
 import type { WebSocket } from "@fastify/websocket";
 import { randomUUID } from "node:crypto";
 import type { Alert, PushMessage } from "@/ocean/api/alerts";
-import type { Push } from "./push";
+import type { Push, Revision } from "./push";
 
 // A phone this far behind is dropped rather than buffered for; it syncs when it returns.
 const MAX_UNSENT_BYTES = 1024 * 1024;
@@ -35,8 +35,8 @@ export class SocketPush implements Push {
     this.deliver({ event: "alert", alert }, tokens);
   }
 
-  announceRevision(): void {
-    this.deliver({ event: "revised" }, this.tokens());
+  announceRevision(revision: Revision): void {
+    this.deliver({ event: "revised", ...revision }, this.tokens());
   }
 
   /** A phone that sails out of coverage never says goodbye: it just misses a ping. */

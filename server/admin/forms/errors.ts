@@ -1,7 +1,7 @@
 import type { z } from "zod";
 import { PROBLEMS, type Problem } from "@server/content/inputs/problems";
-import type { Drafts, Publisher } from "@server/content/publisher";
-import type { Kind } from "@server/content/store";
+import type { Publisher } from "@server/content/publisher";
+import type { Drafts, Kind } from "@server/content/store";
 import type { Words } from "../words/en";
 import { inputFromTyped, type Typed } from "./values";
 

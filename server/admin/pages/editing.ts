@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyReply } from "fastify";
 import { randomUUID } from "node:crypto";
-import { EditConflict, type Drafts, type Publisher } from "@server/content/publisher";
-import type { Kind } from "@server/content/store";
+import { EditConflict, type Publisher } from "@server/content/publisher";
+import type { Drafts, Kind } from "@server/content/store";
 import { showDateTime } from "../forms/controls";
 import { checkForm } from "../forms/errors";
 import { fieldsOf, typedFromPost, typedFromRecord, type Typed } from "../forms/values";

@@ -2,8 +2,7 @@ import { format } from "date-fns";
 import { hasEnded } from "@/ocean/api/alerts";
 import { openArea } from "@/ocean/api/area";
 import { inLanguage } from "@/ocean/api/records";
-import type { Drafts } from "@server/content/publisher";
-import type { Kind, Records } from "@server/content/store";
+import type { Drafts, Kind, Records } from "@server/content/store";
 import { IN_EDITOR_ZONE } from "../forms/controls";
 import type { Words } from "../words/en";
 

@@ -84,6 +84,11 @@ export const ENGLISH = {
     foreignForm: "This form did not come from your current session, so nothing was changed.",
     missing: "This no longer exists. Someone may have deleted it.",
     tooLarge: "The form is over 1 MB. Go back and shorten it.",
+    folderGone:
+      "The server's data folder is gone, so nothing was saved. Ask whoever runs the server to restart it.",
+    diskFull: "The server's disk is full, so nothing was saved. Tell whoever runs the server.",
+    readOnly:
+      "The server cannot write to its disk, so nothing was saved. Tell whoever runs the server.",
     failed: "The server could not do that, and nothing was changed.",
   },
 };

@@ -82,6 +82,12 @@ export const SPANISH: Words = {
     foreignForm: "Este formulario no viene de su sesión actual, así que no se cambió nada.",
     missing: "Esto ya no existe. Puede que alguien lo haya eliminado.",
     tooLarge: "El formulario pasa de 1 MB. Vuelva atrás y acórtelo.",
+    folderGone:
+      "La carpeta de datos del servidor ya no está, así que no se guardó nada. Pida a quien lo administra que lo reinicie.",
+    diskFull:
+      "El disco del servidor está lleno, así que no se guardó nada. Avise a quien lo administra.",
+    readOnly:
+      "El servidor no puede escribir en su disco, así que no se guardó nada. Avise a quien lo administra.",
     failed: "El servidor no pudo hacerlo y no se cambió nada.",
   },
 };

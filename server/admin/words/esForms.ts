@@ -1,4 +1,4 @@
-import { AREA_LIMITS } from "@server/content/inputs/problems";
+import { AREA_LIMITS, UPLOAD_LIMITS } from "@server/content/inputs/problems";
 import type { ENGLISH_FORMS } from "./enForms";
 
 export const SPANISH_FORMS: typeof ENGLISH_FORMS = {
@@ -84,9 +84,10 @@ export const SPANISH_FORMS: typeof ENGLISH_FORMS = {
     aboveMaximum: "Es mayor que la talla máxima",
     unknownSpecies: "Una de estas especies no existe",
     notGeoJson: "No es un GeoJSON válido. Pegue todo el archivo, de la primera { a la última }",
-    noPolygon: "Este GeoJSON no tiene polígonos. Para un solo sitio, indique un centro y un radio",
+    noPolygon:
+      "Aquí no hay polígonos, solo puntos o líneas. Para un solo sitio, indique un centro y un radio",
     flatRing: "Cada polígono necesita al menos tres vértices que encierren un área",
-    tooManyPositions: `El área tiene más de ${AREA_LIMITS.positions} vértices. Simplifíquela`,
+    tooManyPositions: `Aun simplificada, el área pasa de ${AREA_LIMITS.positions} vértices. Elija menos partes`,
     nestedTooDeep: `El GeoJSON tiene más de ${AREA_LIMITS.nesting} niveles anidados`,
     notDegrees: "Las coordenadas no están en grados. Exporte el área en WGS 84 (EPSG:4326)",
     swapped:
@@ -94,6 +95,15 @@ export const SPANISH_FORMS: typeof ENGLISH_FORMS = {
     outsideRegion: "Queda fuera de la región (0 a 19°N, 96 a 76,5°O). El oeste es negativo",
     swappedCentre: "La latitud y la longitud parecen invertidas",
     twoAreas: "Indique un centro y un radio o un GeoJSON, no ambos",
+    emptyFile: "El archivo está vacío",
+    fileTooLarge: `El archivo pasa de ${UPLOAD_LIMITS.fileMb} MB`,
+    zipTooLarge: `El zip contiene más de ${UPLOAD_LIMITS.unpackedMb} MB o de ${UPLOAD_LIMITS.entries} archivos. Comprima solo la capa que necesita`,
+    tooManyFeatures: `El archivo tiene más de ${UPLOAD_LIMITS.features} elementos. Exporte solo los que necesita`,
+    fileTooSlow: `El archivo no se pudo leer en ${UPLOAD_LIMITS.seconds} segundos. Puede estar dañado`,
+    notAreaFile:
+      "El archivo está dañado, o no es GeoJSON, KML, KMZ ni un shapefile en zip. Comprima el shapefile con su .dbf y su .prj, y guarde el texto como UTF-8",
+    notPhoto: "El archivo está dañado, o no es una foto JPEG, PNG o WebP",
+    tooManyPixels: `La foto pasa de ${UPLOAD_LIMITS.megapixels} megapíxeles`,
   },
   limits: {
     tooLong: (limit) => `Use como máximo ${limit} caracteres`,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { ALERT_TYPES, type Alert } from "@/ocean/api/alerts";
 import { contentLanguageSchema, type Draft } from "@/ocean/api/records";
-import { areaInput, withCircleOutline } from "./circle";
+import { areaInput, withCircleOutline } from "./area";
 import { optionalText, requiredText, TEXT_LIMITS, whenValid } from "./fields";
 import { PROBLEMS } from "./problems";
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { PROBLEMS } from "./problems";
 
-export const TEXT_LIMITS = { name: 120, title: 200, source: 1_000, body: 10_000 };
+export const TEXT_LIMITS = { name: 120, title: 200, source: 1_000, address: 2_000, body: 10_000 };
 
 export function requiredText(limit: number): z.ZodString {
   return z.string().trim().min(1, PROBLEMS.required).max(limit);
@@ -27,7 +27,7 @@ export function recordedList<T>(item: z.ZodType<T>, limit: number): z.ZodType<T[
 
 const webUrl = z.url({ protocol: /^https?$/ });
 
-export const optionalWebAddress = optionalText(2_000).refine(
+export const optionalWebAddress = optionalText(TEXT_LIMITS.address).refine(
   (address) => address === "" || webUrl.safeParse(address).success,
   PROBLEMS.webAddress,
 );

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { COUNTRIES, RULE_EFFECTS, type Regulation } from "@/ocean/api/content";
 import { contentLanguageSchema, type Draft } from "@/ocean/api/records";
-import { areaInput, withCircleOutline } from "./circle";
+import { areaInput, withCircleOutline } from "./area";
 import { optionalText, optionalWebAddress, requiredText, TEXT_LIMITS, whenValid } from "./fields";
 import { PROBLEMS } from "./problems";
 
@@ -51,4 +51,11 @@ export function regulationInput(isSpecies: (id: string) => boolean): z.ZodType<D
       when: whenValid("effectiveFrom", "effectiveTo"),
     })
     .transform(withCircleOutline);
+}
+
+/** A rule that loses its last species loses its effect too, or it would close all fishing. */
+export function withoutSpecies(rule: Regulation, isGone: (id: string) => boolean): Regulation {
+  if (!rule.speciesIds.some(isGone)) return rule;
+  const speciesIds = rule.speciesIds.filter((id) => !isGone(id));
+  return { ...rule, speciesIds, ...(speciesIds.length === 0 && { effect: null }) };
 }

@@ -32,6 +32,12 @@ const legalSizes = recordedList(legalSize, COUNTRIES.length).refine(
   PROBLEMS.countryTwice,
 );
 
+const UPLOADED_PHOTO = /^\/content\/photos\/[0-9a-f]+\.webp$/;
+const imageUrl = optionalText(TEXT_LIMITS.address).refine(
+  (address) => UPLOADED_PHOTO.test(address) || optionalWebAddress.safeParse(address).success,
+  PROBLEMS.webAddress,
+);
+
 const optionalTexts = {
   spawnPlace: optionalText(TEXT_LIMITS.title),
   methods,
@@ -53,7 +59,7 @@ export const speciesInput: z.ZodType<Draft<Species>> = z
     ...optionalTexts,
     bodyShape: z.enum(BODY_SHAPES).default("snapper"),
     drawing: z.enum(DRAWINGS).nullable().default(null),
-    imageUrl: optionalWebAddress,
+    imageUrl,
     source: optionalText(TEXT_LIMITS.source),
     sourceUrl: optionalWebAddress,
     translation: z

@@ -13,14 +13,14 @@ export const areaSchema = z.object({
 });
 
 export function boundsOfPositions(positions: Position[]): Bounds {
-  const lons = positions.map(([lon]) => lon);
-  const lats = positions.map(([, lat]) => lat);
-  return {
-    west: Math.min(...lons),
-    south: Math.min(...lats),
-    east: Math.max(...lons),
-    north: Math.max(...lats),
-  };
+  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+  for (const position of positions) {
+    if (position[0] < bounds.west) bounds.west = position[0];
+    if (position[0] > bounds.east) bounds.east = position[0];
+    if (position[1] < bounds.south) bounds.south = position[1];
+    if (position[1] > bounds.north) bounds.north = position[1];
+  }
+  return bounds;
 }
 
 /** Opens a published record's `areaGeoJson`. */

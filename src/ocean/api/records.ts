@@ -21,10 +21,11 @@ export const syncReplySchema = z.object({
 
 type Translated = { translation: Record<string, string | string[] | null> | null };
 
-/** Each text comes from the translation if that is in `language` and has it. */
+/** Each text in `language`, or in the other one where it was left blank. */
 export function inLanguage<T extends Translated>(record: T, language: ContentLanguage): T {
   const { language: translatedTo, ...texts } = record.translation ?? {};
-  if (translatedTo !== language) return record;
-  const written = Object.entries(texts).filter(([, text]) => text?.length);
-  return { ...record, ...Object.fromEntries(written) };
+  const isWanted = (field: string): boolean =>
+    translatedTo === language || !record[field as keyof T];
+  const written = Object.entries(texts).filter(([field, text]) => text?.length && isWanted(field));
+  return written.length === 0 ? record : { ...record, ...Object.fromEntries(written) };
 }

@@ -70,6 +70,40 @@ describe("an alert's area", () => {
     expect(faults(checkArea(area))).toEqual({ areaGeoJson: PROBLEMS[problem] });
   });
 
+  it("drops slivers, as parts and as holes, and keeps the rest", () => {
+    const sliver = [
+      [-85, 9.8],
+      [-84.9999999, 9.8000002],
+      [-84.999, 9.801],
+    ];
+    const area = { type: "MultiPolygon", coordinates: [[sliver], [NICOYA_RING, sliver], [[]]] };
+    expect(JSON.parse(checkArea(area).data.areaGeoJson)).toEqual(NICOYA_AREA);
+  });
+
+  it("simplifies an outline of too many corners, and keeps an islet beside it", () => {
+    const islet = roundRing(9).map(([lon, lat]) => [(lon + 86) / 1e4 - 88, (lat - 8) / 1e4 + 8]);
+    const { data } = checkArea(collection(polygon(roundRing(6_000)), polygon(islet)));
+    const [[outline], [kept]] = JSON.parse(data.areaGeoJson).coordinates;
+    expect(outline.length).toBeGreaterThan(500);
+    expect(outline.length + kept.length).toBeLessThanOrEqual(AREA_LIMITS.positions);
+    expect(check(data).data).toEqual(data);
+  });
+
+  it.each(["urn:ogc:def:crs:EPSG::5367", "EPSG:8908"])("reads metres in %s", (name) => {
+    const crs = { type: "name", properties: { name } };
+    const fromOrigin = [
+      [500_000, 0],
+      [600_000, 0],
+      [500_000, 100_000],
+    ];
+    const read = (area) => JSON.parse(checkArea({ ...area, crs }).data.areaGeoJson);
+    expect(read(polygon(fromOrigin)).coordinates[0].slice(0, 2)).toEqual([
+      [-84, 0],
+      [expect.closeTo(-83.1016, 3), 0],
+    ]);
+    expect(read(NICOYA_AREA)).toEqual(NICOYA_AREA);
+  });
+
   it("limits corners, nesting and length", () => {
     const nested = (levels) =>
       '{"type":"GeometryCollection","geometries":['.repeat(levels - 1) +
@@ -79,7 +113,10 @@ describe("an alert's area", () => {
     const fault = (area) => faults(checkArea(area)).areaGeoJson;
 
     expect(checkArea(polygon(roundRing(positions))).success).toBe(true);
-    expect(fault(polygon(roundRing(positions + 1)))).toBe(PROBLEMS.tooManyPositions);
+    const spiky = roundRing(positions + 501).map(([lon, lat], i) =>
+      i % 2 ? [(lon - 86) / 2, (lat + 8) / 2] : [lon, lat],
+    );
+    expect(fault(polygon(spiky))).toBe(PROBLEMS.tooManyPositions);
     expect(checkArea(nested(nesting)).success).toBe(true);
     expect(fault(nested(nesting + 1))).toBe(PROBLEMS.nestedTooDeep);
     expect(fault(nested(5_000))).toBe(PROBLEMS.nestedTooDeep);

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import Fastify from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { expect, it, vi } from "vitest";
-import { readHeadlines } from "@/alerts/headlines";
+import { readHeadlines } from "@/content/alerts";
 import { markRead } from "@/alerts/inbox";
 import { receivePushed, refreshAlerts } from "@/alerts/refresh";
 import { readInboxState } from "@/alerts/tables";
@@ -18,6 +18,7 @@ import { DRAFTS } from "@tests/support/drafts";
 
 // The phone's own sync code runs against the server's. Only what needs a phone is left out.
 vi.mock("@/alerts/announce", () => ({ announce: async () => {} }));
+vi.mock("@server/log");
 vi.mock("@/api/offline", () => ({ reportCall: () => {} }));
 vi.mock("@/platform/logger", () => ({ log: console }));
 vi.mock("@/species/pictures", () => ({ keepPicturesOffline: async () => {} }));
@@ -37,7 +38,7 @@ function startWorld() {
 
   function restore() {
     database = new Sqlite(backup);
-    publisher = new Publisher(new ContentStore(database), push);
+    publisher = new Publisher(new ContentStore(database), push, () => null);
     app = Fastify()
       .setValidatorCompiler(validatorCompiler)
       .setSerializerCompiler(serializerCompiler);

@@ -27,7 +27,7 @@ async function listenForPush(maxClients) {
   return { push, url: await app.listen(LOOPBACK) };
 }
 
-it("pushes a new alert once to every phone, then word of its edit and its withdrawal", async () => {
+it("pushes a new alert once to every phone, then its edit and its withdrawal", async () => {
   const { app, post } = await openContentServer();
   const url = await app.listen(LOOPBACK);
   const phones = [connect(url), connect(url)];
@@ -35,12 +35,16 @@ it("pushes a new alert once to every phone, then word of its edit and its withdr
 
   const send = () => post("alerts", DRAFTS.alerts, { "idempotency-key": "twice" });
   const alert = (await Promise.all([send(), send()]))[0].json();
-  await post(`alerts/${alert.id}`, { ...alert, title: "Lifted" });
+  const edited = (await post(`alerts/${alert.id}`, { ...alert, title: "Lifted" })).json();
   await post(`alerts/${alert.id}/delete`);
 
   for (const { next } of phones) {
     const heard = [await next(), await next(), await next()];
-    expect(heard).toEqual([{ event: "alert", alert }, { event: "revised" }, { event: "revised" }]);
+    expect(heard).toEqual([
+      { event: "alert", alert },
+      { event: "revised", alert: edited },
+      { event: "revised", withdrawnId: alert.id },
+    ]);
   }
 });
 

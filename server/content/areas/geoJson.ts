@@ -1,11 +1,15 @@
 import type { Position } from "geojson";
+import proj4, { type Converter } from "proj4";
 import { z } from "zod";
-import { boundsOfPositions, type Area } from "@/ocean/api/area";
+import { boundsOfPositions } from "@/ocean/api/area";
 import { contains, intersect, REGION } from "@/ocean/region";
-import { optionalText } from "./fields";
-import { AREA_LIMITS, PROBLEMS } from "./problems";
+import { AREA_LIMITS, UnusableInput } from "../inputs/problems";
+import { tidyPolygons, type Ring } from "./outline";
 
-type Ring = Position[];
+// Costa Rica's grid, CRTM05, on its 2005 datum and on CR-SIRGAS. Both are within a metre of WGS 84.
+for (const code of ["EPSG:5367", "EPSG:8908"]) {
+  proj4.defs(code, "+proj=tmerc +lat_0=0 +lon_0=-84 +k=0.9999 +x_0=500000 +y_0=0 +datum=WGS84");
+}
 
 // A storm may reach well past the region; a corner further out than this is a slip of the hand.
 const REACH_DEG = 20;
@@ -28,12 +32,20 @@ const levelSchema = z.discriminatedUnion("type", [
   z.object({ type: z.enum(["Point", "MultiPoint", "LineString", "MultiLineString"]) }),
 ]);
 
-class UnusableArea extends Error {}
+const crsSchema = z.object({ crs: z.object({ properties: z.object({ name: z.string() }) }) });
+
+/** For a file that names a grid in metres that we know. Anything else is taken as degrees. */
+export function projectionOf(geoJson: unknown): Converter | null {
+  const name = crsSchema.safeParse(geoJson).data?.crs.properties.name ?? "";
+  const code = `EPSG:${name.trim().split(/[:/]/).at(-1)}`;
+  const known = proj4.defs(code);
+  return known && known.projName !== "longlat" ? proj4(code) : null;
+}
 
 function findPolygons(geoJson: unknown, depth: number): Ring[][] {
-  if (depth > AREA_LIMITS.nesting) throw new UnusableArea(PROBLEMS.nestedTooDeep);
+  if (depth > AREA_LIMITS.nesting) throw new UnusableInput("nestedTooDeep");
   const level = levelSchema.safeParse(geoJson).data;
-  if (!level) throw new UnusableArea(PROBLEMS.notGeoJson);
+  if (!level) throw new UnusableInput("notGeoJson");
   const descend = (member: unknown): Ring[][] => findPolygons(member, depth + 1);
   switch (level.type) {
     case "FeatureCollection":
@@ -57,49 +69,20 @@ function checkPlace(polygon: Ring[]): void {
     positions.every(([lon, lat]) => contains(WITHIN_REACH, { lat, lon }));
   const positions = polygon.flat();
   if (liesInRegion(positions)) return;
-  if (liesInRegion(positions.map(([x, y]) => [y, x]))) throw new UnusableArea(PROBLEMS.swapped);
+  if (liesInRegion(positions.map(([x, y]) => [y, x]))) throw new UnusableInput("swapped");
   const projected = positions.flat().some((coordinate) => Math.abs(coordinate) > 360);
-  throw new UnusableArea(projected ? PROBLEMS.notDegrees : PROBLEMS.outsideRegion);
+  throw new UnusableInput(projected ? "notDegrees" : "outsideRegion");
 }
 
-/** Flat, closed, to the metre, and wound as RFC 7946 asks: the outline anticlockwise. */
-function tidyRing(ring: Ring, index: number): Ring {
-  const tidy = ring.map((position) => position.slice(0, 2).map((deg) => Number(deg.toFixed(5))));
-  if (String(tidy[0]) !== String(tidy.at(-1))) tidy.push(tidy[0]);
-  const turning = tidy
-    .slice(1)
-    .reduce((sum, [x, y], i) => sum + tidy[i][0] * y - x * tidy[i][1], 0);
-  if (Math.abs(turning) < 1e-10) throw new UnusableArea(PROBLEMS.flatRing);
-  const isOutline = index === 0;
-  return turning > 0 === isOutline ? tidy : tidy.reverse();
-}
-
-export function writeArea(polygons: Ring[][]): string {
-  const tidy = polygons.map((rings) => rings.map(tidyRing));
-  const area: Area =
-    tidy.length === 1
-      ? { type: "Polygon", coordinates: tidy[0] }
-      : { type: "MultiPolygon", coordinates: tidy };
-  return JSON.stringify(area);
-}
-
-function readArea(text: string): string {
-  const polygons = findPolygons(JSON.parse(text), 1);
-  if (polygons.length === 0) throw new UnusableArea(PROBLEMS.noPolygon);
-  if (polygons.flat(2).length > AREA_LIMITS.positions) {
-    throw new UnusableArea(PROBLEMS.tooManyPositions);
-  }
-  const area = writeArea(polygons);
+/** GeoJSON as people export it, reduced to tidy polygons in degrees. */
+export function readPolygons(geoJson: unknown, projection = projectionOf(geoJson)): Ring[][] {
+  const found = findPolygons(geoJson, 1);
+  if (found.length === 0) throw new UnusableInput("noPolygon");
+  // Some programs convert to degrees and leave the old grid's name in the file.
+  const toDegrees = ([x, y]: Position): Position =>
+    projection && Math.hypot(x, y) > 360 ? projection.inverse([x, y]) : [x, y];
+  const polygons = tidyPolygons(found.map((rings) => rings.map((ring) => ring.map(toDegrees))));
+  if (polygons.length === 0) throw new UnusableInput("flatRing");
   polygons.forEach(checkPlace);
-  return area;
+  return polygons;
 }
-
-/** GeoJSON as people export it, reduced to the one geometry that phones draw. */
-export const areaGeoJsonInput = optionalText(AREA_LIMITS.characters).transform((text, context) => {
-  try {
-    return text === "" ? null : readArea(text);
-  } catch (error) {
-    context.addIssue(error instanceof UnusableArea ? error.message : PROBLEMS.notGeoJson);
-    return z.NEVER;
-  }
-});

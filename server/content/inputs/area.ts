@@ -2,9 +2,10 @@ import { computeDestinationPoint } from "geolib";
 import { z } from "zod";
 import { centreSchema } from "@/ocean/api/area";
 import { contains, REGION } from "@/ocean/region";
-import { whenValid } from "./fields";
-import { areaGeoJsonInput, writeArea } from "./geoJson";
-import { PROBLEMS } from "./problems";
+import { readPolygons } from "../areas/geoJson";
+import { fitPolygons, tidyPolygons, writeArea } from "../areas/outline";
+import { optionalText, whenValid } from "./fields";
+import { AREA_LIMITS, PROBLEMS, UnusableInput } from "./problems";
 
 const CORNERS = 48;
 
@@ -21,8 +22,17 @@ function outlineCircle({ centre, radiusKm }: z.infer<typeof circleInput>): strin
     const point = computeDestinationPoint(centre, radiusKm * 1000, (360 * corner) / CORNERS);
     return [point.longitude, point.latitude];
   });
-  return writeArea([[ring]]);
+  return writeArea(tidyPolygons([[ring]]));
 }
+
+const areaGeoJsonInput = optionalText(AREA_LIMITS.characters).transform((text, context) => {
+  try {
+    return text === "" ? null : writeArea(fitPolygons(readPolygons(JSON.parse(text))).polygons);
+  } catch (error) {
+    context.addIssue(error instanceof UnusableInput ? error.message : PROBLEMS.notGeoJson);
+    return z.NEVER;
+  }
+});
 
 export const areaInput = z
   .object({ areaGeoJson: areaGeoJsonInput, areaCircle: circleInput.nullable().default(null) })
