@@ -66,6 +66,15 @@ const zones = [
   { target: "./server", from: "./src", except: ["./ocean"] },
 ];
 
+const ITERATOR_HELPERS = "map|filter|flatMap|forEach|reduce|some|every|find|take|drop|toArray";
+const MISSING_IN_HERMES = [
+  "MemberExpression[property.name='toSorted']",
+  "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
+  "MemberExpression[object.name='Array'][property.name='fromAsync']",
+  "MemberExpression[object.name='Iterator']",
+  `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object']`,
+].map((selector) => ({ selector, message: "Hermes, which runs the app on phones, lacks this." }));
+
 export default defineConfig([
   globalIgnores(["dist", ".expo", "android", "ios", "test-results"]),
   expo,
@@ -85,6 +94,11 @@ export default defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
     },
+  },
+  {
+    files: ["src/**/*.{ts,tsx}"],
+    ignores: ["**/*.web.*"],
+    rules: { "no-restricted-syntax": ["error", ...MISSING_IN_HERMES] },
   },
   { files: ["*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

@@ -2,8 +2,11 @@ import { spawnSync } from "node:child_process";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { installChromiumIfMissing } from "./chromium";
 
 const RUNNERS = ["vitest run", "jest", "playwright test"];
+
+installChromiumIfMissing();
 
 // The tests make hundreds of data folders. All go in one, which is removed however they end.
 const scratch = mkdtempSync(join(tmpdir(), "ocean-"));

@@ -1,5 +1,6 @@
 import { reloadAppAsync } from "expo";
 import { loadAsync as loadFonts } from "expo-font";
+import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
@@ -8,6 +9,9 @@ import { EmptyState } from "@/ui/EmptyState";
 import { FONT_FILES } from "@/ui/fonts";
 import { NewerDatabaseError } from "./migrations";
 import { prepare } from "./prepare";
+
+// The router would hide the splash at its first render, which is empty until storage has opened.
+void preventAutoHideAsync();
 
 function StartupFailure({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
@@ -40,6 +44,8 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
       setStorage(opened);
     });
   }, []);
+  useEffect(() => void (storage && hideAsync()), [storage]);
+
   if (!storage) return null;
   return storage.status === "fulfilled" ? children : <StartupFailure error={storage.reason} />;
 }

@@ -1,4 +1,4 @@
-import { comingMoons, moonOn } from "@/almanac/moon";
+import { comingMoons, moonOn, tideRangeOn } from "@/almanac/moon";
 import { shiftDate } from "@/ocean/calendar";
 import { COSTA_RICA } from "@/preferences/zones";
 import { hasReferenceData } from "@tests/support/reference";
@@ -50,3 +50,19 @@ test("the new moon of March 2027 is on the 8th, where the mean cycle says the 7t
     }
   }
 });
+
+(hasReferenceData ? test : test.skip)(
+  "spring days have bigger tides than neap days in NOAA's table",
+  () => {
+    const rows = referenceTable("content/reference/noaa-puntarenas-2027-01.csv");
+    const ranges = { springs: [], shrinking: [], neaps: [], growing: [] };
+    for (let date = "2027-01-01"; date < "2027-01-31"; date = shiftDate(date, 1)) {
+      const heights = rows
+        .filter((row) => row.time_local.startsWith(date))
+        .map((row) => Number(row.height_m));
+      ranges[tideRangeOn(COSTA_RICA, date)].push(Math.max(...heights) - Math.min(...heights));
+    }
+    expect(Math.min(ranges.springs.length, ranges.neaps.length)).toBeGreaterThan(5);
+    expect(Math.min(...ranges.springs)).toBeGreaterThan(Math.max(...ranges.neaps));
+  },
+);

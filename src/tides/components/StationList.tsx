@@ -2,7 +2,8 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { stationTable } from "@/almanac/storage";
-import { askForLocation, useBoatPosition } from "@/boat/position";
+import { turnOnLocation } from "@/boat/ask";
+import { useBoatPosition } from "@/boat/position";
 import { useRows } from "@/platform/repository/hooks";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
@@ -56,7 +57,7 @@ function SortByNearest(): ReactNode {
       kind="secondary"
       icon="navigate"
       label={t("tides.sortByNearest")}
-      onPress={() => askForLocation().then(setAllowed)}
+      onPress={() => turnOnLocation().then(setAllowed)}
     />
   );
 }
