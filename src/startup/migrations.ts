@@ -23,7 +23,17 @@ const MIGRATIONS = [
     json_remove(body, '$.setAside'),
     '$.skippedFiles', body -> '$.setAside',
     '$.tappedFiles', json('[]')
-  );`,
+  );
+  -- Lists now tell when an alert starts, and the map must know which have an area.
+  UPDATE sync_state SET body = json_set(body, '$.headlines', (
+    SELECT json_group_array(json_set(
+      json_remove(body, '$.body', '$.translation.body', '$.areaGeoJson', '$.areaCircle'),
+      '$.hasArea', json(iif(body ->> 'areaGeoJson' IS NULL, 'false', 'true'))
+    ) ORDER BY body ->> 'sentAt' DESC) FROM alerts
+  )) WHERE id = 'alert-headlines';
+  -- Version 1 dropped the fields that it did not know. An unknown cursor brings everything again.
+  UPDATE sync_state SET body = json_replace(body, '$.cursor', 'version-1')
+    WHERE id IN ('content', 'alerts');`,
 ];
 
 export class NewerDatabaseError extends Error {}

@@ -2,10 +2,10 @@ import { newDevice } from "../downloads/support/device";
 import { renderHook } from "@testing-library/react-native";
 import { openDatabaseAsync } from "expo-sqlite";
 import { readdirSync, readFileSync } from "node:fs";
-import { readHeadlines } from "@/alerts/headlines";
 import { alertPreferences } from "@/alerts/mutedTypes";
-import { alertsTable, readInboxState } from "@/alerts/tables";
+import { readInboxState } from "@/alerts/tables";
 import { forecastTable, openedStations, stationTable } from "@/almanac/storage";
+import { alertsTable, readHeadlines } from "@/content/alerts";
 import { regulationsTable, speciesTable } from "@/content/tables";
 import { downloader } from "@/downloads/appDownloader";
 import { useChoices } from "@/layers/choices";
@@ -81,7 +81,8 @@ describe("a version 1 phone keeps", () => {
       ...DRAFTS.alerts,
       areaGeoJson: JSON.stringify(NICOYA_AREA),
     });
-    expect((await readInboxState()).unreadIds).toEqual([unread.id]);
+    expect(read).toMatchObject({ hasArea: true, validFrom: DRAFTS.alerts.validFrom });
+    expect(await readInboxState()).toMatchObject({ unreadIds: [unread.id], cursor: "version-1" });
   });
 
   test("its settings and its view", () => {
