@@ -6,6 +6,12 @@ export function foldName(name: string): string {
     .toLowerCase();
 }
 
+/** Tells whether a folded text has every word of a search, in any order. */
+export function matcherFor(query: string): (folded: string) => boolean {
+  const words = foldName(query).match(/\S+/g) ?? [];
+  return (folded) => words.every((word) => folded.includes(word));
+}
+
 function sortKey(name: string): string {
   // "~" follows every letter, which puts ñ between n and o.
   return foldName(name.normalize().replace(/ñ/gi, "n~"))
