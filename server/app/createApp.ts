@@ -8,13 +8,14 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from "fastify-type-provider-zod";
+import { gridRoutes } from "@server/areas/routes";
 import { healthRoutes } from "@server/feeds/routes";
-import { gridRoutes } from "@server/grids/routes";
 import { sendError } from "@server/http/errors";
 import type { ServerOptions } from "@server/http/routes";
 import { licenseRoutes } from "@server/licenses/routes";
 import { tideRoutes } from "@server/tides/routes";
 import { version } from "../../package.json";
+import { changeRoutes } from "./changeRoutes";
 import { contentRoutes } from "./contentRoutes";
 import { webApp } from "./webApp";
 
@@ -43,7 +44,14 @@ export async function createApp(options: ServerOptions): Promise<FastifyInstance
     transform: jsonSchemaTransform,
   });
 
-  for (const routes of [gridRoutes, healthRoutes, tideRoutes, licenseRoutes, contentRoutes]) {
+  for (const routes of [
+    gridRoutes,
+    healthRoutes,
+    tideRoutes,
+    licenseRoutes,
+    contentRoutes,
+    changeRoutes,
+  ]) {
     await app.register(routes, options);
   }
   app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
