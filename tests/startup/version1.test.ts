@@ -61,7 +61,7 @@ describe("a version 1 phone keeps", () => {
   test("its grids and their history", () => {
     const { records, catalog, openGrids } = downloader.getSnapshot();
     expect(sampleGrid(openGrids.sst[0], { lat: 3, lon: -90 }).value).toBeCloseTo(21.8);
-    expect(records.sst).toMatchObject({ skippedFiles: {}, tappedOnCellular: [], wanted: true });
+    expect(records.sst).toMatchObject({ skippedFiles: {}, tappedFiles: [], wanted: true });
     expect(records.sst.earlier).toMatchObject([{ dataDate: "2026-01-14" }]);
     expect(catalogSchema.parse(catalog)).toHaveLength(6);
   });
