@@ -1,6 +1,6 @@
 import { proxy, ref } from "valtio/vanilla";
 import { useStore } from "@/platform/stores";
-import type { DrawnLayer, DrawnLayers } from "./drawing/types";
+import type { DrawnLayer, DrawnLayers, Ranges } from "./drawing/types";
 
 const drawn = proxy({ scales: ref<DrawnLayer[]>([]) });
 
@@ -8,6 +8,10 @@ const drawn = proxy({ scales: ref<DrawnLayer[]>([]) });
 export function setDrawnLayers({ base, overlay }: DrawnLayers): void {
   const shared = base?.water.layerId === overlay?.water.layerId;
   drawn.scales = ref([overlay, shared ? null : base].filter((layer) => layer !== null));
+}
+
+export function drawnRanges(): Ranges {
+  return Object.fromEntries(drawn.scales.map(({ water, range }) => [water.layerId, range]));
 }
 
 /** One layer for each variable that can be seen, topmost first. */

@@ -1,107 +1,153 @@
 import towns from "@assets/towns.json";
-import type { LineString, Point } from "geojson";
+import type { Feature, Geometry } from "geojson";
 import { overlap, type Box } from "@/ocean/grid/geometry";
 import { isLand } from "@/ocean/land";
-import { contains, intersect, REGION, type Position } from "@/ocean/region";
+import { contains, intersect, REGION, type Bounds, type Position } from "@/ocean/region";
 import type { Work } from "@/ocean/work";
+import type { IconName } from "@/ui/Icon";
 import type { RestingView } from "./layout";
 import { project, unproject } from "./projection";
-import { positionOf, type Shapes } from "./shapes";
 
 export type Label = {
-  kind: "point" | "town" | "depth";
+  kind: "point" | "area" | "town" | "ring" | "depth";
   text: string;
+  icon?: IconName;
   position: Position;
   side: "left" | "centre" | "right";
 };
 
+/** The features that are named, and the marks that no name may hide. */
+export type Labelled = Record<"points" | "area" | "rings" | "depth" | "marks", Feature[]>;
+
 // Labels are views that move with every frame of a pan, so there are few of them.
-const MOST = { point: 12, town: 8, depth: 5 };
+const MOST = { point: 12, area: 4, town: 8, ring: 5, depth: 7 };
 const MOST_TRIED = 60;
-const LETTER_WIDTH = 8.2;
-const BREATHING_ROOM = 12;
+const TRIED_ALONG_LINE = 32;
+const MOST_LETTERS = 24;
+const LETTER_WIDTH = 8.6;
+const ICON_WIDTH = 18;
+const BREATHING_ROOM = 14;
 const HALF_HEIGHT = 12;
+/** A label beside a place starts this far from it, clear of the ring that selects it. */
+export const LABEL_OFFSET = 15;
+const MARK_RADIUS = 14;
 const DEPTH_LABELS_FROM_ZOOM = 5.5;
-const DEPTH_LABELS_APART = 220;
+const DEPTH_LABELS_APART = 260;
 
-function boxOf(view: RestingView, { text, position, side }: Label): Box {
+function boxOf(view: RestingView, { text, icon, position, side }: Label): Box {
   const { x, y } = project(view, position);
-  const width = text.length * LETTER_WIDTH + BREATHING_ROOM;
-  const left = x - { left: width, centre: width / 2, right: 0 }[side];
-  return {
-    left: left - 4,
-    right: left + width + 4,
-    top: y - HALF_HEIGHT,
-    bottom: y + HALF_HEIGHT,
-  };
+  const width = text.length * LETTER_WIDTH + (icon ? ICON_WIDTH : 0) + BREATHING_ROOM;
+  const left = x + { left: -width - LABEL_OFFSET, centre: -width / 2, right: LABEL_OFFSET }[side];
+  return { left, right: left + width, top: y - HALF_HEIGHT, bottom: y + HALF_HEIGHT };
 }
 
-/** A town's name goes on whichever side is land, to leave the water clear. */
-function landward(view: RestingView, town: Label): Label {
-  const { left, right, top, bottom } = boxOf(view, town);
-  const middle = unproject(view, { x: (left + right) / 2, y: (top + bottom) / 2 });
-  return isLand(middle) ? town : { ...town, side: "left" };
+function shortened(text: string): string {
+  const letters = [...text];
+  return letters.length > MOST_LETTERS ? `${letters.slice(0, MOST_LETTERS - 1).join("")}…` : text;
 }
 
-/** Saved points, then ports by size, then depths, each where it has room. */
+function cornersOf(geometry: Geometry): number[][] {
+  if (geometry.type === "Point") return [geometry.coordinates];
+  if (geometry.type === "LineString") return geometry.coordinates;
+  if (geometry.type === "Polygon") return geometry.coordinates[0];
+  return geometry.type === "MultiPolygon" ? geometry.coordinates.flatMap(([outer]) => outer) : [];
+}
+
+/** Some of a shape's corners, evenly spread, of those in sight. */
+function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
+  const corners = cornersOf(geometry);
+  const anchors: Position[] = [];
+  for (let at = 0; at < corners.length; at += Math.ceil(corners.length / TRIED_ALONG_LINE)) {
+    const position = { lat: corners[at][1], lon: corners[at][0] };
+    if (contains(visible, position)) anchors.push(position);
+  }
+  return anchors;
+}
+
+/** Saved points, areas, rings, ports by size, then depths, each where it has room. */
 export function* placeLabels(
   view: RestingView,
-  { points, depth }: Pick<Shapes, "points" | "depth">,
+  features: Labelled,
   nameDepth: (metres: number) => string,
-  covered: Box[],
+  controls: Box[],
 ): Work<Label[]> {
   const visible = intersect(view.bounds, REGION);
   if (!visible) return [];
   const placed: { label: Label; box: Box }[] = [];
+  const marks = features.marks
+    .filter(({ geometry }) => geometry.type === "Point")
+    .flatMap(({ geometry }) => anchorsOf(geometry, visible))
+    .map((position) => project(view, position))
+    .map(({ x, y }) => ({
+      left: x - MARK_RADIUS,
+      top: y - MARK_RADIUS,
+      right: x + MARK_RADIUS,
+      bottom: y + MARK_RADIUS,
+    }));
+  const taken = [...controls, ...marks];
+  const isFull = (kind: Label["kind"]): boolean =>
+    placed.filter(({ label }) => label.kind === kind).length === MOST[kind];
 
-  function place(label: Label): void {
+  function place(label: Label): boolean {
     const box = boxOf(view, label);
-    const alike = placed.filter((other) => other.label.kind === label.kind);
     const repeats = (other: (typeof placed)[number]): boolean =>
-      label.kind === "depth" &&
+      label.kind !== "point" &&
       other.label.text === label.text &&
       Math.hypot(other.box.left - box.left, other.box.top - box.top) < DEPTH_LABELS_APART;
-    if (alike.length === MOST[label.kind] || alike.some(repeats)) return;
-    if (box.left < 0 || box.right > view.screen.width) return;
-    if (covered.some((other) => overlap(other, box))) return;
-    if (!placed.some((other) => overlap(other.box, box))) placed.push({ label, box });
+    const cut = box.left < 0 || box.right > view.screen.width;
+    if (cut || placed.some(repeats) || taken.some((other) => overlap(other, box))) return false;
+    placed.push({ label, box });
+    taken.push(box);
+    return true;
   }
 
-  const saved = (points?.features ?? []).map(({ geometry, properties }) => ({
-    ...positionOf(geometry as Point),
-    name: String(properties?.name),
-  }));
-  for (const { name, ...position } of saved
-    .filter((point) => contains(visible, point))
-    .slice(0, MOST_TRIED)) {
-    place({
-      kind: "point",
-      text: name,
-      position,
-      side: position.lon > view.camera.lon ? "left" : "right",
-    });
+  /** On whichever side is land, to leave the water clear, or else toward the middle. */
+  function placeBeside(label: Omit<Label, "side">): boolean {
+    const { left, right, top } = boxOf(view, { ...label, side: "right" });
+    const toRight =
+      label.kind === "point"
+        ? label.position.lon <= view.camera.lon
+        : isLand(unproject(view, { x: (left + right) / 2, y: top + HALF_HEIGHT }));
+    const sides = toRight ? (["right", "left"] as const) : (["left", "right"] as const);
+    return sides.slice(0, label.kind === "town" ? 1 : 2).some((side) => place({ ...label, side }));
   }
-  yield;
-  for (const { name, ...position } of towns
-    .filter((town) => contains(visible, town))
-    .slice(0, MOST_TRIED)) {
-    place(landward(view, { kind: "town", text: name, position, side: "right" }));
-  }
-  const depthLines =
-    view.camera.zoom < DEPTH_LABELS_FROM_ZOOM ? [] : (depth?.features.slice(0, MOST_TRIED) ?? []);
-  // Nearest the middle first, where the eye is.
+
   const offCentre = ({ lat, lon }: Position): number =>
     Math.hypot(lat - view.camera.lat, lon - view.camera.lon);
-  for (const { geometry, properties } of depthLines) {
-    yield;
-    const text = nameDepth(properties?.depthM);
-    const along = (geometry as LineString).coordinates
-      .map(([lon, lat]) => ({ lat, lon }))
-      .filter((position) => contains(visible, position));
-    const spread = along.filter((_, index) => index % Math.ceil(along.length / 12) === 0);
-    for (const position of spread.sort((a, b) => offCentre(a) - offCentre(b))) {
-      place({ kind: "depth", text, position, side: "centre" });
+
+  function* name(
+    kind: Label["kind"],
+    all: Feature[],
+    textOf: (feature: Feature) => string | undefined,
+  ): Work<void> {
+    for (let at = 0, tried = 0; at < all.length && tried < MOST_TRIED; at++) {
+      if (at % MOST_TRIED === 0) yield;
+      const { geometry, properties } = all[at];
+      const anchors = anchorsOf(geometry, visible!);
+      const text = anchors.length > 0 && textOf(all[at]);
+      if (!text) continue;
+      if (isFull(kind)) return;
+      tried++;
+      const label = { kind, text: shortened(text), icon: properties?.icon };
+      if (geometry.type === "Point") placeBeside({ ...label, position: anchors[0] });
+      else {
+        // Nearest the middle first, where the eye is.
+        anchors.sort((a, b) => offCentre(a) - offCentre(b));
+        anchors.some((position) => place({ ...label, position, side: "centre" }));
+      }
+      yield;
     }
   }
+
+  yield* name("point", features.points, ({ properties }) => properties?.name);
+  yield* name("area", features.area, ({ properties }) => properties?.label);
+  yield* name("ring", features.rings, ({ properties }) => properties?.label);
+  for (const { name: text, lat, lon } of towns
+    .filter((town) => contains(visible, town))
+    .slice(0, MOST_TRIED)) {
+    if (!isFull("town")) placeBeside({ kind: "town", text, position: { lat, lon } });
+  }
+  if (view.camera.zoom >= DEPTH_LABELS_FROM_ZOOM)
+    yield* name("depth", features.depth, ({ properties }) => nameDepth(properties?.depthM));
   return placed.map(({ label }) => label);
 }

@@ -8,6 +8,10 @@ import { useSheetLayout } from "@/ui/sheet/layout";
 import { useRestingCamera } from "./camera";
 import { visibleBounds, type Viewpoint } from "./projection";
 
+/** The bar of buttons at the foot of the map, and the row above it for Mapbox's logo. */
+export const BAR_HEIGHT = 44;
+export const LOGO_ROW = 28;
+
 /** The map's size, and how far down it the legend reaches, in points. */
 export const mapLayout = proxy({ screen: { width: 0, height: 0 }, legendBottom: 0 });
 

@@ -1,7 +1,7 @@
 import type { FeatureCollection, GeoJsonProperties, Geometry, LineString, Point } from "geojson";
-import { proxy, ref } from "valtio/vanilla";
+import { useSyncExternalStore } from "react";
+import { proxy, ref, subscribe } from "valtio/vanilla";
 import type { Position } from "@/ocean/region";
-import { useStore } from "@/platform/stores";
 import type { ShapeKind } from "./oceanMap";
 
 export type Shapes = Partial<Record<ShapeKind, FeatureCollection>>;
@@ -31,11 +31,21 @@ export const NO_SHAPES = collectionOf();
 
 const shapes = proxy<Shapes>({});
 
-/** Replaces all shapes of one kind. Saved points carry the properties `id` and `name`. */
+/**
+ * Replaces all shapes of one kind. Saved points carry the properties `id`, `name`, `colour` and
+ * `icon`; areas `label`, `rough` and `faint`; rings `label`; and the boat `stale`.
+ */
 export function showShapes(kind: ShapeKind, collection: FeatureCollection): void {
   shapes[kind] = ref(collection);
 }
 
-export function useShapes(): Shapes {
-  return useStore(shapes);
+export function shownShapes(kind: ShapeKind): FeatureCollection {
+  return shapes[kind] ?? NO_SHAPES;
+}
+
+const onChange = (changed: () => void): (() => void) => subscribe(shapes, changed, true);
+
+/** One kind, so that the boat's moving draws nothing else again. */
+export function useShapes(kind: ShapeKind): FeatureCollection {
+  return useSyncExternalStore(onChange, () => shownShapes(kind));
 }

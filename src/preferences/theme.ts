@@ -7,6 +7,8 @@ import { usePreferences } from "./preferences";
 
 const LIGHT = {
   dark: false,
+  /** Of the data's colours, from 0 to 1. */
+  seaBrightness: 1,
   sheet: "#FFFFFF",
   card: "#F1F3F6",
   floating: "rgba(255, 255, 255, 0.97)",
@@ -34,10 +36,11 @@ const LIGHT = {
 
 export type Theme = typeof LIGHT;
 
-export type ColourRole = Exclude<keyof Theme, "dark">;
+export type ColourRole = Exclude<keyof Theme, "dark" | "seaBrightness">;
 
 const DARK: Theme = {
   dark: true,
+  seaBrightness: 1,
   sheet: "#15181D",
   card: "#23282F",
   floating: "rgba(24, 28, 34, 0.97)",
@@ -63,6 +66,8 @@ const DARK: Theme = {
   beyond: "#262B32",
 };
 
+const NIGHT: Theme = { ...DARK, seaBrightness: 0.7 };
+
 export const ThemeContext = createContext<Theme>(LIGHT);
 
 export function useColours(): Theme {
@@ -77,5 +82,7 @@ export function useChosenTheme(place: Position): Theme {
   const phoneIsDark = useColorScheme() === "dark";
   const now = useNow();
   const night = getPosition(new Date(now), place.lat, place.lon).altitude < CIVIL_TWILIGHT_DEG;
-  return theme === "dark" || (theme === "auto" && (phoneIsDark || night)) ? DARK : LIGHT;
+  if (theme === "dark" || (theme === "auto" && night)) return NIGHT;
+  // A phone that is always dark still needs the sea's full colours in the sun.
+  return theme === "auto" && phoneIsDark ? DARK : LIGHT;
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Floating } from "./Floating";
 import { Icon } from "./Icon";
 import type { IconButtonProps } from "./IconButton";
-import { themedStyles } from "./styles";
+import { RADIUS, themedStyles } from "./styles";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -13,6 +13,8 @@ type Props = IconButtonProps & {
   /** What is written, where that is shorter than what is spoken. */
   word?: string;
   count?: number;
+  /** Given for one of a set of choices. */
+  chosen?: boolean;
 };
 
 /** An icon over its word, with an optional count on its shoulder. */
@@ -22,13 +24,20 @@ export function WordButton({
   word = label,
   colour,
   count = 0,
+  chosen,
   ...props
 }: Props): ReactNode {
   const styles = useThemedStyles();
   return (
-    <Touchable aria-label={label} style={styles.button} {...props}>
+    <Touchable
+      role={chosen === undefined ? "button" : "radio"}
+      aria-label={label}
+      aria-checked={chosen}
+      style={[styles.button, chosen && styles.chosen]}
+      {...props}
+    >
       <View>
-        <Icon name={icon} size={20} colour={colour} />
+        <Icon name={icon} size={20} colour={chosen ? "onAccent" : colour} />
         {count > 0 && (
           <View style={styles.shoulder}>
             <Text variant="label" colour="sheet" allowFontScaling={false} style={styles.count}>
@@ -39,11 +48,11 @@ export function WordButton({
       </View>
       <Text
         variant="detail"
-        colour="text"
+        tight
+        colour={chosen ? "onAccent" : "text"}
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.15}
-        style={styles.word}
       >
         {word}
       </Text>
@@ -61,9 +70,15 @@ export function MapButton(props: Props): ReactNode {
 }
 
 const useThemedStyles = themedStyles((theme) => ({
-  button: { flexGrow: 1, flexShrink: 1, alignItems: "center", paddingTop: 4, paddingBottom: 3 },
-  word: { lineHeight: 18, letterSpacing: -0.3 },
-  alone: { borderRadius: 14, paddingHorizontal: 6 },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 3,
+  },
+  chosen: { borderRadius: RADIUS, backgroundColor: theme.accent },
+  alone: { borderRadius: 14, paddingHorizontal: 2, paddingVertical: 2 },
   shoulder: { position: "absolute", top: -6, left: 14, width: 48, alignItems: "flex-start" },
   count: {
     minWidth: 20,

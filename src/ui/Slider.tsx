@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 import { clamp } from "@/ocean/measures";
 import { themedStyles, TOUCH_TARGET } from "./styles";
 
@@ -30,7 +29,8 @@ function Thumb({ label, at, spoken, onMove }: Handle): ReactNode {
   return (
     <View
       accessible
-      role="slider"
+      // React Native gives iOS no trait for the role "slider", and VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}
@@ -45,13 +45,19 @@ function Thumb({ label, at, spoken, onMove }: Handle): ReactNode {
   );
 }
 
+/** Which handle the finger is on. A shared value won't do: on phones its write is only queued. */
+function createGrip(): { get(): number; set(index: number): void } {
+  let held = 0;
+  return { get: () => held, set: (index) => void (held = index) };
+}
+
 type Props = { handles: Handle[]; onRelease?: () => void; testID?: string };
 
 /** With one handle the track is filled up to it, and with two between them. */
 export function Slider({ handles, onRelease, testID }: Props): ReactNode {
   const styles = useThemedStyles();
   const [length, setLength] = useState(1);
-  const held = useSharedValue(0);
+  const [held] = useState(createGrip);
   const from = handles.length > 1 ? handles[0].at : 0;
   const to = handles[handles.length - 1].at;
 

@@ -8,7 +8,7 @@ import { Touchable } from "./Touchable";
 
 type Props = {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   value: boolean;

@@ -12,15 +12,22 @@ const variants = StyleSheet.create({
   detail: { fontFamily: REGULAR, fontSize: 15, lineHeight: 20 },
 });
 
-type Props = TextProps & { variant?: keyof typeof variants; colour?: ColourRole };
+const TIGHT = { lineHeight: 18, letterSpacing: -0.3 };
 
-export function Text({ variant = "body", colour, style, ...props }: Props): ReactNode {
+type Props = TextProps & {
+  variant?: keyof typeof variants;
+  colour?: ColourRole;
+  /** Small text set closer, where every point is taken from the map. */
+  tight?: boolean;
+};
+
+export function Text({ variant = "body", colour, tight, style, ...props }: Props): ReactNode {
   const color = useColours()[colour ?? (variant === "detail" ? "textMuted" : "text")];
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={tight ? 1.3 : 1.6}
       {...props}
-      style={[variants[variant], { color }, style]}
+      style={[variants[variant], { color }, tight && TIGHT, style]}
     />
   );
 }

@@ -55,14 +55,35 @@ export function* breaksIn(
   return lines.flat();
 }
 
+const isAt = (depthsM: readonly number[], { facts }: Trace): boolean =>
+  depthsM.some((depthM) => DEPTH_LINES.toFacts({ depthM, points: [] })[0] === facts[0]);
+
+const levelled = new WeakMap<Grid, boolean>();
+
+/** A rough relief has only the two lines of `DEPTH_LINES_M`. */
+function hasEveryLevel(grid: Grid): boolean {
+  const has =
+    levelled.get(grid) ??
+    groupsOf(grid, DEPTH_LINES).some((group) =>
+      readTraces(DEPTH_LINES, group).some((trace) => !isAt(DEPTH_LINES_M, trace)),
+    );
+  levelled.set(grid, has);
+  return has;
+}
+
+/** The lines at these depths, or the two that a rough relief has. */
 export function* depthLinesIn(
   water: Water,
   bounds: Bounds,
+  depthsM: readonly number[] = DEPTH_LINES_M,
   levelOf = sourceLevel,
 ): Work<DepthLine[]> {
   const lines: DepthLine[][] = [];
   for (const grid of water.grids) {
-    lines.push(yield* linesIn(grid, DEPTH_LINES, bounds, answeredParts(water, grid, levelOf)));
+    const wanted = hasEveryLevel(grid) ? depthsM : DEPTH_LINES_M;
+    const partsOf = answeredParts(water, grid, levelOf);
+    const clip: Clip = (trace) => (isAt(wanted, trace) ? partsOf(trace) : []);
+    lines.push(yield* linesIn(grid, DEPTH_LINES, bounds, clip));
   }
   return lines.flat();
 }

@@ -10,7 +10,7 @@ import type { Frame } from "@/ocean/picture/lattice";
 import { rasterize, type Raster, type RasterOptions } from "@/ocean/picture/raster";
 import { placeOf } from "@/ocean/probe";
 import type { Position } from "@/ocean/region";
-import { sampleGrid, type Sample } from "@/ocean/sample";
+import { currentDirection, sampleGrid, type Sample } from "@/ocean/sample";
 import type { Work } from "@/ocean/work";
 
 /**
@@ -25,6 +25,8 @@ export type Water = {
   leftOut: Grid[];
   /** Cells that were filled in from earlier days count as missing. */
   latestOnly: boolean;
+  /** Of a forecast: the hour of the step that answers, in milliseconds. */
+  time?: number;
 };
 
 export type WaterQuery = {
@@ -46,9 +48,12 @@ export function waterOf(
   { day, time, onMap, latestOnly = false }: WaterQuery = {},
 ): Water {
   if (LAYERS[layerId].forecast) return forecastWater(layerId, open[layerId]?.[0], time);
+  // A fine relief may be cut to an area, and the built-in one answers beyond it.
+  if (!LAYERS[layerId].dated)
+    return { layerId, grids: open[layerId] ?? [], leftOut: [], latestOnly: false };
   const newest = (variant: Variant): Grid[] =>
     (open[gridKey(layerId, variant)] ?? [])
-      .filter(({ info }) => !day || !info.dataDate || info.dataDate <= day)
+      .filter(({ info }) => !day || info.dataDate! <= day)
       .slice(0, 1);
   const [high, standard] = [newest("high"), newest("standard")];
   const [highDate, standardDate] = [high[0]?.info.dataDate, standard[0]?.info.dataDate];
@@ -63,8 +68,9 @@ function forecastWater(layerId: LayerId, run: Grid | undefined, time = NaN): Wat
   const steps = run?.info.forecast?.steps ?? [];
   const gaps = steps.map((step) => Math.abs(step - time));
   const covered = run && time >= steps[0] && time <= steps[steps.length - 1];
-  const grids = covered ? [stepOf(run, gaps.indexOf(Math.min(...gaps)))] : [];
-  return { layerId, grids, leftOut: [], latestOnly: false };
+  const nearest = gaps.indexOf(Math.min(...gaps));
+  const none = { layerId, grids: [], leftOut: [], latestOnly: false };
+  return covered ? { ...none, grids: [stepOf(run, nearest)], time: steps[nearest] } : none;
 }
 
 export type WaterDay = { day: CalendarDate; water: Water };
@@ -112,6 +118,13 @@ export function readWater({ grids, latestOnly }: Water, position: Position): Wat
     if (sample) return { ...sample, grid };
   }
   return null;
+}
+
+/** Where the water, wind or waves go, in degrees true. Null when too slack, or unknown. */
+export function headingOf({ grid, value, u, v }: WaterReading): number | null {
+  const least = LAYERS[grid.info.layerId].arrows?.least ?? Infinity;
+  if (u === null || v === null || Math.min(value, Math.hypot(u, v)) < least) return null;
+  return currentDirection(u, v);
 }
 
 /** What the day's other grid says of the place where `answer` was read. */

@@ -12,7 +12,7 @@ import type { Water } from "@/water/water";
 import { choose, useChoices } from "../choices";
 import { useDrawnScales } from "../drawn";
 import { useGridWords } from "../hooks/useGridWords";
-import { useSummary } from "../hooks/useSummary";
+import { useSummary } from "../hooks/useShown";
 
 function ShareSeen({ water, bounds }: { water: Water; bounds: Bounds }): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { lab, rgb } from "d3-color";
 import { memo, useId, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
@@ -6,6 +7,7 @@ import { LAYERS } from "@/ocean/layers";
 import { colourOf } from "@/ocean/picture/palette";
 import { fromFraction, type ColourRange } from "@/ocean/picture/scale";
 import { useFormat } from "@/preferences/format";
+import { useColours } from "@/preferences/theme";
 import { Text } from "@/ui/Text";
 
 const evenly = (count: number): number[] =>
@@ -13,21 +15,37 @@ const evenly = (count: number): number[] =>
 
 const STOPS = evenly(49);
 const TICKS = evenly(5);
+/** Every 10 knots, or 2 metres. */
+const FORECAST_TICKS = evenly(8);
+const HEIGHT = 18;
+/** The lightness at which black and white figures have the same contrast, 4.6. */
+const MID_LIGHTNESS = 49.4;
+
+type Scale = { layerId: LayerId; range: ColourRange };
+
+function colourAlong({ layerId, range }: Scale, at: number, brightness: number): string {
+  const { r, g, b } = rgb(colourOf(layerId, range, fromFraction(layerId, range, at)));
+  return rgb(r * brightness, g * brightness, b * brightness).formatHex();
+}
 
 type PaletteProps = {
   layerId: LayerId;
   range?: ColourRange;
   width: number | "100%";
   height: number;
+  radius?: number;
 };
 
+/** A layer's colours as the map shows them now. */
 export const Palette = memo(function Palette({
   layerId,
   range = LAYERS[layerId],
   width,
   height,
+  radius = 0,
 }: PaletteProps): ReactNode {
   const id = useId().replace(/\W/g, "");
+  const { seaBrightness } = useColours();
   return (
     <Svg aria-hidden width={width} height={height}>
       <Defs>
@@ -36,44 +54,63 @@ export const Palette = memo(function Palette({
             <Stop
               key={at}
               offset={at}
-              stopColor={colourOf(layerId, range, fromFraction(layerId, range, at))}
+              stopColor={colourAlong({ layerId, range }, at, seaBrightness)}
             />
           ))}
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height={height} rx={height / 2} fill={`url(#${id})`} />
+      <Rect width="100%" height={height} rx={radius} fill={`url(#${id})`} />
     </Svg>
   );
 });
 
-export function ColourBar({ layerId, range }: { layerId: LayerId; range: ColourRange }): ReactNode {
+/** The figures lie on their colours, which saves a line of the sea. */
+export function ColourBar({ layerId, range }: Scale): ReactNode {
   const format = useFormat();
+  const { seaBrightness } = useColours();
+  const ticks = LAYERS[layerId].forecast ? FORECAST_TICKS : TICKS;
+  const inkAt = (at: number): string =>
+    lab(colourAlong({ layerId, range }, at, seaBrightness)).l > MID_LIGHTNESS ? "black" : "white";
   return (
-    <View testID={`scale-${layerId}`}>
-      <Palette layerId={layerId} range={range} width="100%" height={10} />
+    <View testID={`scale-${layerId}`} style={styles.bar}>
+      <Palette layerId={layerId} range={range} width="100%" height={HEIGHT} />
       <View style={styles.ticks}>
-        {TICKS.map((at) => (
-          <Text
-            key={at}
-            testID="tick"
-            variant="label"
-            maxFontSizeMultiplier={1.15}
-            style={[styles.tick, at === 0 && styles.first, at === 1 && styles.last]}
-          >
-            {at === 0 && "≤"}
-            {at === 1 && "≥"}
-            {format.measure(layerId, fromFraction(layerId, range, at)).number}
-          </Text>
+        {ticks.map((at) => (
+          <View key={at} style={[styles.tick, at === 0 && styles.first, at === 1 && styles.last]}>
+            <Text
+              testID="tick"
+              variant="label"
+              allowFontScaling={false}
+              style={[
+                styles.figure,
+                { color: inkAt(at) },
+                at === 0 && styles.left,
+                at === 1 && styles.right,
+              ]}
+            >
+              {at === 0 && range.min !== 0 && "≤"}
+              {at === 1 && "≥"}
+              {
+                format.measure(layerId, fromFraction(layerId, range, at))[
+                  ticks === TICKS ? "number" : "shown"
+                ]
+              }
+            </Text>
+          </View>
         ))}
       </View>
     </View>
   );
 }
 
-// Each inner number is centred under its colour; the outer two lie flush with the bar's ends.
+// Each inner figure is centred on its colour; the outer two lie at the bar's ends.
 const styles = StyleSheet.create({
-  ticks: { flexDirection: "row" },
-  tick: { width: "25%", textAlign: "center" },
-  first: { marginRight: "-12.5%", textAlign: "left" },
-  last: { marginLeft: "-12.5%", textAlign: "right" },
+  bar: { height: HEIGHT },
+  ticks: { ...StyleSheet.absoluteFill, flexDirection: "row", justifyContent: "space-between" },
+  tick: { width: 0, alignItems: "center" },
+  first: { alignItems: "flex-start" },
+  last: { alignItems: "flex-end" },
+  figure: { width: 72, lineHeight: HEIGHT, textAlign: "center" },
+  left: { paddingLeft: 6, textAlign: "left" },
+  right: { paddingRight: 6, textAlign: "right" },
 });

@@ -31,6 +31,7 @@ export function ColourRangeControl({
   const words = useGridWords();
   const locked = useChoices().lockedRanges[layerId];
   const range = locked ?? drawn;
+  if (LAYERS[layerId].forecast) return <Text>{t("layers.fixedColours")}</Text>;
   return (
     <View>
       <Text variant="heading">

@@ -28,7 +28,9 @@ export function MissingLayer({ gridKey }: { gridKey: GridKey }): ReactNode {
   const download = useDownload(gridKey);
   const name = t(`grids.${gridKey}`);
   return (
-    <View style={{ flexDirection: "row", alignItems: "center" }}>
+    <View
+      style={{ flexDirection: "row", alignItems: "center", paddingLeft: 10, paddingVertical: 2 }}
+    >
       <View style={{ flex: 1 }}>
         <Text variant="label">{name}</Text>
         <WhyMissing download={download} />

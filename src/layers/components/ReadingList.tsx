@@ -3,108 +3,157 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { writeBearing } from "@/boat/course";
 import { SimulatedBadge } from "@/downloads/components/SimulatedBadge";
-import type { LayerId } from "@/ocean/api/layers";
+import { FORECAST_IDS, type LayerId } from "@/ocean/api/layers";
 import { hueOf, LAYERS } from "@/ocean/layers";
 import { placeOf } from "@/ocean/probe";
 import type { Position } from "@/ocean/region";
-import { currentDirection } from "@/ocean/sample";
 import { useFormat } from "@/preferences/format";
-import { Tile, Tiles } from "@/ui/Tile";
+import { Badge } from "@/ui/Badge";
+import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
+import { Tile, TileRow, Tiles, type TileProps } from "@/ui/Tile";
 import { depthOf } from "@/water/depth";
-import { otherReading, readWater, type Water } from "@/water/water";
+import { headingOf, otherReading, readWater, type Water, type WaterReading } from "@/water/water";
+import { compassWord } from "@/weather/words";
 import { useGridWords } from "../hooks/useGridWords";
 import { useShown } from "../hooks/useShown";
 
-const ORDER: LayerId[] = ["sst", "chl", "bathy", "currents", "thermocline", "sla"];
+const FIRST: LayerId[] = ["sst", "chl", "bathy"];
+const OTHERS: LayerId[] = ["currents", "thermocline", "sla"];
 /** Of a depth from large cells. */
 const ROUGH_FIGURES = 2;
 
-type TileProps = { water: Water; position: Position; ashore: boolean };
+type Answer = { water: Water; reading: WaterReading | null };
 
-function DepthTile({ water, position, ashore }: TileProps): ReactNode {
+/** The first three show in a low sheet, so the variable on the map is always among them. */
+function orderFor(top: LayerId): LayerId[] {
+  const [partner] = (LAYERS[top].forecast ? FORECAST_IDS : FIRST).filter((id) => id !== top);
+  const lead: LayerId[] = FIRST.includes(top) ? [] : [top, partner, "bathy"];
+  return [...new Set([...lead, ...FIRST, ...OTHERS])];
+}
+
+function useAnswers({ lat, lon }: Position): Answer[] {
+  const { waters, top } = useShown();
+  return useMemo(
+    () =>
+      orderFor(top.layerId)
+        .map((id) => waters[id])
+        .filter(({ grids }) => grids.length > 0)
+        .map((water) => ({ water, reading: readWater(water, { lat, lon }) })),
+    [waters, top.layerId, lat, lon],
+  );
+}
+
+function useTileOf(position: Position): (answer: Answer) => TileProps {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useGridWords();
-  const { layerId } = water;
-  const reading = useMemo(() => readWater(water, position), [water, position]);
-  const named = { label: t(`grids.${layerId}`), testID: `reading-${layerId}` };
-  if (!reading) return <Tile {...named} value={t(ashore ? "probe.land" : "common.noData")} />;
+  const ashore = placeOf(position) === "land";
 
-  const depth = depthOf(reading, position);
-  if (depth.kind === "nearLand") {
-    return <Tile {...named} value={t("common.noData")} notes={[t("probe.depthNearLand")]} />;
+  function depthTile({ water: { layerId }, reading }: Answer): Partial<TileProps> {
+    if (!reading) return ashore ? { value: t("probe.land") } : {};
+    const depth = depthOf(reading, position);
+    if (depth.kind === "nearLand") return { notes: [t("probe.depthNearLand")] };
+    const written = (metres: number): string =>
+      format.measure(layerId, metres, depth.kind === "exact" ? undefined : ROUGH_FIGURES).number;
+    return {
+      ...(depth.kind === "about" && { label: t("probe.roughDepth") }),
+      value:
+        depth.kind === "range"
+          ? `${written(depth.min)}–${written(depth.max)}`
+          : written(depth.metres),
+      unit: format.measure(layerId, 0).unit,
+      notes: [t("common.notForNavigation")],
+    };
   }
-  const written = (metres: number): string =>
-    format.measure(layerId, metres, depth.kind === "exact" ? undefined : ROUGH_FIGURES).number;
-  const number =
-    depth.kind === "range" ? `${written(depth.min)}–${written(depth.max)}` : written(depth.metres);
-  return (
-    <Tile
-      {...named}
-      prefix={depth.kind === "about" ? t("probe.about") : undefined}
-      value={number}
-      unit={format.measure(layerId, 0).unit}
-      notes={[t("common.notForNavigation"), words.origin(reading.grid)]}
-    />
-  );
+
+  function datedTile({ water, reading }: Answer): Partial<TileProps> {
+    const { layerId, time } = water;
+    const grid = reading?.grid ?? water.grids[0];
+    const when = time === undefined ? words.day(grid, reading?.dataDate)! : words.hour(time);
+    if (!reading) return { notes: ashore ? [] : [when] };
+
+    const { number, unit } = format.measure(layerId, reading.value);
+    const hue = hueOf(layerId, reading.value);
+    const heading = headingOf(reading);
+    const way =
+      heading !== null &&
+      (LAYERS[layerId].forecast
+        ? t("today.from", { compass: compassWord(heading + 180, t) })
+        : t("probe.toward", { bearing: writeBearing(heading) }));
+    const notes = [
+      hue && t(`probe.water.${hue}`),
+      way,
+      grid.info.variant === "high" ? `${when} · HD` : when,
+    ];
+    return { value: number, unit, notes: notes.filter((note) => typeof note === "string") };
+  }
+
+  return (answer) => {
+    const { layerId } = answer.water;
+    return {
+      label: t(`probe.names.${layerId}`),
+      testID: `reading-${layerId}`,
+      value: t("common.noData"),
+      ...(LAYERS[layerId].dated ? datedTile : depthTile)(answer),
+    };
+  };
 }
 
-function DailyTile({ water, position, ashore }: TileProps): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const words = useGridWords();
-  const { layerId } = water;
-  const [reading, other] = useMemo(() => {
-    const answer = readWater(water, position);
-    return [answer, otherReading(water, position, answer)];
-  }, [water, position]);
-
-  const grid = reading?.grid ?? water.grids[0];
-  const measured = reading && format.measure(layerId, reading.value);
-  const hue = reading && hueOf(layerId, reading.value);
-  const notes = [
-    hue && t(`probe.water.${hue}`),
-    reading &&
-      reading.u !== null &&
-      reading.v !== null &&
-      t("probe.toward", { bearing: writeBearing(currentDirection(reading.u, reading.v)) }),
-    words.origin(grid, reading?.dataDate),
-    words.staleness(grid),
-    other &&
-      `${words.name(other.grid)}: ${format.measure(layerId, other.value).text}, ${words.day(other.grid, other.dataDate)}`,
-  ];
-  return (
-    <Tile
-      label={words.name(grid)}
-      testID={`reading-${layerId}`}
-      value={measured?.number ?? t("common.noData")}
-      unit={measured?.unit}
-      notes={ashore ? [] : notes.filter((note) => typeof note === "string")}
-    />
-  );
-}
+type Props = {
+  position: Position;
+  /** Drawn under the first three values. */
+  children?: ReactNode;
+};
 
 /** A tile for each variable that the phone holds, at a position in the region. */
-export function ReadingList({ position: { lat, lon } }: { position: Position }): ReactNode {
-  const { waters } = useShown();
-  const position = useMemo(() => ({ lat, lon }), [lat, lon]);
-  const ashore = placeOf(position) === "land";
-  const held = ORDER.map((id) => waters[id]).filter(({ grids }) => grids.length > 0);
-  // Ashore, "Land" is the answer, so it comes first.
-  if (ashore)
-    held.sort((a, b) => Number(LAYERS[a.layerId].dated) - Number(LAYERS[b.layerId].dated));
-
+export function ReadingList({ position, children }: Props): ReactNode {
+  const words = useGridWords();
+  const answers = useAnswers(position);
+  const tiles = answers.map(useTileOf(position));
+  const stale = answers.flatMap(({ reading }) => reading?.grid ?? []).filter(words.staleness);
   return (
     <View style={{ gap: 8 }}>
+      <TileRow tiles={tiles.slice(0, FIRST.length)} />
+      {children}
       <SimulatedBadge />
-      <Tiles>
-        {held.map((water) => {
-          const WaterTile = LAYERS[water.layerId].dated ? DailyTile : DepthTile;
-          return (
-            <WaterTile key={water.layerId} water={water} position={position} ashore={ashore} />
-          );
-        })}
-      </Tiles>
+      {stale.length > 0 && (
+        <Badge
+          tone="warning"
+          label={`${stale.map(words.name).join(", ")}: ${words.staleness(stale[0])}`}
+        />
+      )}
+      {tiles.length > FIRST.length && (
+        <Tiles>
+          {tiles.slice(FIRST.length).map((tile) => (
+            <Tile key={tile.testID} {...tile} />
+          ))}
+        </Tiles>
+      )}
     </View>
+  );
+}
+
+/** The size of the cells behind each value, and what the day's other grid says there. */
+export function ReadingDetails({ position }: { position: Position }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useGridWords();
+  const readings = useAnswers(position).flatMap(({ water, reading }) => {
+    const other = LAYERS[water.layerId].dated ? otherReading(water, position, reading) : null;
+    return [reading, other].flatMap((each) => (each ? { ...each, isOther: each === other } : []));
+  });
+  if (readings.length === 0) return null;
+  return (
+    <Section title={t("probe.details")}>
+      {readings.map(({ grid, value, dataDate, isOther }) => (
+        <Text key={grid.id} variant="detail">
+          <Text variant="label">{words.name(grid)}: </Text>
+          {isOther &&
+            `${format.measure(grid.info.layerId, value).text}, ${words.day(grid, dataDate)}, `}
+          {t("probe.cells", { size: words.cell(grid) })}
+        </Text>
+      ))}
+    </Section>
   );
 }

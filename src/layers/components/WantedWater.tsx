@@ -2,11 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { BreakLayer } from "@/ocean/layers";
-import { Badge } from "@/ui/Badge";
 import { Notice } from "@/ui/Notice";
-import { openSheet } from "@/ui/sheet/navigation";
 import { SwitchRow } from "@/ui/SwitchRow";
-import { Touchable } from "@/ui/Touchable";
 import { useChoices, wantWater } from "../choices";
 import { useDrawnScales } from "../drawn";
 import { useGridWords } from "../hooks/useGridWords";
@@ -41,16 +38,5 @@ export function WantedWater({ variable }: { variable: BreakLayer }): ReactNode {
       />
       {on && !held && <Notice tone="warning" text={t("layers.myWaterLacks")} />}
     </View>
-  );
-}
-
-/** Says on the map why some water is dark, and leads to the ranges. */
-export function MyWaterBadge(): ReactNode {
-  const { t } = useTranslation();
-  if (!Object.values(useChoices().myWater).some(({ on }) => on)) return null;
-  return (
-    <Touchable onPress={() => openSheet("/my-water")}>
-      <Badge tone="accent" icon="funnel" label={t("layers.myWater")} />
-    </Touchable>
   );
 }

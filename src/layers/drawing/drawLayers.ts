@@ -1,24 +1,28 @@
+import type { LayerId } from "@/ocean/api/layers";
 import { boundsOf } from "@/ocean/grid/geometry";
 import type { Level } from "@/ocean/grid/levels";
 import type { Grid } from "@/ocean/grid/reader";
 import { paint } from "@/ocean/picture/paint";
 import { levelFor } from "@/ocean/picture/raster";
-import { fitRange, type ColourRange } from "@/ocean/picture/scale";
+import { fitRange, steadyRange, type ColourRange } from "@/ocean/picture/scale";
 import type { Work } from "@/ocean/work";
 import { waterKey, type Water } from "@/water/water";
-import type { Choices } from "../choices";
 import { framesFor } from "./frames";
 import { PictureFiles } from "./pictureFiles";
 import { rastersOf, summaryOf } from "./reuse";
-import type { DrawnLayer, DrawnLayers, MapView } from "./types";
+import type { DrawnLayer, DrawnLayers, MapView, Ranges } from "./types";
 
 type Slot = keyof DrawnLayers;
 
-type Request = Pick<Choices, "lockedRanges"> &
-  Record<Slot, Water | null> & {
-    files: Record<Slot, PictureFiles>;
-    view: MapView;
-  };
+type Request = Record<Slot, Water | null> & {
+  lockedRanges: Ranges;
+  /** Ranges that stay for as long as they still tell the water in view apart. */
+  heldRanges?: Ranges;
+  /** The waters that the colours are fitted to, so that they hold still from day to day. */
+  latest?: Record<LayerId, Water>;
+  files: Record<Slot, PictureFiles>;
+  view: MapView;
+};
 
 export function* drawLayers(request: Request): Work<DrawnLayers> {
   const overlay = yield* drawLayer("overlay", request);
@@ -28,11 +32,13 @@ export function* drawLayers(request: Request): Work<DrawnLayers> {
 }
 
 function* drawLayer(slot: Slot, request: Request, shared?: ColourRange): Work<DrawnLayer | null> {
-  const { [slot]: water, files, view, lockedRanges } = request;
+  const { [slot]: water, files, view, lockedRanges, heldRanges, latest } = request;
   if (!water) return null;
   const { layerId, grids } = water;
   const summary = yield* summaryOf(water, view.bounds);
-  const range = shared ?? lockedRanges[layerId] ?? fitRange(layerId, [summary]);
+  const fitted = fitRange(layerId, [yield* summaryOf(latest?.[layerId] ?? water, view.bounds)]);
+  const range =
+    shared ?? lockedRanges[layerId] ?? steadyRange(layerId, fitted, heldRanges?.[layerId]);
 
   const frames = framesFor(water, view.bounds, view.screen);
   const pictures = yield* files[slot].draw(

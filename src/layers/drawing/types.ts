@@ -1,3 +1,4 @@
+import type { LayerId } from "@/ocean/api/layers";
 import type { ColourRange } from "@/ocean/picture/scale";
 import type { Bounds } from "@/ocean/region";
 import type { Summary } from "@/water/summary";
@@ -5,6 +6,8 @@ import type { Water } from "@/water/water";
 import type { Screen } from "./frames";
 
 export type MapView = { bounds: Bounds; screen: Screen };
+
+export type Ranges = Partial<Record<LayerId, ColourRange>>;
 
 export type Picture = { url: string; bounds: Bounds };
 

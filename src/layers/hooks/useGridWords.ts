@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useHomePort } from "@/boat/homePort";
 import { keyOfGrid } from "@/downloads/keys";
 import type { LayerId } from "@/ocean/api/layers";
 import { isStale, type CalendarDate } from "@/ocean/calendar";
@@ -6,6 +7,7 @@ import type { Grid } from "@/ocean/grid/reader";
 import type { ColourRange } from "@/ocean/picture/scale";
 import { useNow } from "@/platform/clock";
 import { useFormat } from "@/preferences/format";
+import { clockTimeIn, COSTA_RICA, dateIn, zoneName } from "@/preferences/zones";
 import type { DayShare } from "@/water/summary";
 import { cellKm } from "@/water/water";
 
@@ -13,8 +15,9 @@ type GridWords = {
   name(grid: Grid): string;
   /** The day seen or estimated for: by default, the grid's own. */
   day(grid: Grid, seen?: CalendarDate | null): string | null;
+  /** A forecast's hour at the home port, with the zone if it is not the phone's. */
+  hour(time: number): string;
   /** That day, and the true size of a cell. */
-
   origin(grid: Grid, seen?: CalendarDate | null): string;
   /** The span of the days that answer for a noticeable share of some water. */
   days(days: DayShare[]): string | null;
@@ -29,6 +32,7 @@ export function useGridWords(): GridWords {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const zone = useHomePort() ?? COSTA_RICA;
   const cell = (grid: Grid): string => format.measure("span", cellKm(grid)).text;
   const dated = (date: string, estimated?: boolean): string =>
     estimated ? t("layers.estimatedFor", { date }) : date;
@@ -37,6 +41,13 @@ export function useGridWords(): GridWords {
   return {
     cell,
     day,
+    hour(time) {
+      const date = format.date(dateIn(zone, time), { weekday: "short" });
+      const elsewhere = zone.utcOffsetMinutes !== -new Date(time).getTimezoneOffset();
+      return [date, clockTimeIn(zone, time, format), elsewhere && zoneName(zone)]
+        .filter(Boolean)
+        .join(" ");
+    },
     name: (grid) => t(`grids.${keyOfGrid(grid)}`),
     origin: (grid, seen) => [day(grid, seen), cell(grid)].filter(Boolean).join(" · "),
     days(days) {

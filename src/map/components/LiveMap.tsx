@@ -1,30 +1,30 @@
-import { useEffect, type ReactNode } from "react";
+import { memo, useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useShown } from "@/layers/hooks/useShown";
 import type { Position } from "@/ocean/region";
-import { useLines } from "../hooks/useLines";
+import { useCameraMoves } from "../hooks/useCameraMoves";
+import { useArrows, useBreakLines, useDepthLines } from "../hooks/useLines";
 import { useLayerPictures, useMyWaterMask } from "../hooks/usePictures";
 import { usePresses } from "../hooks/usePresses";
 import { SHAPE_KINDS, type OceanMap, type ShapeKind } from "../oceanMap";
 import { useShapes } from "../shapes";
-import { CameraMoves } from "./CameraMoves";
-import { CurrentArrows } from "./CurrentArrows";
 import { MapLabels } from "./MapLabels";
 
 function ShapesOf({ kind, map }: { kind: ShapeKind; map: OceanMap }): null {
-  const shapes = useShapes()[kind];
-  useEffect(() => shapes && map.setShapes(kind, shapes), [map, kind, shapes]);
+  const shapes = useShapes(kind);
+  useEffect(() => map.setShapes(kind, shapes), [map, kind, shapes]);
   return null;
 }
 
 type Props = { map: OceanMap; onLongPress: (position: Position) => void };
 
 /** Keeps a map showing what is chosen, and answers its touches. */
-export function LiveMap({ map, onLongPress }: Props): ReactNode {
-  const { arrows } = useShown();
+export const LiveMap = memo(function LiveMap({ map, onLongPress }: Props): ReactNode {
+  useCameraMoves(map);
   useLayerPictures(map);
   useMyWaterMask(map);
-  useLines();
+  useBreakLines();
+  useDepthLines();
+  useArrows();
   usePresses(map, onLongPress);
 
   return (
@@ -32,12 +32,10 @@ export function LiveMap({ map, onLongPress }: Props): ReactNode {
       {SHAPE_KINDS.map((kind) => (
         <ShapesOf key={kind} kind={kind} map={map} />
       ))}
-      {arrows && <CurrentArrows {...arrows} />}
-      <CameraMoves map={map} />
       <MapLabels />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glass: {

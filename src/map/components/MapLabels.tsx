@@ -1,51 +1,39 @@
 import { memo, useCallback, type ReactNode } from "react";
 import { View } from "react-native";
-import type { Screen } from "@/layers/drawing/frames";
-import type { Box } from "@/ocean/grid/geometry";
-import { useStore } from "@/platform/stores";
 import { useWork } from "@/platform/useWork";
 import { useFormat } from "@/preferences/format";
+import { Icon } from "@/ui/Icon";
+import { useSheetLayout } from "@/ui/sheet/layout";
 import { themedStyles } from "@/ui/styles";
 import { Text } from "@/ui/Text";
 import { useMovingCamera } from "../camera";
-import { placeLabels, type Label } from "../labels";
-import { mapLayout, useRestingView } from "../layout";
+import { LABEL_OFFSET, placeLabels, type Label } from "../labels";
+import { useRestingView } from "../layout";
 import { project } from "../projection";
-import { useShapes } from "../shapes";
+import { shownShapes, useShapes } from "../shapes";
+import { useControlBoxes } from "./Control";
 
-const Words = memo(function Words({ label: { kind, text, side } }: { label: Label }): ReactNode {
+const Words = memo(function Words({ label }: { label: Label }): ReactNode {
   const styles = useThemedStyles();
+  const { kind, text, icon, side } = label;
   return (
     <>
       {kind === "town" && <View style={styles.dot} />}
       <View style={[styles.room, styles[side]]}>
-        <Text
-          testID={`${kind}-label`}
-          variant={kind === "depth" ? "detail" : "label"}
-          colour="text"
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={[styles.plate, kind === "town" && styles.town]}
-        >
-          {text}
-        </Text>
+        <View testID={`${kind}-label`} style={[styles.plate, kind === "town" && styles.town]}>
+          {icon && <Icon name={icon} size={15} />}
+          <Text
+            variant={kind === "depth" ? "detail" : "label"}
+            colour="text"
+            allowFontScaling={false}
+          >
+            {text}
+          </Text>
+        </View>
       </View>
     </>
   );
 });
-
-const CORNER = { width: 56, height: 290 };
-
-function underControls({ width, height }: Screen, legendBottom: number): Box[] {
-  const corner = { top: height - CORNER.height, bottom: height };
-  return [
-    { left: 0, top: 0, right: width, bottom: legendBottom },
-    { ...corner, left: 0, right: CORNER.width },
-    { left: width - CORNER.width, top: 0, right: width, bottom: legendBottom + CORNER.width },
-    { ...corner, left: width - CORNER.width, right: width },
-    { left: 0, top: height - CORNER.width, right: width, bottom: Infinity },
-  ];
-}
 
 /** Drawn as views, because the map libraries fetch their lettering from the network. */
 export function MapLabels(): ReactNode {
@@ -53,23 +41,33 @@ export function MapLabels(): ReactNode {
   const format = useFormat();
   const view = useRestingView();
   const camera = useMovingCamera();
-  const { points, depth } = useShapes();
-  const { legendBottom } = useStore(mapLayout);
+  const points = useShapes("points").features;
+  const area = useShapes("area").features;
+  const rings = useShapes("rings").features;
+  const depth = useShapes("depth").features;
+  const selection = useShapes("selection").features;
+  const controls = useControlBoxes();
+  const { left, bottom } = useSheetLayout().covers;
+
   const place = useCallback(() => {
+    const { width, height } = view.screen;
+    const sheet = left
+      ? { left: 0, top: 0, right: left, bottom: height }
+      : { left: 0, top: height - bottom, right: width, bottom: Infinity };
+    // The boat is only read, or each fix would place every label again.
+    const marks = [...selection, ...shownShapes("boat").features];
     const nameDepth = (metres: number): string => format.measure("bathy", metres).text;
-    return placeLabels(
-      view,
-      { points, depth },
-      nameDepth,
-      underControls(view.screen, legendBottom),
-    );
-  }, [view, points, depth, format, legendBottom]);
-  const labels = useWork(place);
-  return labels?.map((label) => {
+    return placeLabels(view, { points, area, rings, depth, marks }, nameDepth, [
+      ...controls,
+      sheet,
+    ]);
+  }, [view, points, area, rings, depth, selection, format, controls, left, bottom]);
+
+  return useWork(place)?.map((label) => {
     const { x, y } = project({ camera, screen: view.screen }, label.position);
     return (
       <View
-        key={`${label.position.lat} ${label.position.lon}`}
+        key={`${label.position.lat} ${label.position.lon} ${label.side}`}
         style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }] }]}
       >
         <Words label={label} />
@@ -78,7 +76,7 @@ export function MapLabels(): ReactNode {
   });
 }
 
-const ROOM = 240;
+const ROOM = 300;
 
 const useThemedStyles = themedStyles((theme) => ({
   anchor: { position: "absolute" },
@@ -94,9 +92,16 @@ const useThemedStyles = themedStyles((theme) => ({
     backgroundColor: theme.text,
   },
   room: { position: "absolute", top: -10, width: ROOM },
-  left: { left: -ROOM - 8, alignItems: "flex-end" },
+  left: { left: -ROOM - LABEL_OFFSET, alignItems: "flex-end" },
   centre: { left: -ROOM / 2, alignItems: "center" },
-  right: { left: 8, alignItems: "flex-start" },
-  plate: { paddingHorizontal: 4, borderRadius: 6, backgroundColor: `${theme.sheet}D0` },
-  town: { paddingHorizontal: 2, backgroundColor: `${theme.land}B8` },
+  right: { left: LABEL_OFFSET, alignItems: "flex-start" },
+  plate: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 3,
+    paddingHorizontal: 4,
+    borderRadius: 6,
+    backgroundColor: `${theme.sheet}D0`,
+  },
+  town: { marginHorizontal: -8, paddingHorizontal: 2, backgroundColor: `${theme.land}B8` },
 }));

@@ -19,7 +19,7 @@ export function ScaleBar(): ReactNode {
   const miles = ROUND_MILES.find((length) => length * pointsPerMile <= LONGEST_POINTS) ?? 1;
   return (
     <View style={[styles.bar, { width: miles * pointsPerMile }]}>
-      <Text variant="detail" colour="text" allowFontScaling={false} style={styles.length}>
+      <Text tight variant="detail" colour="text" allowFontScaling={false} style={styles.length}>
         {miles} {t("common.nauticalMiles")}
       </Text>
     </View>

@@ -1,18 +1,21 @@
 import { useCallback, useEffect } from "react";
+import { useOpenGrids } from "@/downloads/openGrids";
 import { useChoices } from "@/layers/choices";
 import { drawnLevels } from "@/layers/drawing/drawLayers";
 import { useShown } from "@/layers/hooks/useShown";
 import type { LonLat } from "@/ocean/grid/types";
 import type { Work } from "@/ocean/work";
 import { useWork } from "@/platform/useWork";
+import { usePreferences } from "@/preferences/preferences";
+import { depthUnitOf } from "@/preferences/units";
 import { breaksIn, depthLinesIn } from "@/water/lines";
+import { drawArrows } from "../arrows";
 import { useRestingView } from "../layout";
-import { collectionOf, lineThrough, showShapes } from "../shapes";
+import { depthLevelsAt, earlierBreaksIn } from "../lines";
+import type { ShapeKind } from "../oceanMap";
+import { collectionOf, lineThrough, NO_SHAPES, showShapes } from "../shapes";
 
-function useLinesAs(
-  kind: "breaks" | "depth",
-  find: () => Work<{ points: LonLat[] }[]> | null,
-): void {
+function useLinesAs(kind: ShapeKind, find: () => Work<{ points: LonLat[] }[]> | null): void {
   const lines = useWork(find);
   useEffect(() => {
     const parts = (lines ?? []).map(({ points, ...properties }) => ({
@@ -23,26 +26,54 @@ function useLinesAs(
   }, [kind, lines]);
 }
 
-export function useLines(): void {
+export function useBreakLines(): void {
   const view = useRestingView();
-  const { waters } = useShown();
-  const { breakStrength, ...chosen } = useChoices();
-  const breaks = chosen.breaks && waters[chosen.breaks];
-  const depthLines = chosen.depthLines && waters.bathy;
+  const open = useOpenGrids();
+  const { breaks } = useShown();
+  const { breakStrength, earlierBreaks } = useChoices();
   useLinesAs(
     "breaks",
     useCallback(
-      () =>
-        breaks ? breaksIn(breaks, view.bounds, breakStrength, drawnLevels(breaks, view)) : null,
+      () => breaks && breaksIn(breaks, view.bounds, breakStrength, drawnLevels(breaks, view)),
       [breaks, view, breakStrength],
     ),
   );
   useLinesAs(
-    "depth",
+    "earlierBreaks",
     useCallback(
-      () =>
-        depthLines ? depthLinesIn(depthLines, view.bounds, drawnLevels(depthLines, view)) : null,
-      [depthLines, view],
+      () => (breaks && earlierBreaks ? earlierBreaksIn(open, breaks, view, breakStrength) : null),
+      [open, breaks, earlierBreaks, view, breakStrength],
     ),
   );
+}
+
+export function useDepthLines(): void {
+  const view = useRestingView();
+  const { bathy } = useShown().waters;
+  const { depthLines } = useChoices();
+  const unit = depthUnitOf(usePreferences());
+  useLinesAs(
+    "depth",
+    useCallback(() => {
+      const levels = depthLevelsAt(view.camera.zoom, unit);
+      return depthLines ? depthLinesIn(bathy, view.bounds, levels, drawnLevels(bathy, view)) : null;
+    }, [depthLines, bathy, unit, view]),
+  );
+}
+
+export function useArrows(): void {
+  const view = useRestingView();
+  const { water, opacity } = useShown().arrows ?? {};
+  const coordinates = useWork(
+    useCallback(() => (water ? drawArrows(water, view) : null), [water, view]),
+  );
+  useEffect(() => {
+    const shapes = coordinates?.length
+      ? collectionOf({
+          geometry: { type: "MultiLineString", coordinates },
+          properties: { opacity },
+        })
+      : NO_SHAPES;
+    showShapes("arrows", shapes);
+  }, [coordinates, opacity]);
 }

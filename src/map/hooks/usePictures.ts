@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useState } from "react";
+import { isFollowing } from "@/boat/steering";
 import { useChoices } from "@/layers/choices";
 import { drawLayers } from "@/layers/drawing/drawLayers";
 import { drawMyWater } from "@/layers/drawing/myWater";
 import { PictureFiles } from "@/layers/drawing/pictureFiles";
-import { setDrawnLayers } from "@/layers/drawn";
+import { drawnRanges, setDrawnLayers } from "@/layers/drawn";
 import { useShown } from "@/layers/hooks/useShown";
 import { BREAK_LAYERS } from "@/ocean/layers";
 import * as pictureFolder from "@/platform/files/pictures";
@@ -15,16 +16,16 @@ const NOTHING_DRAWN = { base: null, overlay: null };
 
 export function useLayerPictures(map: OceanMap): void {
   const view = useRestingView();
-  const { base, overlay } = useShown();
+  const { base, overlay, latest } = useShown();
   const { lockedRanges, opacity } = useChoices();
   const [files] = useState(() => ({
     base: new PictureFiles(pictureFolder),
     overlay: new PictureFiles(pictureFolder),
   }));
-  const draw = useCallback(
-    () => drawLayers({ base, overlay, files, view, lockedRanges }),
-    [base, overlay, files, view, lockedRanges],
-  );
+  const draw = useCallback(() => {
+    const heldRanges = isFollowing() ? drawnRanges() : {};
+    return drawLayers({ base, overlay, latest, files, view, lockedRanges, heldRanges });
+  }, [base, overlay, latest, files, view, lockedRanges]);
   const drawn = useWork(draw) ?? NOTHING_DRAWN;
   const basePictures = drawn.base?.pictures ?? null;
   const overlayPictures = drawn.overlay?.pictures ?? null;

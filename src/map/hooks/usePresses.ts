@@ -6,48 +6,45 @@ import { contains, REGION, type Position } from "@/ocean/region";
 import { TOUCH_TARGET } from "@/ui/styles";
 import { closestPoint } from "@/water/lines";
 import { currentCamera } from "../camera";
-import { mapLayout } from "../layout";
 import type { OceanMap } from "../oceanMap";
-import { pointsApart } from "../projection";
+import { pointsPerDegree } from "../projection";
 import { selectionAt, useSelect, type Selection } from "../selection";
-import { positionOf, useShapes } from "../shapes";
+import { positionOf, shownShapes } from "../shapes";
 
-const BREAK_REACH_POINTS = 12;
+const BREAK_REACH_POINTS = 10;
 
-function reach(from: Position, to: Position): number {
-  return pointsApart({ camera: currentCamera(), screen: mapLayout.screen }, from, to);
+/** In degrees, which in these latitudes are near enough square on the screen. */
+const apart = (a: Position, b: Position): number => Math.hypot(a.lat - b.lat, a.lon - b.lon);
+const inDegrees = (points: number): number => points / pointsPerDegree(currentCamera().zoom);
+
+function savedPointAt(tapped: Position): Selection | null {
+  let reach = inDegrees(TOUCH_TARGET / 2);
+  let nearest: Selection | null = null;
+  for (const { geometry, properties } of shownShapes("points").features) {
+    const away = apart(tapped, positionOf(geometry as Point));
+    if (away < reach) [reach, nearest] = [away, { kind: "point", id: properties?.id }];
+  }
+  return nearest;
 }
 
-/** A tap selects a saved point under the finger, or else a break, or else the water. */
+/** Only a line that is drawn catches the tap. */
+function isOnBreak(tapped: Position): boolean {
+  const reach = inDegrees(BREAK_REACH_POINTS);
+  return shownShapes("breaks").features.some(
+    ({ geometry }) =>
+      apart(tapped, closestPoint((geometry as LineString).coordinates, tapped)) <= reach,
+  );
+}
+
+/** A tap selects a saved point under the finger, or else the water there, with any break on it. */
 export function usePresses(map: OceanMap, onLongPress: (position: Position) => void): void {
   const select = useSelect();
-  const shapes = useShapes();
-  const { breaks: variable } = useChoices();
-
-  function savedPointAt(tapped: Position): Selection | null {
-    const [nearest] = (shapes.points?.features ?? [])
-      .map(({ geometry, properties }) => ({
-        id: properties?.id,
-        away: reach(tapped, positionOf(geometry as Point)),
-      }))
-      .filter(({ away }) => away <= TOUCH_TARGET / 2)
-      .sort((a, b) => a.away - b.away);
-    return nearest ? { kind: "point", id: nearest.id } : null;
-  }
-
-  /** Only a line that is drawn catches the tap. */
-  function breakAt(tapped: Position): Selection | null {
-    const [nearest] = (shapes.breaks?.features ?? [])
-      .map(({ geometry }) => closestPoint((geometry as LineString).coordinates, tapped))
-      .map((position) => ({ position, away: reach(tapped, position) }))
-      .filter(({ away }) => away <= BREAK_REACH_POINTS)
-      .sort((a, b) => a.away - b.away);
-    return variable && nearest ? selectionAt(nearest.position, `${variable}-break`) : null;
-  }
+  const { breaks } = useChoices();
 
   const tap = useEffectEvent((position: Position) => {
     void impactAsync(ImpactFeedbackStyle.Light);
-    select(savedPointAt(position) ?? breakAt(position) ?? selectionAt(position));
+    const kind = breaks && isOnBreak(position) ? (`${breaks}-break` as const) : "water";
+    select(savedPointAt(position) ?? selectionAt(position, kind));
   });
   const hold = useEffectEvent((position: Position) => {
     void impactAsync(ImpactFeedbackStyle.Medium);

@@ -25,12 +25,18 @@ function imageSource({ url, bounds: { west, south, east, north } }: Picture): Im
   };
 }
 
-function pictureParts(name: string, pictures: LayerPictures | null, opacity = 1): StylePart[] {
+function pictureParts(
+  name: string,
+  pictures: LayerPictures | null,
+  theme: Theme,
+  opacity = 1,
+): StylePart[] {
   return (["backdrop", "detail"] as const).map((kind) => {
     const id = `${name}-${kind}`;
     const picture = pictures?.[kind];
     const paint = {
       "raster-opacity": opacity,
+      "raster-brightness-max": theme.seaBrightness,
       "raster-fade-duration": 0,
       // Smoothing would fade the rim of the backdrop's hole into a seam.
       "raster-resampling": kind === "backdrop" ? "nearest" : "linear",
@@ -52,9 +58,9 @@ export function describeMap(scene: Scene, theme: Theme, withStreets: boolean): S
   });
   return [
     seaPart(theme),
-    ...pictureParts("layer", scene.layer),
-    ...pictureParts("overlay", scene.overlay, scene.opacity),
-    ...pictureParts("mask", scene.mask),
+    ...pictureParts("layer", scene.layer, theme),
+    ...pictureParts("overlay", scene.overlay, theme, scene.opacity),
+    ...pictureParts("mask", scene.mask, theme),
     ...SEA_SHAPES.map(marks),
     ...landParts(theme, withStreets),
     ...MARK_SHAPES.map(marks),

@@ -1,11 +1,12 @@
 import type { ExpressionSpecification } from "maplibre-gl";
+import { EARLIER_BREAK_DAYS } from "../lines";
 import type { ShapeKind } from "../oceanMap";
 import type { StyleLayer } from "./types";
 
 // Marks lie on the data's colours, which are the same in both themes. Each is cased in white or
 // ink, so that it shows on any of them.
-export const INK = "#10161D";
-export const CASING = "#FFFFFF";
+const INK = "#10161D";
+const CASING = "#FFFFFF";
 const ALERT = "#D6149B";
 const SAVED = "#FFC400";
 const BOAT = "#0A6CFF";
@@ -67,7 +68,15 @@ export const MARK_LAYERS: Record<ShapeKind, StyleLayer[]> = {
   ],
   earlierBreaks: [
     line("earlier-breaks", INK, 1.4, {
-      "line-opacity": ["interpolate", ["linear"], ["get", "daysAgo"], 1, 0.5, 6, 0.15],
+      "line-opacity": [
+        "interpolate",
+        ["linear"],
+        ["get", "daysAgo"],
+        1,
+        0.55,
+        EARLIER_BREAK_DAYS,
+        0.2,
+      ],
     }),
   ],
   breaks: [

@@ -49,6 +49,17 @@ export function fitRange(
   return layer.log ? roundLogRange(range) : roundRange(range);
 }
 
+/** Of the span of a held and a fitted range together, the share that they must have in common. */
+const LEAST_SHARED = 0.5;
+
+/** The held range, until the water has changed so much that it would show as nearly one colour. */
+export function steadyRange(layerId: LayerId, fitted: ColourRange, held = fitted): ColourRange {
+  const span = (min: number, max: number): number => toScale(layerId, max) - toScale(layerId, min);
+  const shared = span(Math.max(fitted.min, held.min), Math.min(fitted.max, held.max));
+  const whole = span(Math.min(fitted.min, held.min), Math.max(fitted.max, held.max));
+  return shared >= LEAST_SHARED * whole ? held : fitted;
+}
+
 function roundRange({ min, max }: ColourRange): ColourRange {
   const step = roundDown((max - min) / STEPS_IN_RANGE, ROUND_STEPS);
   return {

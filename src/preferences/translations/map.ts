@@ -3,6 +3,10 @@ import { defineStrings } from "./define";
 export const map = defineStrings(
   {
     name: "Map",
+    search: "Search",
+    edges: "Edges",
+    bestEdges: "Best edges",
+    tides: "Tides",
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
     locate: "My position",
@@ -15,6 +19,10 @@ export const map = defineStrings(
   },
   {
     name: "Mapa",
+    search: "Buscar",
+    edges: "Frentes",
+    bestEdges: "Mejores frentes",
+    tides: "Mareas",
     zoomIn: "Acercar",
     zoomOut: "Alejar",
     locate: "Mi posición",

@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SimulatedBadge } from "@/downloads/components/SimulatedBadge";
 import { useGridWords } from "@/layers/hooks/useGridWords";
-import { useShown } from "@/layers/hooks/useShown";
-import { useSummary } from "@/layers/hooks/useSummary";
+import { useShown, useSummary } from "@/layers/hooks/useShown";
 import { useBoundsInSight } from "@/map/layout";
-import { LAYERS } from "@/ocean/layers";
 import { useFormat } from "@/preferences/format";
 import { Pending } from "@/ui/Pending";
 import { Section } from "@/ui/Section";
@@ -22,11 +20,10 @@ function AreaRow({ water }: { water: Water }): ReactNode {
 
   const { values, shareWithData, days } = summary;
   const grid = days[0]?.grid ?? water.grids[0];
+  const when = water.time ? words.hour(water.time) : (words.days(days) ?? words.day(grid));
   const notes = [
     t("layers.withData", { share: format.percent(shareWithData) }),
-    LAYERS[water.layerId].dated
-      ? (words.days(days) ?? words.day(grid))
-      : t("common.notForNavigation"),
+    when ?? t("common.notForNavigation"),
     words.staleness(grid),
   ];
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useCourse } from "@/boat/course";
 import { useChoices } from "@/layers/choices";
 import { useGridWords } from "@/layers/hooks/useGridWords";
@@ -10,7 +11,7 @@ import { useFormat } from "@/preferences/format";
 import type { IconName } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
-import { Tile, Tiles } from "@/ui/Tile";
+import { Text } from "@/ui/Text";
 import { BREAK_SEARCH_NMI, type BreakSearch, type NearbyBreak } from "../nearbyBreaks";
 
 const ICONS: Record<BreakLayer, IconName> = { sst: "thermometer", chl: "water" };
@@ -34,9 +35,14 @@ function useBreakWords(): (found: NearbyBreak) => { name: string; size: string; 
 export function SelectedBreak({ found }: { found: NearbyBreak }): ReactNode {
   const { name, size, note } = useBreakWords()(found);
   return (
-    <Tiles>
-      <Tile testID="break" label={name} value={size} notes={[note]} />
-    </Tiles>
+    <View accessible testID="break">
+      <Text tight variant="label">
+        {name}: {size}
+      </Text>
+      <Text tight variant="detail">
+        {note}
+      </Text>
+    </View>
   );
 }
 

@@ -2,62 +2,71 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCourse } from "@/boat/course";
-import { useBoatPosition } from "@/boat/position";
-import { ReadingList } from "@/layers/components/ReadingList";
+import { useCourseWords } from "@/boat/course";
+import { useCourseFromOrigin, useOrigin } from "@/boat/origin";
+import { WhatApplies } from "@/content/components/WhatApplies";
+import { ReadingDetails, ReadingList } from "@/layers/components/ReadingList";
 import { useSelectionMark } from "@/map/hooks/useSelectionMark";
 import type { Selection } from "@/map/selection";
-import { contains, REGION, type Position } from "@/ocean/region";
-import { writeDegrees, writeMinutes } from "@/preferences/coordinates";
-import { Button } from "@/ui/Button";
-import { EmptyState } from "@/ui/EmptyState";
-import { IconButton } from "@/ui/IconButton";
+import { placeOf } from "@/ocean/probe";
+import type { Position } from "@/ocean/region";
+import { writeMinutes } from "@/preferences/coordinates";
+import { ButtonRow } from "@/ui/Button";
 import { Row } from "@/ui/Row";
 import { Sheet } from "@/ui/sheet/Sheet";
+import { ExpandButton } from "@/ui/sheet/TitleBar";
+import { ForecastTable } from "@/weather/components/ForecastTable";
+import { RunForecast } from "@/weather/components/RunForecast";
 import { useNearbyBreaks } from "../nearbyBreaks";
 import { NearestBreaks, SelectedBreak } from "./Breaks";
 
-type Props = { position: Position; kind: Selection["kind"]; onSave: () => void };
+type Props = { position: Position; kind: Selection["kind"]; actions: ReactNode };
 
-export function ProbeSheet({ position, kind, onSave }: Props): ReactNode {
+export function ProbeSheet({ position, kind, actions }: Props): ReactNode {
   const { t } = useTranslation();
-  const boat = useBoatPosition();
-  const course = useCourse();
+  const origin = useOrigin();
+  const course = useCourseFromOrigin()(position);
+  const { cruiseMps } = useCourseWords();
   const breaks = useNearbyBreaks(position);
   const selected = breaks.find(({ variable }) => kind === `${variable}-break`)?.found;
   useSelectionMark(position, selected?.line.points);
 
+  const place = placeOf(position);
   const header = {
-    size: "half",
+    size: "low",
     title: writeMinutes(position, t),
-    subtitle: boat
-      ? t("probe.fromBoat", { course: course(boat, position) })
-      : writeDegrees(position),
+    subtitle: course ?? undefined,
   } as const;
-
-  if (!contains(REGION, position)) {
+  if (place === "outside") {
     return (
       <Sheet {...header}>
-        <EmptyState icon="globe-outline" title={t("probe.outside")} text={t("probe.outsideHint")} />
+        <Row
+          icon="globe-outline"
+          tone="neutral"
+          title={t("probe.outside")}
+          subtitle={t("probe.outsideHint")}
+        />
       </Sheet>
     );
   }
   return (
-    <Sheet
-      {...header}
-      action={
-        <IconButton icon="bookmark" colour="accent" label={t("probe.save")} onPress={onSave} />
-      }
-    >
+    <Sheet {...header} action={<ExpandButton />}>
       <View style={{ gap: 8 }}>
+        <WhatApplies position={position} />
         {selected && <SelectedBreak found={selected} />}
-        <ReadingList position={position} />
+        <ReadingList position={position}>
+          <ButtonRow>{actions}</ButtonRow>
+        </ReadingList>
       </View>
       <NearestBreaks
         from={position}
         breaks={breaks.filter(({ variable }) => variable !== selected?.variable)}
       />
-      <Button icon="bookmark" label={t("probe.saveThis")} onPress={onSave} />
+      <ForecastTable position={position} />
+      {origin && place === "sea" && (
+        <RunForecast from={origin} to={position} speedMps={cruiseMps} />
+      )}
+      <ReadingDetails position={position} />
       <Row
         icon="stats-chart"
         title={t("layers.area")}

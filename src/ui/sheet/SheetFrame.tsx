@@ -8,7 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../styles";
-import { resizeSheet, useSheetLayout } from "./layout";
+import { raiseOpenSheet, useSheetLayout } from "./layout";
 
 export const SETTLE = { duration: 180 };
 
@@ -31,7 +31,7 @@ export function SheetFrame({ children }: { children: ReactNode }): ReactNode {
     [height, target, beside],
   );
   useEffect(() => {
-    const shown = Keyboard.addListener("keyboardDidShow", () => resizeSheet("full"));
+    const shown = Keyboard.addListener("keyboardDidShow", raiseOpenSheet);
     return () => shown.remove();
   }, []);
 

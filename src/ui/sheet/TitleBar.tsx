@@ -41,6 +41,21 @@ function useSheetDrag(): ReturnType<typeof Gesture.Pan> {
     });
 }
 
+/** For a low sheet: does what a pull does, for those who can't or don't think to pull. */
+export function ExpandButton(): ReactNode {
+  const { t } = useTranslation();
+  const { size, beside } = useSheetLayout();
+  if (beside) return null;
+  return (
+    <IconButton
+      icon={size === "full" ? "chevron-down" : "chevron-up"}
+      colour="accent"
+      label={t("common.expandSheet")}
+      onPress={() => resizeSheet(size === "full" ? "low" : "full")}
+    />
+  );
+}
+
 export function TitleBar({ title, subtitle, action }: TitleBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useThemedStyles();
@@ -79,11 +94,11 @@ export function TitleBar({ title, subtitle, action }: TitleBarProps): ReactNode 
 }
 
 const useThemedStyles = themedStyles((theme) => ({
-  header: { padding: 6, gap: 2 },
+  header: { paddingHorizontal: 4, paddingTop: 5, paddingBottom: 2 },
   grabber: {
     alignSelf: "center",
     width: 36,
-    height: 5,
+    height: 4,
     borderRadius: 3,
     backgroundColor: theme.track,
   },

@@ -11,12 +11,17 @@ export function resizeSheet(size: SheetSize): void {
   sheet.size = size;
 }
 
+/** Makes room above the keyboard. Its event can come after the sheet that called it up has closed. */
+export function raiseOpenSheet(): void {
+  if (sheet.size !== "closed") sheet.size = "full";
+}
+
 const SIDE_PANEL_FROM = 700;
 const SIDE_PANEL_WIDTH = 380;
 const GAP_ABOVE = 12;
 const LOW_SHARE = 0.3;
-/** A title and one row of values. */
-const LEAST_LOW = 196;
+/** A title, a row of values and a row of buttons. */
+const LEAST_LOW = 204;
 
 export type SheetLayout = {
   size: SheetSize;

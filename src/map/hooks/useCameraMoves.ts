@@ -1,8 +1,10 @@
 import { useEffect } from "react";
+import { liveFix, watchFixes } from "@/boat/position";
+import { setFollowing, useSteering } from "@/boat/steering";
+import { contains, REGION, type Position } from "@/ocean/region";
 import { useStore } from "@/platform/stores";
 import { useSheetLayout } from "@/ui/sheet/layout";
 import { currentCamera, trackCamera, useRestingCamera } from "../camera";
-import { stopFollowing, useFollowedPosition, useFollowing } from "../follow";
 import { mapLayout, useUncoveredRect } from "../layout";
 import type { OceanMap } from "../oceanMap";
 import { pointsApart } from "../projection";
@@ -24,7 +26,7 @@ function useReveal(map: OceanMap): void {
       const camera = cameraFor(target, { camera: currentCamera(), screen }, uncovered);
       revealing.target = null;
       if (!camera) return;
-      stopFollowing();
+      setFollowing(false);
       map.moveTo(camera);
     }, SHEET_CHANGE_MS);
     return () => clearTimeout(timer);
@@ -32,28 +34,32 @@ function useReveal(map: OceanMap): void {
 }
 
 function useFollow(map: OceanMap): void {
-  const following = useFollowing();
-  const position = useFollowedPosition();
+  const { following } = useSteering();
   const { screen } = useStore(mapLayout);
   const uncovered = useUncoveredRect();
   const { zoom } = useRestingCamera();
   // Under a sheet the boat is only kept in sight, or the place just tapped would slide away.
   const centre = useSheetLayout().size === "closed";
 
-  useEffect(() => map.onDrag(stopFollowing), [map]);
+  useEffect(() => map.onDrag(() => setFollowing(false)), [map]);
   useEffect(() => {
-    const from = { camera: currentCamera(), screen };
-    const zooming = from.camera.zoom !== zoom;
-    if (!following || !position || !uncovered || zooming) return;
-    const camera = cameraFor({ position, centre }, from, uncovered);
-    if (camera && pointsApart(from, from.camera, camera) > FOLLOW_SLACK_POINTS) map.moveTo(camera);
-  }, [map, following, position, centre, screen, uncovered, zoom]);
+    if (!following || !uncovered) return;
+    const keepInView = (position: Position | null): void => {
+      const from = { camera: currentCamera(), screen };
+      const zooming = from.camera.zoom !== zoom;
+      if (!position || !contains(REGION, position) || zooming) return;
+      const camera = cameraFor({ position, centre }, from, uncovered);
+      if (camera && pointsApart(from, from.camera, camera) > FOLLOW_SLACK_POINTS)
+        map.moveTo(camera);
+    };
+    keepInView(liveFix());
+    return watchFixes(keepInView);
+  }, [map, following, centre, screen, uncovered, zoom]);
 }
 
-/** Tracks the camera, and moves it to what is revealed or followed. */
-export function CameraMoves({ map }: { map: OceanMap }): null {
+/** Tracks the camera, and moves it to what is revealed and after the boat. */
+export function useCameraMoves(map: OceanMap): void {
   useEffect(() => map.onMove(trackCamera), [map]);
   useReveal(map);
   useFollow(map);
-  return null;
 }
