@@ -36,7 +36,7 @@ function visibleOverlay(open: OpenGrids, { base, overlay, opacity }: MapChoices)
 }
 
 /** What the choices ask of one variable. */
-function queryFor(open: OpenGrids, choices: MapChoices, layerId: LayerId): WaterQuery {
+export function queryFor(open: OpenGrids, choices: MapChoices, layerId: LayerId): WaterQuery {
   const { base, opacity, latestOnly } = choices;
   const overlay = visibleOverlay(open, choices);
   if (overlay && layerOf(overlay) === layerId) return { onMap: variantOf(overlay), latestOnly };

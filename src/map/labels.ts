@@ -9,7 +9,7 @@ import type { RestingView } from "./layout";
 import { project, unproject } from "./projection";
 
 export type Label = {
-  kind: "point" | "area" | "town" | "ring" | "depth";
+  kind: "boat" | "point" | "area" | "town" | "ring" | "depth";
   text: string;
   icon?: IconName;
   position: Position;
@@ -17,17 +17,18 @@ export type Label = {
 };
 
 /** The features that are named, and the marks that no name may hide. */
-export type Labelled = Record<"points" | "area" | "rings" | "depth" | "marks", Feature[]>;
+export type Labelled = Record<"boat" | "points" | "area" | "rings" | "depth" | "marks", Feature[]>;
 
 // Labels are views that move with every frame of a pan, so there are few of them.
-const MOST = { point: 12, area: 4, town: 8, ring: 5, depth: 7 };
+const MOST = { boat: 1, point: 12, area: 3, town: 8, ring: 5, depth: 7 };
 const MOST_TRIED = 60;
 const TRIED_ALONG_LINE = 32;
-const MOST_LETTERS = 24;
+const LINE = /\S.{0,21}(?=\s|$)|\S{22}/gu;
+const MOST_LINES = 4;
 const LETTER_WIDTH = 8.6;
 const ICON_WIDTH = 18;
 const BREATHING_ROOM = 14;
-const HALF_HEIGHT = 12;
+const LINE_HEIGHT = 20;
 /** A label beside a place starts this far from it, clear of the ring that selects it. */
 export const LABEL_OFFSET = 15;
 const MARK_RADIUS = 14;
@@ -36,14 +37,19 @@ const DEPTH_LABELS_APART = 260;
 
 function boxOf(view: RestingView, { text, icon, position, side }: Label): Box {
   const { x, y } = project(view, position);
-  const width = text.length * LETTER_WIDTH + (icon ? ICON_WIDTH : 0) + BREATHING_ROOM;
+  const lines = text.split("\n");
+  const letters = Math.max(...lines.map(({ length }) => length));
+  const width = letters * LETTER_WIDTH + (icon ? ICON_WIDTH : 0) + BREATHING_ROOM;
   const left = x + { left: -width - LABEL_OFFSET, centre: -width / 2, right: LABEL_OFFSET }[side];
-  return { left, right: left + width, top: y - HALF_HEIGHT, bottom: y + HALF_HEIGHT };
+  const half = (lines.length * LINE_HEIGHT) / 2 + 2;
+  return { left, right: left + width, top: y - half, bottom: y + half };
 }
 
-function shortened(text: string): string {
-  const letters = [...text];
-  return letters.length > MOST_LETTERS ? `${letters.slice(0, MOST_LETTERS - 1).join("")}…` : text;
+/** In short lines. A long text loses its middle, since its end may be a caution. */
+function wrapped(text: string): string {
+  const lines = (text.match(LINE) ?? []).map((line) => line.trim());
+  if (lines.length <= MOST_LINES) return lines.join("\n");
+  return `${lines.slice(0, MOST_LINES - 2).join("\n")}…\n${lines.slice(-2).join("\n")}`;
 }
 
 function cornersOf(geometry: Geometry): number[][] {
@@ -64,7 +70,7 @@ function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
   return anchors;
 }
 
-/** Saved points, areas, rings, ports by size, then depths, each where it has room. */
+/** An old fix, saved points, areas, rings, ports by size, then depths, each where it has room. */
 export function* placeLabels(
   view: RestingView,
   features: Labelled,
@@ -103,11 +109,11 @@ export function* placeLabels(
 
   /** On whichever side is land, to leave the water clear, or else toward the middle. */
   function placeBeside(label: Omit<Label, "side">): boolean {
-    const { left, right, top } = boxOf(view, { ...label, side: "right" });
+    const { left, right, top, bottom } = boxOf(view, { ...label, side: "right" });
     const toRight =
       label.kind === "point"
         ? label.position.lon <= view.camera.lon
-        : isLand(unproject(view, { x: (left + right) / 2, y: top + HALF_HEIGHT }));
+        : isLand(unproject(view, { x: (left + right) / 2, y: (top + bottom) / 2 }));
     const sides = toRight ? (["right", "left"] as const) : (["left", "right"] as const);
     return sides.slice(0, label.kind === "town" ? 1 : 2).some((side) => place({ ...label, side }));
   }
@@ -128,7 +134,7 @@ export function* placeLabels(
       if (!text) continue;
       if (isFull(kind)) return;
       tried++;
-      const label = { kind, text: shortened(text), icon: properties?.icon };
+      const label = { kind, text: wrapped(text), icon: properties?.icon };
       if (geometry.type === "Point") placeBeside({ ...label, position: anchors[0] });
       else {
         // Nearest the middle first, where the eye is.
@@ -139,6 +145,7 @@ export function* placeLabels(
     }
   }
 
+  yield* name("boat", features.boat, ({ properties }) => properties?.label);
   yield* name("point", features.points, ({ properties }) => properties?.name);
   yield* name("area", features.area, ({ properties }) => properties?.label);
   yield* name("ring", features.rings, ({ properties }) => properties?.label);

@@ -8,7 +8,7 @@ import { openSheet } from "@/ui/sheet/navigation";
 export type Selection = { kind: "water" | "point" | `${BreakLayer}-break`; id: string };
 
 export function selectionAt({ lat, lon }: Position, kind: Selection["kind"] = "water"): Selection {
-  return { kind, id: `${lat.toFixed(4)},${lon.toFixed(4)}` };
+  return { kind, id: `${lat.toFixed(5)},${lon.toFixed(5)}` };
 }
 
 export function selectedPosition(id: string): Position | null {
@@ -27,4 +27,23 @@ export function hrefOf(selection: Selection): Href {
 export function useSelect(): (selection: Selection) => void {
   const selecting = usePathname().startsWith("/place/");
   return (selection) => (selecting ? router.setParams(selection) : openSheet(hrefOf(selection)));
+}
+
+type TapListener = (position: Position) => void;
+
+let captor: TapListener | null = null;
+
+/** Until the result is called, presses on the map go to the listener and open nothing. */
+export function captureTaps(listener: TapListener): () => void {
+  captor = listener;
+  return () => {
+    if (captor === listener) captor = null;
+  };
+}
+
+/** Gives a press to whoever has captured them, and says whether anyone had. */
+export function passToCaptor(position: Position): boolean {
+  const listener = captor;
+  listener?.(position);
+  return listener !== null;
 }

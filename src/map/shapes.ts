@@ -46,6 +46,11 @@ export function shownShapes(kind: ShapeKind): FeatureCollection {
 const onChange = (changed: () => void): (() => void) => subscribe(shapes, changed, true);
 
 /** One kind, so that the boat's moving draws nothing else again. */
-export function useShapes(kind: ShapeKind): FeatureCollection {
-  return useSyncExternalStore(onChange, () => shownShapes(kind));
+export function useShapes(
+  kind: ShapeKind,
+  onlyIf?: (shapes: FeatureCollection) => boolean,
+): FeatureCollection {
+  return useSyncExternalStore(onChange, () =>
+    !onlyIf || onlyIf(shownShapes(kind)) ? shownShapes(kind) : NO_SHAPES,
+  );
 }

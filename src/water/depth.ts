@@ -1,3 +1,4 @@
+import { FINE_CELL_KM } from "@/ocean/measures";
 import type { Position } from "@/ocean/region";
 import { cornerValues } from "@/ocean/sample";
 import { cellKm, type WaterReading } from "./water";
@@ -9,7 +10,6 @@ export type Depth =
   /** Large cells beside the coast say nothing of the water between them. */
   | { kind: "nearLand" };
 
-const FINE_CELL_KM = 2;
 /** Above this depth, large cells are out by a factor of two at over a third of places. */
 const SHELF_M = 200;
 const SHALLOWEST_RANGE_M = 30;

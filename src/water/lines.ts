@@ -18,7 +18,7 @@ import {
 } from "@/ocean/grid/lines";
 import { readTile, type Grid } from "@/ocean/grid/reader";
 import type { BreakLine, BreakStrength, DepthLine, Geometry, LonLat } from "@/ocean/grid/types";
-import { clamp, KM_PER_DEGREE } from "@/ocean/measures";
+import { clamp, DEPTH_LINES_M, KM_PER_DEGREE } from "@/ocean/measures";
 import { RADIANS } from "@/ocean/mercator";
 import type { Bounds, Position } from "@/ocean/region";
 import { sampleGrid } from "@/ocean/sample";

@@ -130,7 +130,7 @@ it("selects a saved point within a thumb of the tap, and otherwise the water", a
   recorder.tap({ lat: 9.1, lon: -85.1 });
   expect(router.push.mock.lastCall[0].params).toEqual({ kind: "point", id: "a" });
   recorder.tap({ lat: 8, lon: -85 });
-  expect(router.push.mock.lastCall[0].params).toEqual({ kind: "water", id: "8.0000,-85.0000" });
+  expect(router.push.mock.lastCall[0].params).toEqual({ kind: "water", id: "8.00000,-85.00000" });
 });
 
 it("saves by long press only inside the region", () => {

@@ -110,7 +110,7 @@ test("the pixel, the probe, My water and the breaks at a place come from one cel
       const withHigh =
         (choices.overlay && choices.opacity > 0) || (choices.base !== "sst" && !farBehind);
 
-      const shown = shownOf(open, choices, dateOf(back));
+      const shown = shownOf(open, choices, { day: dateOf(back) });
       const water = shown.waters.sst;
       const { files, pixelsAt, coloursAt, layers } = drawing();
       const drawn = layers(shown, { sst: WIDE });
@@ -172,7 +172,7 @@ test("a high overlay's clouds show its own standard grid, hatched; beyond it, un
   const { coloursAt, layers } = drawing();
   const range = { min: 0.05, max: 3 };
   const { base, overlay } = layers(
-    shownOf(open, { ...SOLID, base: "sst", overlay: "chl-high" }, null),
+    shownOf(open, { ...SOLID, base: "sst", overlay: "chl-high" }, { day: null }),
     { chl: range },
   );
   const green = colourOf("chl", range, 1);
@@ -184,7 +184,7 @@ test("a high overlay's clouds show its own standard grid, hatched; beyond it, un
 test("a hidden standard grid does not widen the colour range", () => {
   const open = { sst: [stripedGrid("standard", clear)], "sst-high": [stripedGrid("high", clear)] };
   const { range } = drawing().layers(
-    shownOf(open, { ...SOLID, base: "sst", overlay: "sst-high" }, null),
+    shownOf(open, { ...SOLID, base: "sst", overlay: "sst-high" }, { day: null }),
   ).overlay;
   expect(range).toEqual({ min: 19.2, max: 20.8 });
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOpenGrids } from "@/downloads/openGrids";
+import { HOUR_MS } from "@/ocean/calendar";
 import type { Grid } from "@/ocean/grid/reader";
 import { BREAK_LAYERS, LAYERS } from "@/ocean/layers";
 import { THERMOCLINE_ISOTHERM_C } from "@/ocean/measures";
@@ -13,7 +14,6 @@ import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import type { DayShare } from "@/water/summary";
 import { isSimulated, type Water } from "@/water/water";
-import { runAge } from "@/weather/words";
 import { useChoices } from "../choices";
 import { useDrawnScales } from "../drawn";
 import { NOTICEABLE_SHARE, useGridWords } from "../hooks/useGridWords";
@@ -115,7 +115,9 @@ function Notes(): ReactNode {
       {runs.map(({ layerId, source, simulated, forecast }) => (
         <Text key={layerId} tight variant="detail" numberOfLines={2} style={styles.note}>
           {t("layers.run", {
-            age: runAge(forecast!, now, t),
+            age: t("today.hours", {
+              hours: Math.max(1, Math.round((now - forecast!.runAt) / HOUR_MS)),
+            }),
             source: simulated ? t("today.simulation") : source,
           })}
         </Text>

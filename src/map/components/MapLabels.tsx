@@ -41,6 +41,7 @@ export function MapLabels(): ReactNode {
   const format = useFormat();
   const view = useRestingView();
   const camera = useMovingCamera();
+  const boat = useShapes("boat", ({ features }) => features[0]?.properties?.label).features;
   const points = useShapes("points").features;
   const area = useShapes("area").features;
   const rings = useShapes("rings").features;
@@ -54,14 +55,14 @@ export function MapLabels(): ReactNode {
     const sheet = left
       ? { left: 0, top: 0, right: left, bottom: height }
       : { left: 0, top: height - bottom, right: width, bottom: Infinity };
-    // The boat is only read, or each fix would place every label again.
+    // A live boat is only read, or each fix would place every label again.
     const marks = [...selection, ...shownShapes("boat").features];
     const nameDepth = (metres: number): string => format.measure("bathy", metres).text;
-    return placeLabels(view, { points, area, rings, depth, marks }, nameDepth, [
+    return placeLabels(view, { boat, points, area, rings, depth, marks }, nameDepth, [
       ...controls,
       sheet,
     ]);
-  }, [view, points, area, rings, depth, selection, format, controls, left, bottom]);
+  }, [view, boat, points, area, rings, depth, selection, format, controls, left, bottom]);
 
   return useWork(place)?.map((label) => {
     const { x, y } = project({ camera, screen: view.screen }, label.position);

@@ -119,7 +119,7 @@ export function MapScreen({ onLongPress, ...slots }: Props): ReactNode {
               <View style={[styles.docked, beside && styles.hanging, { paddingTop: insets.top }]}>
                 <Legend />
               </View>
-              {slots.underWay}
+              <View style={styles.underWay}>{slots.underWay}</View>
             </Control>
           </View>
           <Corners map={map} slots={slots} />
@@ -181,6 +181,7 @@ const useThemedStyles = themedStyles((theme) => ({
   },
   badge: { paddingVertical: 10, pointerEvents: "none" },
   column: { gap: MARGIN, paddingTop: MARGIN },
+  underWay: { top: MARGIN / 2, marginHorizontal: MARGIN },
   card: { paddingHorizontal: MARGIN },
   logoRow: {
     height: LOGO_ROW,

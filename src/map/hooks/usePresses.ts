@@ -8,7 +8,7 @@ import { closestPoint } from "@/water/lines";
 import { currentCamera } from "../camera";
 import type { OceanMap } from "../oceanMap";
 import { pointsPerDegree } from "../projection";
-import { selectionAt, useSelect, type Selection } from "../selection";
+import { passToCaptor, selectionAt, useSelect, type Selection } from "../selection";
 import { positionOf, shownShapes } from "../shapes";
 
 const BREAK_REACH_POINTS = 10;
@@ -43,11 +43,13 @@ export function usePresses(map: OceanMap, onLongPress: (position: Position) => v
 
   const tap = useEffectEvent((position: Position) => {
     void impactAsync(ImpactFeedbackStyle.Light);
+    if (passToCaptor(position)) return;
     const kind = breaks && isOnBreak(position) ? (`${breaks}-break` as const) : "water";
     select(savedPointAt(position) ?? selectionAt(position, kind));
   });
   const hold = useEffectEvent((position: Position) => {
     void impactAsync(ImpactFeedbackStyle.Medium);
+    if (passToCaptor(position)) return;
     if (contains(REGION, position)) onLongPress(position);
     else select(selectionAt(position));
   });

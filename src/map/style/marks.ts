@@ -5,7 +5,7 @@ import type { StyleLayer } from "./types";
 
 // Marks lie on the data's colours, which are the same in both themes. Each is cased in white or
 // ink, so that it shows on any of them.
-const INK = "#10161D";
+export const INK = "#10161D";
 const CASING = "#FFFFFF";
 const ALERT = "#D6149B";
 const SAVED = "#FFC400";
@@ -104,7 +104,11 @@ export const MARK_LAYERS: Record<ShapeKind, StyleLayer[]> = {
     dot("home-port", 5, CASING, INK, 4),
   ],
   trail: [line("trail-casing", CASING, 4.5, { "line-opacity": 0.8 }), line("trail", BOAT, 2)],
-  route: [line("route-casing", INK, 6), line("route", ROUTE, 3, { "line-dasharray": [2, 2] })],
+  route: [
+    line("route-casing", INK, 6),
+    line("route", ROUTE, 3, { "line-dasharray": [2, 2] }),
+    dot("target", 7, ROUTE, INK, 3),
+  ],
   points: [
     dot(
       "points",

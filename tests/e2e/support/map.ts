@@ -57,9 +57,11 @@ export function valueOfColour(layerId, { min, max }, colour) {
   const values = Array.from({ length: 253 }, (_, at) =>
     layerId === "chl" ? min * (max / min) ** (at / 252) : min + ((max - min) * at) / 252,
   );
-  const distances = values.map((value) =>
-    apart(colourOf(layerId, { min, max }, value).match(/\d+/g), colour),
-  );
+  const distances = values.map((value) => {
+    const byDay = colourOf(layerId, { min, max }, value).match(/\d+/g).map(Number);
+    const byNight = byDay.map((channel) => channel * 0.7);
+    return Math.min(apart(byDay, colour), apart(byNight, colour));
+  });
   const nearest = Math.min(...distances);
   return nearest > 12 ? NaN : values[distances.indexOf(nearest)];
 }

@@ -1,17 +1,35 @@
-import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { SteerButton } from "@/boat/components/SteerButton";
 import { selectedPosition, type Selection } from "@/map/selection";
 import { PointDetail } from "@/points/components/PointDetail";
+import { ShareButton } from "@/points/components/ShareButton";
+import { writeMinutes } from "@/preferences/coordinates";
 import { ProbeSheet } from "@/probe/components/ProbeSheet";
+import { Button } from "@/ui/Button";
+import { openSheet } from "@/ui/sheet/navigation";
 
 export default function PlaceRoute(): ReactNode {
+  const { t } = useTranslation();
   const { kind, id } = useLocalSearchParams<Selection>();
   if (kind === "point") return <PointDetail key={id} id={id} />;
   const position = selectedPosition(id);
   if (!position) return <Redirect href="/go-to" />;
-  const save = (): void => router.push({ pathname: "/points/edit", params: position });
-  // A break's size is at the top of the sheet, so the key sends a scrolled sheet back there.
-  return (
-    <ProbeSheet key={kind === "water" ? kind : id} kind={kind} position={position} onSave={save} />
+
+  const actions = (
+    <>
+      <SteerButton target={{ ...position, name: writeMinutes(position, t) }} />
+      <Button
+        kind="secondary"
+        icon="bookmark-outline"
+        label={t("common.save")}
+        aria-label={t("probe.save")}
+        onPress={() => openSheet({ pathname: "/points/edit", params: position })}
+      />
+      <ShareButton position={position} />
+    </>
   );
+  // The key sends a scrolled sheet back to its top, where any ban and the break's size are.
+  return <ProbeSheet key={`${kind} ${id}`} kind={kind} position={position} actions={actions} />;
 }
