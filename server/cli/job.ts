@@ -1,4 +1,6 @@
 import { Worker } from "node:worker_threads";
+import { CUT_JOB } from "@server/areas/cut";
+import { AREA_FILE_JOB } from "@server/content/areas/fileJob";
 import { openDataFolder } from "@server/dataFolder";
 import { DEMO_JOB } from "@server/demo/start";
 import { MEND_JOB, WITHDRAW_JOB } from "@server/grids/jobs";
@@ -6,7 +8,14 @@ import { INGEST_JOB } from "@server/ingest/job";
 import type { Job, JobMessage, JobReply, JobRequest } from "@server/jobs/run";
 import { messageOf } from "@server/messageOf";
 
-const JOBS: Job<never, unknown>[] = [INGEST_JOB, DEMO_JOB, MEND_JOB, WITHDRAW_JOB];
+const JOBS: Job<never, unknown>[] = [
+  INGEST_JOB,
+  DEMO_JOB,
+  MEND_JOB,
+  WITHDRAW_JOB,
+  CUT_JOB,
+  AREA_FILE_JOB,
+];
 
 /**
  * The system closes our input however the parent ends. A thread of its own watches for that, since

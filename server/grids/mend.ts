@@ -1,5 +1,5 @@
 import type { DataFolder } from "@server/dataFolder";
-import { dayName, hasSoundFile, type SeriesDay } from "./days";
+import { dayName, hasSoundFile, type Series, type SeriesDay } from "./days";
 
 /** The days whose grid or stored file is cut short, changed or gone. */
 export function damagedGrids(data: DataFolder): SeriesDay[] {
@@ -23,4 +23,23 @@ export function gridsToMend(data: DataFolder): SeriesDay[] {
      WHERE supersededAt IS NULL AND fingerprint = ''`,
   );
   return [...damagedGrids(data), ...outdated.all()];
+}
+
+/**
+ * Gives the days of one credit other labels, and leaves their grids for mending to build again.
+ * `updateHours` moves by a difference, since a model's days have it shortened by their run's age.
+ */
+export function relabelDays(
+  { database }: DataFolder,
+  days: Series & { source: string },
+  edit: { credit: string; addedHours: number; estimated?: boolean },
+): void {
+  const estimated = edit.estimated === undefined ? null : Number(edit.estimated);
+  const theirs = "layerId = :layerId AND variant = :variant AND source = :source";
+  const statements = [
+    `UPDATE observedDays SET source = :credit, updateHours = max(0, updateHours + :addedHours),
+       estimated = ifnull(:estimated, estimated) WHERE ${theirs}`,
+    `UPDATE publishedGrids SET fingerprint = '' WHERE ${theirs}`,
+  ];
+  for (const sql of statements) database.prepare(sql).run({ ...days, ...edit, estimated });
 }
