@@ -122,3 +122,29 @@ export function landMask(geometry: Geometry): Uint8Array {
   }
   return mask;
 }
+
+/** A step over land counts as this many at sea, so a sand bar is crossed and an isthmus is not. */
+const COST_OF_LAND = 8;
+
+/**
+ * A square mask's sea cells, nearest to its middle first, by way of the water. It yields a list for
+ * each whole cost from 0, which may be empty: a shortest-path search with buckets.
+ */
+export function* seaCellsOutward(land: Uint8Array): Generator<number[]> {
+  const side = Math.sqrt(land.length);
+  const steps = [1, -1, side, -side];
+  const queued = new Uint8Array(land.length);
+  queued[land.length >> 1] = 1;
+  const byCost = [[land.length >> 1]];
+  for (let cost = 0; cost < byCost.length; cost++) {
+    const cells = byCost[cost] ?? [];
+    yield cells.filter((cell) => !land[cell]);
+    for (const cell of cells) {
+      const isOnRim = cell < side || cell + side >= land.length || (cell + 1) % side < 2;
+      for (let way = 0; way < steps.length && !isOnRim; way++) {
+        const next = cell + steps[way];
+        if (!queued[next]++) (byCost[cost + (land[next] ? COST_OF_LAND : 1)] ??= []).push(next);
+      }
+    }
+  }
+}

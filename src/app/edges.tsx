@@ -1,0 +1,1 @@
+export { EdgesSheet as default } from "@/edges/components/EdgesSheet";

@@ -1,0 +1,211 @@
+import { daysBetween } from "@/ocean/calendar";
+import type { XY } from "@/ocean/grid/geometry";
+import type { BreakLine, GridInfo, LonLat } from "@/ocean/grid/types";
+import { BREAK_LAYERS, type BreakLayer } from "@/ocean/layers";
+import { KM_PER_NAUTICAL_MILE, METRES_PER_FATHOM } from "@/ocean/measures";
+import type { Position } from "@/ocean/region";
+import type { Work } from "@/ocean/work";
+import { readWater, type Water, type WaterDay, type WaterReading } from "@/water/water";
+import { nearestBlueWater, type BlueWater } from "./blueWater";
+import {
+  areParallel,
+  frontsIn,
+  indexPlaces,
+  SPOT_SPACING_KM,
+  spotsOf,
+  type Front,
+  type Spot,
+} from "./fronts";
+import { createLineReader, traceBack, type History } from "./history";
+import { reachFrom, type Reach } from "./reach";
+
+/** A front, told by the facts at its best spot. */
+export type Edge = History & {
+  variable: BreakLayer;
+  position: Position;
+  /** The piece that the spot is on. */
+  line: BreakLine;
+  /** Every piece of the front. */
+  paths: LonLat[][];
+  reading: WaterReading;
+  /** Whether the other variable has an edge along it. */
+  shared: boolean;
+  dropOff: boolean;
+};
+
+export type EdgeQuery = {
+  origin: Position;
+  reachNmi: number;
+  weeks: Record<BreakLayer, WaterDay[]>;
+  relief: Water;
+};
+
+export type BestEdges = {
+  /** What was searched. */
+  grids: GridInfo[];
+  /** The open sea nearest to the origin. No land lies between it and anything listed. */
+  start: Position;
+  edges: Edge[];
+  blueWater: BlueWater | null;
+};
+
+const MOST_ROWS = 5;
+/** Only so many fronts are followed back through the week, which is the slow part. */
+const MOST_TRACED = 10;
+const TOGETHER_KM = 5;
+/** Two fronts that lie this close for this share of either are one row. */
+const SAME_FRONT = { km: 9, share: 1 / 3 };
+/** A line's tips curl and come and go, so a boat is not sent to this many spots at each end. */
+const TIP_SPOTS = 2;
+
+const DROP_OFF = { acrossKm: 10, fallM: 400, deepestTopM: 1000 * METRES_PER_FATHOM };
+
+/** The ranking rule, which docs/breaks.md repeats. */
+const POINTS = {
+  perStrength: 2,
+  shared: 2,
+  dropOff: 1,
+  perDayHeld: 0.5,
+  mostForDays: 2,
+  perNmiLong: 1 / 30,
+  mostForLength: 1,
+  atFullReach: -2,
+  perDayOld: -0.5,
+};
+
+type Candidate = { spot: Spot; shared: boolean; points: number };
+
+/** The front's spots in reach, best first. */
+function candidatesOn(front: Front, othersNear: (spot: Spot) => Spot[], reach: Reach): Candidate[] {
+  const lengthNmi = (spotsOf(front).length * SPOT_SPACING_KM) / KM_PER_NAUTICAL_MILE;
+  const forLength = Math.min(POINTS.mostForLength, lengthNmi * POINTS.perNmiLong);
+  // An edge that both variables share is listed under the first.
+  const takesShared = front.variable === BREAK_LAYERS[0];
+  return front.pieces
+    .flatMap(({ spots }) => {
+      const tip = Math.min(TIP_SPOTS, (spots.length - 1) >> 1);
+      return spots.slice(tip, spots.length - tip);
+    })
+    .filter(reach.mayHold)
+    .map((spot) => {
+      let otherStrength = 0;
+      for (const other of othersNear(spot)) {
+        if (areParallel(spot, other))
+          otherStrength = Math.max(otherStrength, other.piece.line.strength);
+      }
+      const shared = otherStrength > 0;
+      const counted = takesShared ? otherStrength : 0;
+      const points =
+        Math.max(spot.piece.line.strength, counted) * POINTS.perStrength +
+        (counted && POINTS.shared) +
+        forLength +
+        (reach.kmTo(spot) / reach.km) * POINTS.atFullReach;
+      return { spot, shared, points };
+    })
+    .sort(byPoints);
+}
+
+function byPoints(a: { points: number }, b: { points: number }): number {
+  return b.points - a.points;
+}
+
+/** The best spot of each of the best fronts, leaving out a front that repeats a better one. */
+function* shortlist(ranked: Candidate[][], reach: Reach): Work<Candidate[]> {
+  const chosen: { best: Candidate; spotsNear: (place: XY) => Spot[]; size: number }[] = [];
+  for (const candidates of ranked) {
+    const best = candidates.find(({ spot }) => reach.isClear(spot));
+    yield;
+    if (!best) continue;
+    const spots = spotsOf(best.spot.piece.front);
+    const repeats = chosen.some(({ spotsNear, size }) => {
+      const isNear = (spot: Spot): boolean => spotsNear(spot).length > 0;
+      const together = spots.filter(isNear).length;
+      return isNear(best.spot) || together >= SAME_FRONT.share * Math.min(spots.length, size);
+    });
+    if (repeats) continue;
+    chosen.push({ best, spotsNear: indexPlaces(spots, SAME_FRONT.km), size: spots.length });
+    if (chosen.length === MOST_TRACED) break;
+  }
+  return chosen.map(({ best }) => best);
+}
+
+function hasDropOff(relief: Water, { x, y }: XY, reach: Reach): boolean {
+  const half = DROP_OFF.acrossKm / 2;
+  const depths = [
+    { x, y },
+    { x: x - half, y },
+    { x: x + half, y },
+    { x, y: y - half },
+    { x, y: y + half },
+  ].flatMap((place) => readWater(relief, reach.toPosition(place))?.value ?? []);
+  const top = Math.min(...depths);
+  return top <= DROP_OFF.deepestTopM && Math.max(...depths) - top >= DROP_OFF.fallM;
+}
+
+export function* findBestEdges({ origin, reachNmi, weeks, relief }: EdgeQuery): Work<BestEdges> {
+  const reach = yield* reachFrom(origin, reachNmi * KM_PER_NAUTICAL_MILE);
+  const fronts: Front[] = [];
+  for (const variable of BREAK_LAYERS) {
+    const water = weeks[variable].at(-1)?.water;
+    if (water) fronts.push(...(yield* frontsIn(variable, water, reach)));
+  }
+
+  const ranked: Candidate[][] = [];
+  for (const variable of BREAK_LAYERS) {
+    const others = fronts.filter((front) => front.variable !== variable).flatMap(spotsOf);
+    const othersNear = indexPlaces(others, TOGETHER_KM);
+    for (const front of fronts.filter((each) => each.variable === variable)) {
+      const candidates = candidatesOn(front, othersNear, reach);
+      if (candidates.length > 0) ranked.push(candidates);
+      yield;
+    }
+  }
+  ranked.sort((a, b) => byPoints(a[0], b[0]));
+
+  const scored: { edge: Edge; points: number }[] = [];
+  const lastDays = BREAK_LAYERS.flatMap((variable) => weeks[variable].slice(-1));
+  const [latest] = lastDays
+    .map(({ day }) => day)
+    .sort()
+    .reverse();
+  const linesNear = createLineReader(reach);
+  for (const { spot, shared, points } of yield* shortlist(ranked, reach)) {
+    const { line, front } = spot.piece;
+    const week = weeks[front.variable].map(({ water }) => water);
+    const position = reach.toPosition(spot);
+    const reading = readWater(week[week.length - 1], position);
+    if (!reading) continue;
+    const history = yield* traceBack(spot, reading, { week, linesNear, reach });
+    const dropOff = hasDropOff(relief, spot, reach);
+    const paths = front.pieces.map((piece) => piece.line.points);
+    const daysOld = daysBetween(reading.dataDate!, latest);
+    scored.push({
+      edge: {
+        ...history,
+        variable: front.variable,
+        position,
+        line,
+        paths,
+        reading,
+        shared,
+        dropOff,
+      },
+      points:
+        points +
+        Math.min(POINTS.mostForDays, (history.days - 1) * POINTS.perDayHeld) +
+        (dropOff ? POINTS.dropOff : 0) +
+        daysOld * POINTS.perDayOld,
+    });
+  }
+
+  const colour = weeks.chl.at(-1)?.water;
+  return {
+    grids: lastDays.flatMap(({ water }) => water.grids.map(({ info }) => info)),
+    start: reach.toPosition(reach.start),
+    edges: scored
+      .sort(byPoints)
+      .slice(0, MOST_ROWS)
+      .map(({ edge }) => edge),
+    blueWater: colour ? yield* nearestBlueWater(colour, reach) : null,
+  };
+}
