@@ -173,9 +173,3 @@ export function useMoving(): boolean {
 export function useLocationAccess(): Access | null {
   return useBoat("access");
 }
-
-export async function askForLocation(): Promise<boolean> {
-  return (await requestAccess()) === "allowed";
-}
-
-export async function followBoatIfAllowed(): Promise<void> {}
