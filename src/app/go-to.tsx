@@ -1,13 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { PositionForm } from "@/probe/components/PositionForm";
-import { Sheet } from "@/ui/sheet/Sheet";
+import { useRows } from "@/platform/repository/hooks";
+import { pointTable } from "@/points/points";
+import { Search } from "@/search/components/Search";
 
-export default function GoToRoute(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Sheet title={t("probe.goTo")} size="half">
-      <PositionForm />
-    </Sheet>
-  );
+export default function SearchRoute(): ReactNode {
+  return <Search points={useRows(pointTable).data} />;
 }

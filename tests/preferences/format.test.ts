@@ -49,7 +49,7 @@ it("writes a calendar date as that day, with the year unless it is this one", ()
 
 it("never writes sixty minutes", () => {
   formatOn("es-CR");
-  expect(writeMinutes({ lat: 9.99999, lon: -84.5 }, t)).toBe("10°0.00′N 84°30.00′O");
+  expect(writeMinutes({ lat: 9.999999, lon: -84.5 }, t)).toBe("10°00.000′N 84°30.000′O");
 });
 
 it("has the same blanks to fill in Spanish as in English", () => {
