@@ -3,8 +3,8 @@ import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
-/** `bytes` is null for a file over the limit, which is never read. */
-export type PickedFile = { size: number; bytes: Uint8Array | null };
+/** Null if the user picks none. A file over the limit is never read. */
+export type PickedFile = Uint8Array | "tooLarge" | null;
 
 export async function shareText(message: string): Promise<"offered" | "copied"> {
   await Share.share({ message });
@@ -18,14 +18,13 @@ export async function shareFile(name: string, mimeType: string, bytes: Uint8Arra
   await shareAsync(file.uri, { mimeType });
 }
 
-/** Null if the user picks none. */
-export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
+export async function pickFile(maxBytes: number): Promise<PickedFile> {
   // Any type: neither system knows GPX, and a filter would grey such files out.
   const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
   if (!assets) return null;
   const copy = new File(assets[0].uri);
   try {
-    return { size: copy.size, bytes: copy.size > maxBytes ? null : await copy.bytes() };
+    return copy.size > maxBytes ? "tooLarge" : await copy.bytes();
   } finally {
     copy.delete();
   }

@@ -23,10 +23,9 @@ export async function shareFile(name: string, mimeType: string, bytes: Uint8Arra
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
 }
 
-export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
+export async function pickFile(maxBytes: number): Promise<PickedFile> {
   const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
   if (!asset?.file) return null;
   URL.revokeObjectURL(asset.uri);
-  const { size } = asset.file;
-  return { size, bytes: size > maxBytes ? null : new Uint8Array(await asset.file.arrayBuffer()) };
+  return asset.file.size > maxBytes ? "tooLarge" : new Uint8Array(await asset.file.arrayBuffer());
 }

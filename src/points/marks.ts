@@ -4,7 +4,7 @@ import { LAYERS } from "@/ocean/layers";
 import { createMutex } from "@/platform/mutex";
 import { save } from "@/platform/repository/tables";
 import { readWater, type Water } from "@/water/water";
-import { automaticNames, pointTable, type SavedPoint } from "./points";
+import { automaticNames, pointTable, recordLatestReadings, type SavedPoint } from "./points";
 
 // Two quick taps must not take the same number.
 const oneMarkAtATime = createMutex();
@@ -32,6 +32,7 @@ export function saveMark(fix: Fix, word: string, waters: Water[]): Promise<Saved
       updatedAt: createdAt,
     };
     await save(pointTable.put([mark]));
+    recordLatestReadings([mark]);
     return mark;
   });
 }

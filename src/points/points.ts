@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
-import type { LayerId } from "@/ocean/api/layers";
+import { getOpenGrids } from "@/downloads/openGrids";
+import { SEA_LAYER_IDS, type LayerId } from "@/ocean/api/layers";
 import type { Position } from "@/ocean/region";
 import type { Sample } from "@/ocean/sample";
 import { runInSlices } from "@/ocean/work";
@@ -8,8 +9,8 @@ import { log } from "@/platform/logger";
 import { defineTable, save } from "@/platform/repository/tables";
 import { foldName } from "@/preferences/names";
 import { onNewWater } from "@/water/arrivals";
-import type { Water } from "@/water/water";
-import { readingRows, readingsOf, readingTable } from "./readings";
+import { waterOf, type Water } from "@/water/water";
+import { isRecorded, readingRows, readingsOf, readingTable } from "./readings";
 import { SYMBOL_IDS, type SymbolId } from "./symbols";
 
 export const MAX_NAME_LENGTH = 40;
@@ -25,6 +26,15 @@ export type MarkedValue = Sample & { layerId: LayerId; simulated: boolean };
 export type PointDraft = Position & Details & { id: string; water?: MarkedValue[] };
 
 export type SavedPoint = PointDraft & { createdAt: string; updatedAt: string };
+
+/** How `createdAt` is shown. Points are kept for years, so it has one. */
+export const SAVED_AT: Intl.DateTimeFormatOptions = {
+  day: "numeric",
+  month: "short",
+  year: "numeric",
+  hour: "numeric",
+  minute: "2-digit",
+};
 
 export const pointTable = defineTable<SavedPoint>("points");
 
@@ -88,12 +98,21 @@ export async function recordReadings(points: SavedPoint[], waters: Water[]): Pro
   await save(readingTable.put(found.flatMap(({ pointId, row }) => (ids.has(pointId) ? row : []))));
 }
 
+const warn = (error: unknown): void => log.warn("Recording readings", error);
+
+/** For points that are new since the water last changed. The day that the map shows has no part. */
+export function recordLatestReadings(points: SavedPoint[]): void {
+  const waters = SEA_LAYER_IDS.map((layerId) => waterOf(getOpenGrids(), layerId));
+  recordReadings(points, waters.filter(isRecorded)).catch(warn);
+}
+
 /** From now on, records each new day at every point, so that a clear day outlasts a week of cloud. */
 export function recordNewReadings(): () => void {
   return onNewWater((water) => {
+    if (!isRecorded(water)) return;
     pointTable
       .all()
       .then((points) => recordReadings(points, [water]))
-      .catch((error) => log.warn("Recording readings", error));
+      .catch(warn);
   });
 }

@@ -24,15 +24,18 @@ export function knownReading(water: Water, position: Position): KnownReading | n
   return { ...sample, layerId: water.layerId, variant: grid.info.variant };
 }
 
-/** Simulated values are never stored, so they go when their grids do. */
+/** Simulated values are not, so they go when their grids do. */
+export function isRecorded(water: Water): boolean {
+  return LAYERS[water.layerId].dated && water.grids.length > 0 && !isSimulated(water);
+}
+
 export function* readingRows(
   points: Place[],
   waters: Water[],
 ): Work<{ pointId: string; row: ReadingRow }[]> {
-  const real = waters.filter((water) => LAYERS[water.layerId].dated && !isSimulated(water));
   const rows = [];
   for (const point of points) {
-    for (const reading of real.flatMap((water) => knownReading(water, point) ?? [])) {
+    for (const reading of waters.flatMap((water) => knownReading(water, point) ?? [])) {
       const id = readingId(point.id, gridKey(reading.layerId, reading.variant));
       rows.push({ pointId: point.id, row: { ...reading, id } });
     }

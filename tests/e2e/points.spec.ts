@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { readFileSync } from "node:fs";
 import { press } from "./support/press";
 import { expect, goOffline, remember, sheet, test } from "./support/test";
 
@@ -28,7 +29,7 @@ test("acceptance check 4: a point is saved by a long press, renamed and deleted"
   await expect(title(page)).toHaveText("Bank A");
 
   await page.goto("/points");
-  await expect(rows(page)).toHaveText([/Bank A9\.3000, -85\.0000\d\d\.\d °C/]);
+  await expect(rows(page)).toHaveText([/Bank A9°18\.000′N 85°00\.000′W\d\d\.\d °C/]);
   await expect(sheet(page)).toContainText("Simulated data, not for fishing");
 
   await rows(page).click();
@@ -104,4 +105,77 @@ test("a bad name or note is explained, and what was typed stays", async ({ page 
 
   await page.goto("/points/edit?lat=22&lon=-85");
   await expect(sheet(page)).toContainText("Outside coverage area");
+});
+
+const PLOTTER_FILE = `<gpx version="1.1">
+  ${Array.from({ length: 300 }, (_, n) => `<wpt lat="${6 + n / 100}" lon="-85"><name>Bajo ${n + 1}</name></wpt>`).join("")}
+  <wpt lat="25" lon="-80"><name>Miami</name></wpt>
+</gpx>`;
+
+async function importFile(page: Page, content: string | Buffer) {
+  const choosing = page.waitForEvent("filechooser");
+  await press(page, "Import GPX");
+  const file = { name: "plotter.gpx", mimeType: "text/xml", buffer: Buffer.from(content) };
+  await (await choosing).setFiles(file);
+}
+
+test.describe("at sea with no signal", () => {
+  const geolocation = { latitude: 9.01235, longitude: -85.25432 };
+  test.use({ geolocation, permissions: ["geolocation", "clipboard-read", "clipboard-write"] });
+
+  test("a bite is marked and shared, and a plotter's points come in and go out", async ({
+    page,
+    server,
+  }) => {
+    const toast = page.getByTestId("toast");
+    await openMap(page);
+    await goOffline(page, server);
+
+    await page.context().setGeolocation({ ...geolocation, accuracy: 5 });
+    await page.getByRole("button", { name: "Mark", exact: true }).dblclick();
+    await expect(toast).toContainText("Mark 2 saved");
+    await press(page, "Undo");
+    await press(page, "Points");
+    await expect(rows(page)).toHaveText([/Mark 19°00\.741′N 85°15\.259′W/]);
+    await rows(page).click();
+    await expect(sheet(page).getByTestId("marked-sst")).toContainText(/\d\d\.\d °C/);
+    await press(page, "Share");
+    await expect(toast).toContainText("Copied");
+    const message = await page.evaluate(() => navigator.clipboard.readText());
+    const link = `${server.url}/?at=9.01235,-85.25432`;
+    expect(message).toBe(`Mark 1\n9°00.741′N 85°15.259′W\n${link}`);
+    await press(page, "Back");
+
+    await importFile(page, PLOTTER_FILE.slice(0, -20));
+    await expect(sheet(page).getByRole("alert")).toContainText("The file is cut short");
+    await importFile(page, PLOTTER_FILE);
+    await expect(sheet(page)).toContainText("300 points added. 1 is outside the coverage area.");
+    await sheet(page).getByRole("radio", { name: "Nearest" }).click();
+    await expect(rows(page).nth(1)).toContainText(/Bajo 30015\.\d nmi/);
+
+    await sheet(page).getByLabel("Search points").fill("BAJO 29");
+    await press(page, "Select");
+    await sheet(page).getByRole("checkbox", { name: "All (13)" }).click();
+    await press(page, "Delete");
+    await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+    await expect(sheet(page)).toContainText("288 points");
+    await press(page, "Undo");
+    await expect(sheet(page)).toContainText("301 points");
+
+    const downloading = page.waitForEvent("download");
+    await press(page, "Export GPX");
+    await importFile(page, readFileSync(await (await downloading).path()));
+    await expect(sheet(page)).toContainText("0 points added. 301 were already here.");
+
+    await press(page, "Close");
+    await press(page, "Search");
+    await page.keyboard.press("ControlOrMeta+v");
+    await expect(sheet(page).getByTestId("result")).toContainText("9°00.741′N 85°15.259′W");
+
+    await page.goto(link);
+    await expect(title(page)).toHaveText("9°00.741′N 85°15.259′W");
+    await page.goBack();
+    await expect(page).toHaveURL("/");
+    await expect(sheet(page)).toHaveCount(0);
+  });
 });

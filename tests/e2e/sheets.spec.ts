@@ -39,6 +39,17 @@ for (const seed of [1, 2]) {
         await button("Close").click();
         await press(page, "Discard");
       },
+      async hesitate() {
+        // Playwright's own goBack would wait for a navigation that the form holds.
+        const goBack = () => page.evaluate(() => history.back());
+        await openForm();
+        await nameField.fill("Never saved");
+        await goBack();
+        await press(page, "Keep editing");
+        await expect(nameField).toHaveValue("Never saved");
+        await goBack();
+        await press(page, "Discard");
+      },
       async rename() {
         names.delete(await title().innerText());
         await button("Edit point").click();
@@ -64,6 +75,8 @@ for (const seed of [1, 2]) {
     await remember(page, "map-camera", { lat: 7, lon: -88, zoom: 7 });
     await page.goto("/");
     await expect(page.getByTestId("legend")).toContainText("°C");
+    await moves.hesitate();
+    await expect(sheet(page)).toHaveCount(0);
     await moves.create();
     await moves.rename();
     await moves.browserBack();
@@ -72,7 +85,7 @@ for (const seed of [1, 2]) {
     for (let step = 0; step < STEPS; step++) {
       const onPoint = (await button("Edit point").count()) > 0;
       const possible = [
-        ...["create", "abandon"],
+        ...["create", "abandon", "hesitate"],
         ...(onPoint ? ["rename", "rename", "remove"] : []),
         ...(names.size > 0 ? ["openFromList"] : []),
         ...((await button("Back").count()) ? ["back", "back"] : []),

@@ -1,4 +1,11 @@
+import "@tests/support/expoFileSystem";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { router } from "expo-router";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+import SearchRoute from "@/app/go-to";
+import MapRoute from "@/app/index";
 import PlaceRoute from "@/app/place/[kind]/[id]";
 import PointsRoute from "@/app/points";
 import EditPointRoute from "@/app/points/edit";
@@ -9,12 +16,20 @@ import { save, setRepository } from "@/platform/repository/tables";
 import { pointTable, recordNewReadings, recordReadings, savePoint } from "@/points/points";
 import { readingTable } from "@/points/readings";
 import { startTranslations } from "@/preferences/language";
+import { openSheet } from "@/ui/sheet/navigation";
 import { waterOf } from "@/water/water";
+import { disk } from "@tests/support/disk";
 import { holdGrid } from "@tests/support/holdGrid";
 import { press, renderSheets } from "@tests/support/sheetRoutes";
 import { BANK, evenSea } from "./samples";
 
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
 const ROUTES = {
+  index: MapRoute,
+  "go-to": SearchRoute,
   "points/index": PointsRoute,
   "points/edit": EditPointRoute,
   "place/[kind]/[id]": PlaceRoute,
@@ -88,6 +103,10 @@ test("a real reading outlives its grid, and goes with its point", async () => {
   await press("Delete point");
   await press("Delete");
   expect([await pointTable.all(), await readingTable.all()]).toEqual([[], []]);
+
+  await press("Undo");
+  expect(await pointTable.all()).toMatchObject([BANK]);
+  expect(await readingTable.all()).toMatchObject([{ value: 27 }]);
 });
 
 test("a simulated reading is labelled, and goes with its grid", async () => {
@@ -116,4 +135,108 @@ test("a save that fails says so and keeps the text for another try", async () =>
   expect(await pointTable.all()).toEqual([
     { ...before, name: "🐟".repeat(40), updatedAt: expect.any(String) },
   ]);
+});
+
+const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+// Android's Back button makes this same call.
+const androidBack = () => act(async () => router.back());
+
+test("Back asks before it drops typed text, and never returns to a saved form", async () => {
+  await open("/");
+  await act(async () => openSheet("/points/edit?lat=5&lon=-93"));
+  await type("Name", "Bajo");
+  await androidBack();
+  await press("Keep editing");
+  await press("Save");
+  await press("Edit point");
+  await type("Name", "La 26");
+  await act(async () => fireEvent.press(screen.getByRole("radio", { name: "Buoy" })));
+  await press("Save");
+  expect(screen).toHaveSegments(["place", "[kind]", "[id]"]);
+
+  await androidBack();
+  expect(screen).toHavePathname("/");
+  expect(router.canGoBack()).toBe(false);
+  expect(await pointTable.all()).toMatchObject([BANK, { name: "La 26", symbol: "buoy" }]);
+});
+
+test("a point is shared with its name and a link, and without its note", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  await savePoint({ ...BANK, note: "Secret" });
+  await open("/place/point/bank");
+  await press("Share");
+  expect(share).toHaveBeenCalledWith({
+    message: "Bank A\n5°00.000′N 93°00.000′W\nhttp://127.0.0.1:8787/?at=5.00000,-93.00000",
+  });
+});
+
+describe("GPX files on a phone", () => {
+  const COPY = "file:///container/cache/picked.gpx";
+
+  async function pick(bytes) {
+    disk.files.set(COPY, bytes);
+    jest
+      .mocked(getDocumentAsync)
+      .mockResolvedValue({
+        canceled: false,
+        assets: [{ uri: COPY, name: "a.gpx", lastModified: 0 }],
+      });
+    await press("Import GPX");
+  }
+
+  test("an exported file is imported on another phone, and the import is undone", async () => {
+    await open("/points");
+    await press("Export GPX");
+    const [[uri, options]] = jest.mocked(shareAsync).mock.calls;
+    expect([uri, options]).toEqual([
+      expect.stringMatching(/\/points-[\d-]+\.gpx$/),
+      { mimeType: "application/gpx+xml" },
+    ]);
+
+    await act(() => save(pointTable.clear()));
+    await pick(disk.files.get(uri));
+    expect(await screen.findByText("1 point added.")).toBeVisible();
+    expect(screen.getByText("Bank A")).toBeVisible();
+    expect(disk.files.has(COPY)).toBe(false);
+    await press("Undo import");
+    expect(screen.getByText("Long-press the map to save a point.")).toBeVisible();
+  });
+
+  test("a file past the limit is refused", async () => {
+    await open("/points");
+    await pick(new Uint8Array(20_000_001));
+    expect(screen.getByText(/^Nothing was imported. The file is over 20 MB/)).toBeVisible();
+  });
+});
+
+describe("Search", () => {
+  const FIELD = "Place or position";
+  const results = () => screen.getAllByTestId("result");
+  const enter = () => act(async () => fireEvent(screen.getByLabelText(FIELD), "submitEditing"));
+
+  test.each([
+    ["a bank", /Bank AYour point/],
+    [" QUEPOS ", /QueposPort/],
+    ["coatzacoalcos", /Coatzacoalcos/],
+    ["09°30'045 085°15'050", /9°30\.045′N 85°15\.050′WRead as degrees and minutes/],
+    ["22, -85", /Outside coverage area/],
+    ["-85.25, 9.5", /9°30\.000′N 85°15\.000′WRead with the longitude first/],
+  ])("has one result for %j", async (text, shown) => {
+    await open("/go-to");
+    await type(FIELD, text);
+    expect(screen.getByTestId("result")).toHaveTextContent(shown);
+  });
+
+  test("asks which of two readings is meant, and keeps the text for another try", async () => {
+    await open("/go-to");
+    await type(FIELD, "9,30,85,00");
+    await enter();
+    expect(screen.getByText(/Which do you mean/)).toBeVisible();
+    await act(async () => fireEvent.press(results()[1]));
+    expect(screen.getByRole("heading", { name: "9°30.000′N 85°00.000′W" })).toBeVisible();
+
+    await act(async () => openSheet("/go-to"));
+    expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("9,30,85,00");
+  });
 });

@@ -2,11 +2,13 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { ConfirmDialog } from "@/ui/ConfirmDialog";
+import { Toast } from "@/ui/Toast";
 
 function Layout() {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
+      <Toast />
       <ConfirmDialog />
     </>
   );

@@ -2,86 +2,103 @@ import { router } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCourse } from "@/boat/course";
-import { useBoatPosition } from "@/boat/position";
-import { ReadingList } from "@/layers/components/ReadingList";
-import { useShown } from "@/layers/hooks/useShown";
+import { SteerButton } from "@/boat/components/SteerButton";
+import { useCourseFromOrigin } from "@/boat/origin";
+import { WhatApplies } from "@/content/components/WhatApplies";
+import { gridKey } from "@/downloads/keys";
+import { ReadingDetails, ReadingList } from "@/layers/components/ReadingList";
 import { useSelectionMark } from "@/map/hooks/useSelectionMark";
-import { LAYER_IDS } from "@/ocean/api/layers";
+import { SEA_LAYER_IDS, type LayerId } from "@/ocean/api/layers";
 import { BREAK_LAYERS } from "@/ocean/layers";
-import { log } from "@/platform/logger";
 import { writeDegrees, writeMinutes } from "@/preferences/coordinates";
-import { Button } from "@/ui/Button";
-import { IconButton } from "@/ui/IconButton";
+import { useFormat } from "@/preferences/format";
+import { Button, ButtonRow } from "@/ui/Button";
 import { Row } from "@/ui/Row";
-import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/sheet/Sheet";
+import { ExpandButton } from "@/ui/sheet/TitleBar";
 import { Text } from "@/ui/Text";
 import { useWriteAttempt } from "@/ui/useWriteAttempt";
-import { recordReadings, removePoints, type SavedPoint } from "../points";
+import { ForecastTable } from "@/weather/components/ForecastTable";
+import { useReading } from "../hooks/useReading";
+import { recordLatestReadings, type SavedPoint } from "../points";
+import { symbolOf } from "../symbols";
+import { deleteWithUndo } from "../undo";
 import { HistoryChart } from "./HistoryChart";
-import { RecordedReading } from "./RecordedReading";
+import { MarkedWater } from "./MarkedWater";
+import { ShareButton } from "./ShareButton";
+import { SymbolDisc } from "./Symbols";
 import { WithPoint } from "./WithPoint";
 
 export function PointDetail({ id }: { id: string }): ReactNode {
   return <WithPoint id={id}>{(point) => <PointSheet point={point} />}</WithPoint>;
 }
 
-function Whereabouts({ point }: { point: SavedPoint }): ReactNode {
+/** The last value seen at a point, shown only while the water has none there. */
+function RecordedReading({ point, layerId }: { point: SavedPoint; layerId: LayerId }): ReactNode {
   const { t } = useTranslation();
-  const boat = useBoatPosition();
-  const course = useCourse();
-  const fromBoat = boat && t("probe.fromBoat", { course: course(boat, point) });
-  return <Row icon="navigate" title={writeMinutes(point, t)} subtitle={fromBoat} />;
+  const format = useFormat();
+  const { earlier } = useReading(point, layerId);
+  if (!earlier?.dataDate) return null;
+  return (
+    <Row
+      title={t(`grids.${gridKey(layerId, earlier.variant)}`)}
+      subtitle={t("points.recorded", { date: format.date(earlier.dataDate) })}
+      trailing={<Text variant="heading">{format.measure(layerId, earlier.value).text}</Text>}
+    />
+  );
 }
 
 function PointSheet({ point }: { point: SavedPoint }): ReactNode {
   const { t } = useTranslation();
   const { id, name, note } = point;
-  const { waters } = useShown();
+  const courseTo = useCourseFromOrigin();
   const { attemptDelete, failure } = useWriteAttempt();
   useSelectionMark(point);
-  useEffect(() => {
-    recordReadings([point], Object.values(waters)).catch((error) =>
-      log.warn("Recording readings", error),
-    );
-  }, [point, waters]);
+  useEffect(() => recordLatestReadings([point]), [point]);
 
-  const edit = (): void => router.push({ pathname: "/points/edit", params: { id } });
-  const remove = async (): Promise<void> => {
-    if (
-      await attemptDelete(
-        t("points.deleteTitle", { name }),
-        async () => void (await removePoints([point])),
-      )
-    )
-      router.back();
-  };
+  const edit = (): void => router.navigate({ pathname: "/points/edit", params: { id } });
+  async function remove(): Promise<void> {
+    const question = t("points.deleteTitle", { name });
+    if (await attemptDelete(question, () => deleteWithUndo([point]))) router.back();
+  }
   return (
     <Sheet
-      size="half"
+      size="low"
       title={name}
-      subtitle={writeDegrees(point)}
-      action={
-        <IconButton icon="create-outline" colour="accent" label={t("points.edit")} onPress={edit} />
-      }
+      subtitle={courseTo(point) ?? writeMinutes(point, t)}
+      action={<ExpandButton />}
     >
-      <ReadingList position={point} />
-      <View>
-        {LAYER_IDS.map((layerId) => (
+      <View style={{ gap: 8 }}>
+        <WhatApplies position={point} />
+        <ReadingList position={point}>
+          <ButtonRow>
+            <SteerButton target={{ lat: point.lat, lon: point.lon, name }} />
+            <Button
+              kind="secondary"
+              icon="create-outline"
+              label={t("points.editWord")}
+              aria-label={t("points.edit")}
+              onPress={edit}
+            />
+            <ShareButton position={point} name={name} />
+          </ButtonRow>
+          {note !== "" && <Text selectable>{note}</Text>}
+        </ReadingList>
+        {SEA_LAYER_IDS.map((layerId) => (
           <RecordedReading key={layerId} point={point} layerId={layerId} />
         ))}
-        <Whereabouts point={point} />
+        <Row
+          leading={<SymbolDisc symbol={symbolOf(point)} />}
+          title={writeMinutes(point, t)}
+          subtitle={writeDegrees(point)}
+        />
       </View>
-      {note !== "" && (
-        <Section title={t("points.note")}>
-          <Text selectable>{note}</Text>
-        </Section>
-      )}
+      <MarkedWater point={point} />
       {BREAK_LAYERS.map((layerId) => (
         <HistoryChart key={layerId} layerId={layerId} position={point} />
       ))}
-      <Button kind="secondary" icon="create-outline" label={t("points.rename")} onPress={edit} />
+      <ForecastTable position={point} />
+      <ReadingDetails position={point} />
       {failure}
       <Button kind="destructive" icon="trash-outline" label={t("points.delete")} onPress={remove} />
     </Sheet>

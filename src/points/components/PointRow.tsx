@@ -2,15 +2,21 @@ import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useCourse } from "@/boat/course";
 import { hrefOf } from "@/map/selection";
-import { writeDegrees } from "@/preferences/coordinates";
+import type { Position } from "@/ocean/region";
+import { writeMinutes } from "@/preferences/coordinates";
 import { useFormat } from "@/preferences/format";
+import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import type { SavedPoint } from "../points";
 import { useReading } from "../hooks/useReading";
+import type { Order } from "../list";
+import { SAVED_AT, type SavedPoint } from "../points";
+import { symbolOf } from "../symbols";
+import { SymbolDisc } from "./Symbols";
 
-function Temperature({ point }: { point: SavedPoint }): ReactNode {
+const Temperature = memo(function Temperature({ point }: { point: SavedPoint }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { live, earlier } = useReading(point, "sst");
@@ -22,17 +28,51 @@ function Temperature({ point }: { point: SavedPoint }): ReactNode {
       {reading.dataDate && <Text variant="detail">{format.date(reading.dataDate)}</Text>}
     </View>
   );
+});
+
+export function Tick({ on }: { on: boolean }): ReactNode {
+  return (
+    <Icon
+      name={on ? "checkbox" : "square-outline"}
+      size={26}
+      colour={on ? "accent" : "textMuted"}
+    />
+  );
 }
 
-export const PointRow = memo(function PointRow({ point }: { point: SavedPoint }): ReactNode {
+type Props = {
+  point: SavedPoint;
+  /** The second line shows what the list is sorted by. */
+  order: Order;
+  from: Position | null;
+  /** Undefined unless the user is selecting. */
+  ticked?: boolean;
+  onTick: (ids: string[], on: boolean) => void;
+};
+
+export const PointRow = memo(function PointRow(props: Props): ReactNode {
+  const { point, order, from, ticked, onTick } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const course = useCourse();
+  const place = from ? course(from, point) : writeMinutes(point, t);
+  const words = {
+    testID: "point",
+    leading: <SymbolDisc symbol={symbolOf(point)} />,
+    title: point.name,
+    subtitle: order === "date" ? format.instant(point.createdAt, SAVED_AT) : place,
+  };
+  if (ticked === undefined) {
+    const open = (): void => router.navigate(hrefOf({ kind: "point", id: point.id }));
+    return <Row {...words} trailing={<Temperature point={point} />} onPress={open} />;
+  }
   return (
     <Row
-      testID="point"
-      icon="bookmark"
-      title={point.name}
-      subtitle={writeDegrees(point)}
-      trailing={<Temperature point={point} />}
-      onPress={() => router.navigate(hrefOf({ kind: "point", id: point.id }))}
+      {...words}
+      role="checkbox"
+      aria-checked={ticked}
+      trailing={<Tick on={ticked} />}
+      onPress={() => onTick([point.id], !ticked)}
     />
   );
 });

@@ -14,7 +14,7 @@ export function WithPoint({ id, children }: Props): ReactNode {
   const { data: point, failed } = useRow(pointTable, id);
   if (point) return children(point);
   return (
-    <Sheet size="half" title={t("points.title")}>
+    <Sheet size="low" title={t("points.title")}>
       {point === null ? (
         <EmptyState icon="bookmark-outline" text={t("points.gone")} />
       ) : (
