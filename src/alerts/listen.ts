@@ -1,17 +1,21 @@
+import i18next from "i18next";
+import { subscribe } from "valtio/vanilla";
 import { onNotificationTap } from "@/platform/notifications";
 import { openSheet } from "@/ui/sheet/navigation";
-import { SUMMARY_ID } from "./announce";
+import { scheduleStarts, sheetOfNotification } from "./announce";
+import { alertPreferences } from "./mutedTypes";
+import { socketPush } from "./push";
 import { keepRegistered } from "./registration";
-import { socketPush } from "./socketPush";
 
 /** Call once the navigator is mounted: the tap that launched the app opens its alert at once. */
 export function listenForAlerts(): () => void {
-  const stopPush = keepRegistered(socketPush);
-  const stopTaps = onNotificationTap((id) =>
-    openSheet(id === SUMMARY_ID ? "/inbox" : `/inbox/${id}`),
-  );
-  return () => {
-    stopPush();
-    stopTaps();
-  };
+  void scheduleStarts();
+  i18next.on("languageChanged", scheduleStarts);
+  const stops = [
+    () => i18next.off("languageChanged", scheduleStarts),
+    subscribe(alertPreferences, scheduleStarts),
+    keepRegistered(socketPush),
+    onNotificationTap((id) => openSheet(sheetOfNotification(id))),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

@@ -1,30 +1,72 @@
-import type { Alert } from "@/ocean/api/alerts";
+import { tryGetJson } from "@/api/client";
+import { alertsReply } from "@/api/replies";
+import type { Alert, AlertsReply } from "@/ocean/api/alerts";
 import { createMutex } from "@/platform/mutex";
 import { announce } from "./announce";
-import { fetchChanges } from "./changes";
-import { storePushed, storeReply } from "./inbox";
+import { confirmCursor, storePushed, storeReply } from "./inbox";
 import { readInboxState } from "./tables";
 
-// A push waits for any refresh under way, whose reply may have been made before that alert.
+// About 50 KB, which a weak signal carries well inside one request's time limit.
+const PAGE_SIZE = 100;
+
+/** Every change after `cursor` as one reply, or null if any page of it fails. */
+async function fetchChanges(cursor = ""): Promise<AlertsReply | null> {
+  const alerts = new Map<string, Alert>();
+  const deleted: string[] = [];
+  let full: boolean | undefined;
+  for (;;) {
+    const path = `/alerts?since=${encodeURIComponent(cursor)}&limit=${PAGE_SIZE}`;
+    const page = await tryGetJson(path, alertsReply);
+    // A later page starts over only if the server's database was swapped in between.
+    if (!page || (page.full && full !== undefined)) return null;
+    full ??= page.full;
+    page.alerts.forEach((alert) => alerts.set(alert.id, alert));
+    page.deleted.forEach((id) => alerts.delete(id));
+    deleted.push(...page.deleted);
+    if (!page.more) return { ...page, full, alerts: [...alerts.values()], deleted };
+    cursor = page.cursor;
+  }
+}
+
+/**
+ * A reply repeats each change that came by push. If it leaves one out, the push came late or the
+ * server was restored from a backup, and only a whole snapshot can put the phone right.
+ */
+function repeatsAll({ full, alerts, deleted }: AlertsReply, pushedIds: string[]): boolean {
+  const repeated = new Set([...alerts.map(({ id }) => id), ...deleted]);
+  return full || pushedIds.every((id) => repeated.has(id));
+}
+
+// A push waits for any refresh under way, whose reply may have been made before that change.
 const withLock = createMutex();
 
 // A burst from the server is answered by one more request, or one write, not one for each.
 let nextRefresh: Promise<void> | undefined;
-const pushed: Alert[] = [];
+const pushed: [id: string, alert: Alert | null][] = [];
 
 /** Fetches what was sent, edited or withdrawn. With no answer the inbox stays as it is. */
 export function refreshAlerts(): Promise<void> {
   return (nextRefresh ??= withLock(async () => {
     nextRefresh = undefined;
-    const { cursor } = await readInboxState();
-    const reply = await fetchChanges(cursor);
+    const { cursor, pushedIds } = await readInboxState();
+    let reply = await fetchChanges(cursor);
+    if (reply && !repeatsAll(reply, pushedIds)) reply = await fetchChanges();
     if (reply) await announce(await storeReply(reply));
   }));
 }
 
-export function receivePushed(alert: Alert): Promise<void> {
-  pushed.push(alert);
+/** Makes no call if the inbox is already at the server's latest cursor. */
+export async function checkAlerts(latestCursor: string): Promise<void> {
+  if (!(await confirmCursor(latestCursor))) await refreshAlerts();
+}
+
+function receive(id: string, alert: Alert | null): Promise<void> {
+  pushed.push([id, alert]);
   return withLock(async () => {
-    if (pushed.length > 0) await announce(await storePushed(pushed.splice(0)));
+    if (pushed.length > 0) await announce(await storePushed(new Map(pushed.splice(0))));
   });
 }
+
+export const receivePushed = (alert: Alert): Promise<void> => receive(alert.id, alert);
+
+export const receiveWithdrawal = (id: string): Promise<void> => receive(id, null);

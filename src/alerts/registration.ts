@@ -2,7 +2,7 @@ import { AppState } from "react-native";
 import { log } from "@/platform/logger";
 import { onConnectionChange } from "@/platform/network";
 import type { Push, PushProvider } from "./push";
-import { receivePushed, refreshAlerts } from "./refresh";
+import { receivePushed, receiveWithdrawal, refreshAlerts } from "./refresh";
 
 const FIRST_WAIT_MS = 1_000;
 const LONGEST_WAIT_MS = 120_000;
@@ -32,6 +32,7 @@ export function keepRegistered(provider: PushProvider): () => void {
     disconnect();
     push = provider({
       onReceive: (alert) => void receivePushed(alert).catch(log.warn),
+      onWithdrawn: (id) => void receiveWithdrawal(id).catch(log.warn),
       onRevised: refresh,
       onLost: retryLater,
     });

@@ -1,10 +1,12 @@
 import { defineTable } from "@/platform/repository/tables";
 
-/** What only this phone knows. It is one small row, so the bell never has to read the alerts. */
+/** What only this phone knows of its alerts. */
 export type InboxState = {
   id: "alerts";
   unreadIds: string[];
-  /** Alerts that came by push since the last sync. */
+  /** Alerts that came before their start, and have not been read since it. */
+  earlyIds?: string[];
+  /** Alerts that a push added, changed or withdrew since the last sync. */
   pushedIds: string[];
   cursor?: string;
   checkedAt?: number;

@@ -32,14 +32,25 @@ const alert = alertSchema.extend({
   translation: alertSchema.shape.translation.catch(null),
 });
 export const alertsReply = alertsReplySchema.extend({ alerts: knownEntries(alert) });
-export const pushMessage = pushMessageSchema.or(z.object({ event: z.literal("alert"), alert }));
+export const pushMessage = pushMessageSchema.or(
+  z.object({ event: z.enum(["alert", "revised"]), alert }),
+);
 
-const species = speciesSchema.extend({
-  bodyShape: speciesSchema.shape.bodyShape.catch(BODY_SHAPES[0]),
-  translation: speciesSchema.shape.translation.catch(null),
-});
+const species = speciesSchema
+  .extend({
+    bodyShape: speciesSchema.shape.bodyShape.nullable().catch(null),
+    drawing: speciesSchema.shape.drawing.catch("plain"),
+    legalSizes: knownEntries(speciesSchema.shape.legalSizes.unwrap().unwrap().element).nullish(),
+    translation: speciesSchema.shape.translation.catch(null),
+  })
+  .transform(({ bodyShape, ...fish }) =>
+    bodyShape
+      ? { ...fish, bodyShape }
+      : { ...fish, bodyShape: BODY_SHAPES[0], drawing: fish.drawing ?? ("plain" as const) },
+  );
 const regulation = regulationSchema.extend({
   country: regulationSchema.shape.country.catch(null),
+  effect: regulationSchema.shape.effect.catch(null),
   translation: regulationSchema.shape.translation.catch(null),
 });
 export const contentReply = contentReplySchema.extend({

@@ -1,5 +1,5 @@
 import type { Href } from "expo-router";
-import { useEffect, useMemo } from "react";
+import { useCallback, useEffect, useMemo } from "react";
 import { proxy, ref } from "valtio/vanilla";
 import type { AlertType } from "@/ocean/api/alerts";
 import type { RuleEffect } from "@/ocean/api/content";
@@ -53,6 +53,8 @@ function noticeOf(published: Published, language: ContentLanguage): Notice {
   return {
     ...published,
     ...(alert ? ALERT_LOOKS[alert.type] : RULE_LOOKS[rule.effect ?? "other"]),
+    // A boat that is only near a closed area has done nothing wrong.
+    ...(rule?.areaRough && { tone: "warning" }),
     title,
     placeName,
     href: alert ? `/inbox/${id}` : `/regulations/${id}`,
@@ -63,7 +65,8 @@ function noticeOf(published: Published, language: ContentLanguage): Notice {
 function byGravity(a: Notice, b: Notice): number {
   return (
     GRAVEST_FIRST.indexOf(a.tone) - GRAVEST_FIRST.indexOf(b.tone) ||
-    Number(a.rough) - Number(b.rough)
+    Number(a.rough) - Number(b.rough) ||
+    Number(!a.rule?.effect) - Number(!b.rule?.effect)
   );
 }
 
@@ -93,24 +96,30 @@ function addReader(): () => void {
   };
 }
 
-/** Every alert and rule in force now, gravest first. */
-export function useNotices(): Notice[] {
-  useEffect(addReader, []);
-  const { published } = useStore(store);
+/** Every alert and rule that had not ended when they were last read. */
+export function usePublished(): Published[] {
+  useEffect(() => addReader(), []);
+  return useStore(store).published;
+}
+
+/** Those in force now that `keep` accepts, gravest first. `keep` must not be new at each render. */
+export function useNotices(keep: (one: Published) => boolean): Notice[] {
+  const published = usePublished();
   const { language } = useFormat();
   const now = useNow();
+  const kept = useMemo(() => published.filter(keep), [published, keep]);
   // As text, so that a minute in which nothing starts or ends redraws nothing.
   const inForce = useMemo(
-    () => published.map((one) => Number(phaseOf(one, now) === "inForce")).join(""),
-    [published, now],
+    () => kept.map((one) => Number(phaseOf(one, now) === "inForce")).join(""),
+    [kept, now],
   );
   return useMemo(
     () =>
-      published
+      kept
         .filter((_, index) => inForce[index] === "1")
         .map((one) => noticeOf(one, language))
         .sort(byGravity),
-    [published, inForce, language],
+    [kept, inForce, language],
   );
 }
 
@@ -129,11 +138,9 @@ export function usePreviewed(): Notice | undefined {
 
 /** Everything in force whose area holds the position. */
 export function useNoticesAt(position: Position | null): Notice[] {
-  const notices = useNotices();
   const { lat = NaN, lon = NaN } = position ?? {};
-  return useMemo(
-    () => notices.filter(({ outline }) => outline && isInside(outline, { lat, lon })),
-    [notices, lat, lon],
+  return useNotices(
+    useCallback(({ outline }) => outline !== null && isInside(outline, { lat, lon }), [lat, lon]),
   );
 }
 
@@ -146,17 +153,15 @@ export function useAreasAt(position: Position | null): Notice[] {
 
 /** The areas that a boat would enter on the straight line to its target. */
 export function useAreasCrossed(from: Position | null, to: Position | null): Notice[] {
-  const notices = useNotices();
   const { lat = NaN, lon = NaN } = from ?? {};
   const { lat: toLat = NaN, lon: toLon = NaN } = to ?? {};
-  return useMemo(() => {
-    if (Number.isNaN(lat + toLat)) return [];
-    const start = { lat, lon };
-    const end = { lat: toLat, lon: toLon };
-    return notices
-      .filter(
-        ({ outline }) => outline && isCrossed(outline, start, end) && !isInside(outline, start),
-      )
-      .filter(concernsCourse);
-  }, [notices, lat, lon, toLat, toLon]);
+  const isEntered = useCallback(
+    ({ outline }: Published) =>
+      outline !== null &&
+      !Number.isNaN(lat + toLat) &&
+      isCrossed(outline, { lat, lon }, { lat: toLat, lon: toLon }) &&
+      !isInside(outline, { lat, lon }),
+    [lat, lon, toLat, toLon],
+  );
+  return useNotices(isEntered).filter(concernsCourse);
 }

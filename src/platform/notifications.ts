@@ -6,7 +6,12 @@ export type NotificationPermission = "granted" | "askable" | "denied";
 /** `channelName` labels the app's one channel in Android's settings. */
 export type LocalNotification = { id: string; title: string; body: string; channelName: string };
 
+/** `at` is in milliseconds. */
+export type ScheduledNotification = LocalNotification & { at: number };
+
 const CHANNEL_ID = "alerts";
+/** iOS keeps no more. */
+const MOST_SCHEDULED = 64;
 
 // Android reports "denied" before it has ever asked, so the status alone cannot tell them apart.
 export async function getNotificationPermission(): Promise<NotificationPermission> {
@@ -29,8 +34,10 @@ export async function askNotificationPermission(channelName: string): Promise<vo
 /** Undefined where the app cannot open them. */
 export const openNotificationSettings: (() => Promise<void>) | undefined = openSettings;
 
-export async function showNotification(notification: LocalNotification): Promise<void> {
-  const { id, title, body, channelName } = notification;
+async function request(
+  { id, title, body, channelName }: LocalNotification,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
   // Without a handler nothing shows while the app is in front.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -44,8 +51,28 @@ export async function showNotification(notification: LocalNotification): Promise
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true },
-    trigger: { channelId: CHANNEL_ID },
+    trigger,
   });
+}
+
+export function showNotification(notification: LocalNotification): Promise<void> {
+  return request(notification, { channelId: CHANNEL_ID });
+}
+
+/**
+ * Leaves these, and no others, with the system, which raises them even with the app closed. One
+ * whose time has passed is left as it is: Android may deliver it late, to save the battery.
+ */
+export async function keepScheduled(wanted: ScheduledNotification[]): Promise<void> {
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (wanted.some(({ id }) => id === identifier)) continue;
+    await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  const coming = wanted.filter(({ at }) => at > Date.now()).sort((a, b) => a.at - b.at);
+  for (const notification of coming.slice(0, MOST_SCHEDULED)) {
+    const type = Notifications.SchedulableTriggerInputTypes.DATE;
+    await request(notification, { type, date: notification.at, channelId: CHANNEL_ID });
+  }
 }
 
 export function dismissNotification(id: string): Promise<void> {

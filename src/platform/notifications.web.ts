@@ -1,4 +1,8 @@
-import type { LocalNotification, NotificationPermission } from "./notifications";
+import type {
+  LocalNotification,
+  NotificationPermission,
+  ScheduledNotification,
+} from "./notifications";
 
 const shown = new Map<string, Notification>();
 const tapListeners = new Set<(id: string) => void>();
@@ -29,6 +33,26 @@ export async function showNotification({ id, title, body }: LocalNotification): 
     const worker = await navigator.serviceWorker.getRegistration();
     await worker?.showNotification(title, { body, tag: id });
   }
+}
+
+const CHECK_EVERY_MS = 30_000;
+let scheduled: ScheduledNotification[] = [];
+let timer: ReturnType<typeof setTimeout>;
+
+// By the clock, since a timer cannot run for months and stops while the device sleeps.
+function raiseDue(): void {
+  const now = Date.now();
+  scheduled.filter(({ at }) => at <= now).forEach(showNotification);
+  scheduled = scheduled.filter(({ at }) => at > now);
+  clearTimeout(timer);
+  if (scheduled.length > 0) timer = setTimeout(raiseDue, CHECK_EVERY_MS);
+}
+
+/** A browser can raise them only while the page is open. */
+export async function keepScheduled(wanted: ScheduledNotification[]): Promise<void> {
+  const waitingIds = scheduled.map(({ id }) => id);
+  scheduled = wanted.filter(({ id, at }) => at > Date.now() || waitingIds.includes(id));
+  raiseDue();
 }
 
 export async function dismissNotification(id: string): Promise<void> {

@@ -85,11 +85,14 @@ describe("listening", () => {
       registered,
       { event: "new" },
       { event: "alert", alert: publishedAlert("a") },
+      { event: "revised", alert: publishedAlert("b", { type: "tsunami" }) },
+      { event: "revised", withdrawnId: "a" },
     ]) {
       socket.onmessage({ data: JSON.stringify(message) });
       await pass(20);
     }
-    expect(notifiedTitles()).toEqual(["a"]);
+    expect(notifiedTitles()).toEqual(["a", "b"]);
+    expect(await alertsTable.all()).toMatchObject([{ id: "b" }]);
     expect(sockets()).toHaveLength(1);
   });
 

@@ -61,9 +61,23 @@ it("shows an alert of an unknown type plainly, synced or pushed", () => {
 it("keeps a species of an unknown shape, and a rule of an unknown country", () => {
   const reply = contentReply.parse({
     ...SYNC,
-    species: [{ imageUrl: "", ...species[0], ...RECORD, bodyShape: "kraken" }],
-    regulations: [{ confirmed: false, ...regulations[0], ...RECORD, country: "MX" }],
+    species: [
+      { imageUrl: "", ...species[0], ...RECORD, bodyShape: "kraken" },
+      {
+        imageUrl: "",
+        ...species[0],
+        ...RECORD,
+        drawing: "kraken",
+        legalSizes: [{ country: "MX" }],
+      },
+    ],
+    regulations: [
+      { confirmed: false, ...regulations[0], ...RECORD, country: "MX", effect: "quota" },
+    ],
     deleted: { species: [], regulations: [] },
   });
-  expect(reply).toMatchObject({ species: [RECORD], regulations: [{ country: null }] });
+  expect(reply).toMatchObject({
+    species: [{ drawing: "plain" }, { drawing: "plain", legalSizes: [] }],
+    regulations: [{ country: null, effect: null }],
+  });
 });

@@ -7,7 +7,7 @@ import { DRAFTS } from "./drafts";
 import * as notifications from "./notifications";
 
 export function publishedAlert(id: string, fields = {}) {
-  const sentAt = new Date().toISOString();
+  const { sentAt = new Date().toISOString() } = fields;
   const stamps = { id, sentAt, updatedAt: sentAt };
   return { ...DRAFTS.alerts, title: id, areaCircle: null, translation: null, ...stamps, ...fields };
 }
@@ -21,11 +21,14 @@ export function answerWith(reply: object) {
 }
 
 export const notifiedTitles = () =>
-  notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.title);
+  notifications.scheduleNotificationAsync.mock.calls
+    .filter(([{ trigger }]) => !trigger.date)
+    .map(([{ content }]) => content.title);
 
 /** A fresh install that allows notifications. The test file mocks expo-notifications. */
 export function installInbox() {
   jest.clearAllMocks();
+  notifications.pending.clear();
   notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   setRepository(createMemoryRepository());
   setPreferences({ language: "en" });

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MapButton } from "@/ui/MapButton";
 import { openSheet } from "@/ui/sheet/navigation";
-import { useInboxState } from "../hooks/useInboxState";
+import { useBellCount } from "../unread";
 
 export function AlertBell(): ReactNode {
   const { t } = useTranslation();
-  const unread = useInboxState().unreadIds.length;
+  const unread = useBellCount();
   return (
     <MapButton
       icon={unread > 0 ? "notifications" : "notifications-outline"}

@@ -6,10 +6,9 @@ import { useRow } from "@/platform/repository/hooks";
 import { EmptyState } from "@/ui/EmptyState";
 import { Pending } from "@/ui/Pending";
 import { SheetList } from "@/ui/sheet/Sheet";
-import { useInboxState } from "../hooks/useInboxState";
-import { useManualCheck } from "../hooks/useManualCheck";
+import { latestFirst, unreadAmong, useInboxState } from "../unread";
 import { AlertRow } from "./AlertRow";
-import { InboxToolbar } from "./InboxToolbar";
+import { InboxToolbar, useManualCheck } from "./InboxToolbar";
 import { PermissionBanner } from "./PermissionBanner";
 
 export function AlertList(): ReactNode {
@@ -18,18 +17,27 @@ export function AlertList(): ReactNode {
   const state = useInboxState();
   const check = useManualCheck();
   const { data, failed } = useRow(headlinesTable, HEADLINES_ID);
-  const unreadIds = useMemo(() => new Set(state.unreadIds), [state.unreadIds]);
+  const alerts = useMemo(() => latestFirst(data?.headlines ?? [], now), [data, now]);
+  const unreadIds = useMemo(
+    () => new Set(unreadAmong(alerts, state, now).map(({ id }) => id)),
+    [alerts, state, now],
+  );
   if (data === undefined) return <Pending failed={failed} />;
   return (
     <SheetList
-      data={data?.headlines}
+      data={alerts}
       refreshing={check.status === "running"}
       onRefresh={check.start}
       renderItem={({ item }) => <AlertRow alert={item} unread={unreadIds.has(item.id)} now={now} />}
       ListHeaderComponent={
         <>
           <PermissionBanner />
-          <InboxToolbar state={state} check={check} now={now} />
+          <InboxToolbar
+            checkedAt={state.checkedAt}
+            unreadIds={[...unreadIds]}
+            check={check}
+            now={now}
+          />
         </>
       }
       ListEmptyComponent={

@@ -3,8 +3,8 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Headline } from "@/content/alerts";
 import { ALERT_LOOKS } from "@/content/notices";
+import { alertPhase } from "@/content/periods";
 import { useTimeWords } from "@/content/useTimeWords";
-import { hasEnded } from "@/ocean/api/alerts";
 import { inLanguage } from "@/ocean/api/records";
 import { useFormat } from "@/preferences/format";
 import { Row } from "@/ui/Row";
@@ -15,9 +15,9 @@ type Props = { alert: Headline; unread: boolean; now: number };
 export const AlertRow = memo(function AlertRow({ alert, unread, now }: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const spellTime = useTimeWords(now).time;
+  const words = useTimeWords(now);
   const { icon, tone } = ALERT_LOOKS[alert.type];
-  const ended = hasEnded(alert, now);
+  const ended = alertPhase(alert, now) === "ended";
   return (
     <Row
       icon={icon}
@@ -28,10 +28,11 @@ export const AlertRow = memo(function AlertRow({ alert, unread, now }: Props): R
         <>
           <Text variant="detail">
             {unread && <Text variant="label" colour="accent">{`${t("alerts.unread")} · `}</Text>}
-            {ended && <Text variant="label" colour="textMuted">{`${t("alerts.ended")} · `}</Text>}
-            {t(`alerts.types.${alert.type}`)}
+            {`${t(`alerts.types.${alert.type}`)} · ${words.time(alert.sentAt)}`}
           </Text>
-          <Text variant="detail">{spellTime(alert.sentAt)}</Text>
+          <Text variant="label" colour={ended ? "textMuted" : "text"}>
+            {words.ofAlert(alert)}
+          </Text>
         </>
       }
       onPress={() => router.push(`/inbox/${alert.id}`)}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useOffline } from "@/api/offline";
@@ -8,17 +8,30 @@ import { Badge } from "@/ui/Badge";
 import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
-import type { ManualCheck } from "../hooks/useManualCheck";
 import { markRead } from "../inbox";
-import type { InboxState } from "../tables";
+import { refreshAlerts } from "../refresh";
 
-type Props = { state: InboxState; check: ManualCheck; now: number };
+type ManualCheck = { status: "idle" | "running" | "unsaved"; start: () => void };
 
-export function InboxToolbar({ state, check, now }: Props): ReactNode {
+/** A refresh that the user asked for, whose progress and failure they should see. */
+export function useManualCheck(): ManualCheck {
+  const [status, setStatus] = useState<ManualCheck["status"]>("idle");
+  function start(): void {
+    setStatus("running");
+    refreshAlerts().then(
+      () => setStatus("idle"),
+      () => setStatus("unsaved"),
+    );
+  }
+  return { status, start };
+}
+
+type Props = { checkedAt?: number; unreadIds: string[]; check: ManualCheck; now: number };
+
+export function InboxToolbar({ checkedAt, unreadIds, check, now }: Props): ReactNode {
   const { t } = useTranslation();
   const spellTime = useTimeWords(now).time;
   const offline = useOffline();
-  const { checkedAt, unreadIds } = state;
   const lastCheck = checkedAt
     ? t("alerts.lastChecked", { time: spellTime(checkedAt) })
     : t("alerts.neverChecked");

@@ -9,6 +9,7 @@ import {
   type NotificationPermission,
 } from "@/platform/notifications";
 import { Notice } from "@/ui/Notice";
+import { scheduleStarts } from "../announce";
 
 export function PermissionBanner(): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +22,10 @@ export function PermissionBanner(): ReactNode {
     const appState = AppState.addEventListener("change", check);
     return () => appState.remove();
   }, []);
+
+  useEffect(() => {
+    if (permission === "granted") void scheduleStarts();
+  }, [permission]);
 
   if (permission === "askable") {
     const ask = (): void =>

@@ -1,7 +1,8 @@
-import { useMemo, type ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 import type { Position } from "@/ocean/region";
 import { useNotices } from "../notices";
 import { isInside, isWithin } from "../outlines";
+import type { Published } from "../published";
 import { bindsIn } from "../rules";
 import { NoticeList } from "./NoticeList";
 
@@ -10,16 +11,14 @@ type Props = { position: Position; country: string | null; reachKm: number | nul
 
 /** The alerts and closed seasons within a port's reach, and any standing rule on the port itself. */
 export function InForceToday({ position: { lat, lon }, country, reachKm }: Props): ReactNode {
-  const notices = useNotices();
-  const concerning = useMemo(
-    () =>
-      notices.filter(({ rule, outline }) => {
-        const standing = rule && !rule.season && !rule.effectiveTo;
-        if (standing) return outline && isInside(outline, { lat, lon });
-        if (outline) return reachKm === null || isWithin(outline, { lat, lon }, reachKm);
-        return !rule || bindsIn(rule, country);
-      }),
-    [notices, lat, lon, country, reachKm],
+  const concernsPort = useCallback(
+    ({ rule, outline }: Published) => {
+      const standing = rule && !rule.season && !rule.effectiveTo;
+      if (standing) return outline !== null && isInside(outline, { lat, lon });
+      if (outline) return reachKm === null || isWithin(outline, { lat, lon }, reachKm);
+      return !rule || bindsIn(rule, country);
+    },
+    [lat, lon, country, reachKm],
   );
-  return <NoticeList testID="in-force-today" notices={concerning} shownAtFirst={3} />;
+  return <NoticeList testID="in-force-today" notices={useNotices(concernsPort)} shownAtFirst={3} />;
 }

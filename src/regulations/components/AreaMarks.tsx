@@ -2,16 +2,19 @@ import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { setPreviewed, useNotices, usePreviewed, type Notice } from "@/content/notices";
 import { openOutline } from "@/content/outlines";
+import type { Published } from "@/content/published";
 import { revealBounds } from "@/map/reveal";
 import { collectionOf, showShapes } from "@/map/shapes";
 import { Badge } from "@/ui/Badge";
 import { Button } from "@/ui/Button";
 import { closeSheets } from "@/ui/sheet/navigation";
 
+const hasOutline = ({ outline }: Published): boolean => outline !== null;
+
 /** Keeps the areas in force on the map, with any other that the user has asked to see. */
 export function AreaMarks(): null {
   const { t } = useTranslation();
-  const inForce = useNotices();
+  const inForce = useNotices(hasOutline);
   const previewed = usePreviewed();
   useEffect(() => {
     function labelOf(notice: Notice): string {
@@ -40,7 +43,7 @@ export function AreaNote(): ReactNode {
 
 export function AreaButtons({ id, areaGeoJson }: { id: string; areaGeoJson: string }): ReactNode {
   const { t } = useTranslation();
-  const inForce = useNotices().some((notice) => notice.id === id);
+  const inForce = useNotices(hasOutline).some((notice) => notice.id === id);
   const isPreviewed = usePreviewed()?.id === id && !inForce;
 
   function showOnMap(): void {
