@@ -3,7 +3,8 @@ import type { Species } from "@/ocean/api/content";
 import { inLanguage, type ContentLanguage } from "@/ocean/api/records";
 import { useRows, type Stored } from "@/platform/repository/hooks";
 import { useFormat } from "@/preferences/format";
-import { foldName, sortByName } from "@/preferences/names";
+import { sortByName } from "@/preferences/names";
+import { matcherOf, searchTextOf } from "./search";
 import { speciesTable } from "./tables";
 
 export type ListedSpecies = { fish: Species; name: string; searchText: string };
@@ -14,16 +15,18 @@ export function listSpecies(species: Species[], language: ContentLanguage): List
     species.map((fish) => ({
       fish,
       name: inLanguage(fish, language).commonName,
-      searchText: foldName(
-        [fish.commonName, fish.translation?.commonName, fish.scientificName].join(" "),
-      ),
+      searchText: searchTextOf([
+        fish.commonName,
+        fish.translation?.commonName,
+        fish.scientificName,
+      ]),
     })),
   );
 }
 
 export function searchSpecies(listed: ListedSpecies[], query: string): ListedSpecies[] {
-  const words = foldName(query).split(/[\s-]+/);
-  return listed.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+  const matches = matcherOf(query);
+  return listed.filter(({ searchText }) => matches(searchText));
 }
 
 export function useSpeciesList(): Stored<ListedSpecies[]> {

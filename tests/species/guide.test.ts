@@ -10,6 +10,18 @@ describe.each(["es", "en"])("searching in %s", (language) => {
     [" megalops  ", ["tarpon"]],
     ["mahi mahi", ["mahi-mahi"]],
     ["amarilla atun", ["yellowfin-tuna"]],
+    ["mahimahi", ["mahi-mahi"]],
+    ["pezvela", ["sailfish"]],
+    ["peces gallos", ["roosterfish"]],
+    ["pargos negros", ["pacific-cubera-snapper"]],
+    ["camarones", ["western-white-shrimp"]],
+    ["langostas", ["caribbean-spiny-lobster", "green-spiny-lobster"]],
+    ["piangua", ["piangua"]],
+    ["bagres", ["red-sea-catfish"]],
+    ["lisa", ["white-mullet"]],
+    ["congrio", ["pacific-bearded-brotula"]],
+    ["Tiburón", ["scalloped-hammerhead", "silky-shark"]],
+    ["sharks", ["scalloped-hammerhead", "silky-shark"]],
     [".*", []],
   ])("finds %j", (query, ids) => {
     const found = searchSpecies(listSpecies(seeded, language), query);

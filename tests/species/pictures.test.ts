@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { keepPicturesOffline } from "@/content/sync";
+import { keepPicturesOffline } from "@/content/pictures";
 import { speciesTable } from "@/content/tables";
 import { createMemoryRepository } from "@/platform/repository/memory";
 import { save, setRepository } from "@/platform/repository/tables";
@@ -14,6 +14,7 @@ it("caches each picture once, and not on cellular under Wi-Fi only", async () =>
   await save(
     speciesTable.put([
       { id: "wahoo", imageUrl },
+      { id: "tarpon", imageUrl: "/content/photos/a.webp" },
       { id: "permit", imageUrl: "" },
     ]),
   );
@@ -25,5 +26,8 @@ it("caches each picture once, and not on cellular under Wi-Fi only", async () =>
   setPreferences({ wifiOnly: false });
   await keepPicturesOffline();
   await keepPicturesOffline();
-  expect(jest.mocked(Image.prefetch).mock.calls).toEqual([[imageUrl, "disk"]]);
+  expect(jest.mocked(Image.prefetch).mock.calls).toEqual([
+    [imageUrl, "disk"],
+    ["http://127.0.0.1:8787/content/photos/a.webp", "disk"],
+  ]);
 });

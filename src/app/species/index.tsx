@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useContentSync } from "@/content/sync";
+import { useContentSync } from "@/content/useContentSync";
 import { SpeciesList } from "@/species/components/SpeciesList";
 import { Sheet } from "@/ui/sheet/Sheet";
 

@@ -10,6 +10,7 @@ import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/tones";
 import { Touchable } from "@/ui/Touchable";
 import type { Notice } from "../notices";
+import { joinFacts } from "../rules";
 import { useTimeWords } from "../useTimeWords";
 
 type RowProps = Pick<Notice, "title" | "icon" | "tone" | "href"> & { detail: string };
@@ -48,11 +49,12 @@ export function NoticeList({ notices, shownAtFirst, testID }: Props): ReactNode 
 
   function detailOf({ alert, rule, rough, title, placeName }: Notice): string {
     if (alert) return `${t(`alerts.types.${alert.type}`)} · ${words.ofAlert(alert)}`;
-    if (rough && placeName) return [title, words.ofRule(rule)].filter(Boolean).join(" · ");
     const closedToAll = rule.effect === "closed" && rule.areaGeoJson && !rule.speciesIds.length;
-    return [closedToAll && t("regulations.closedArea"), words.ofRule(rule)]
-      .filter(Boolean)
-      .join(" · ");
+    return joinFacts([
+      rough && placeName && title,
+      closedToAll && t("regulations.closedArea"),
+      words.ofRule(rule),
+    ]);
   }
 
   return (

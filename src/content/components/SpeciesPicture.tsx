@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Species } from "@/ocean/api/content";
 import { Text } from "@/ui/Text";
+import { pictureUrl } from "../pictures";
 import { Silhouette } from "./Silhouette";
 
 type Props = { fish: Species; size: "thumbnail" | "large" };
@@ -11,13 +12,14 @@ type Props = { fish: Species; size: "thumbnail" | "large" };
 /** The editor's picture once it has loaded, and the drawing until then or without one. */
 export function SpeciesPicture({ fish, size }: Props): ReactNode {
   const { t } = useTranslation();
-  const { imageUrl, bodyShape, commonName } = fish;
+  const { drawing, bodyShape, commonName } = fish;
+  const imageUrl = pictureUrl(fish);
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const drawn = loadedUrl !== imageUrl;
   return (
     <View aria-hidden={size === "thumbnail"}>
       <View style={styles[size]}>
-        {drawn && <Silhouette shape={bodyShape} />}
+        {drawn && <Silhouette shape={drawing ?? bodyShape} />}
         {imageUrl !== "" && (
           <Image
             source={imageUrl}

@@ -12,12 +12,14 @@ import { Sheet } from "@/ui/sheet/Sheet";
 import { Text } from "@/ui/Text";
 import { isSpawning } from "../spawning";
 import { SpawningMonths } from "./SpawningMonths";
+import { SpeciesRules, useRulesOf, Verdicts } from "./SpeciesRules";
 import { SpeciesSizes } from "./SpeciesSizes";
 
 export function SpeciesDetail({ species }: { species: Species }): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const now = useNow();
+  const rules = useRulesOf(species.id, now);
   const fish = inLanguage(species, language);
   const otherName = inLanguage(species, language === "es" ? "en" : "es").commonName;
   const otherNameKey = language === "es" ? "species.englishName" : "species.spanishName";
@@ -27,12 +29,14 @@ export function SpeciesDetail({ species }: { species: Species }): ReactNode {
   ].filter(Boolean);
   return (
     <Sheet title={fish.commonName} subtitle={fish.scientificName}>
+      <Verdicts rules={rules} now={now} />
       <SpeciesPicture fish={fish} size="large" />
       {isSpawning(fish, now) && (
         <Badge tone="warning" icon="egg" label={t("species.spawningSeason")} />
       )}
       {aboutNames.length > 0 && <Text variant="detail">{aboutNames.join("\n")}</Text>}
       <SpeciesSizes fish={fish} />
+      <SpeciesRules rules={rules} now={now} />
       <SpawningMonths fish={fish} />
       <Section title={t("species.methods")}>
         <Text>{fish.methods?.join(" · ") ?? t("common.notRecorded")}</Text>

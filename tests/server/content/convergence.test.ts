@@ -3,10 +3,10 @@ import fc from "fast-check";
 import Fastify from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { expect, it, vi } from "vitest";
-import { readHeadlines } from "@/content/alerts";
 import { markRead } from "@/alerts/inbox";
-import { receivePushed, refreshAlerts } from "@/alerts/refresh";
+import { receivePushed, receiveWithdrawal, refreshAlerts } from "@/alerts/refresh";
 import { readInboxState } from "@/alerts/tables";
+import { readHeadlines } from "@/content/alerts";
 import { syncContent } from "@/content/sync";
 import { createMemoryRepository } from "@/platform/repository/memory";
 import { setRepository } from "@/platform/repository/tables";
@@ -21,15 +21,16 @@ vi.mock("@/alerts/announce", () => ({ announce: async () => {} }));
 vi.mock("@server/log");
 vi.mock("@/api/offline", () => ({ reportCall: () => {} }));
 vi.mock("@/platform/logger", () => ({ log: console }));
-vi.mock("@/species/pictures", () => ({ keepPicturesOffline: async () => {} }));
+vi.mock("@/content/pictures", () => ({ keepPicturesOffline: async () => {} }));
 
 function startWorld() {
   const phone = createMemoryRepository();
   const pushesOnTheWay = [];
   const push = {
     tokens: () => [],
-    send: (sent) => pushesOnTheWay.push(sent),
-    announceRevision() {},
+    send: (alert) => pushesOnTheWay.push(() => receivePushed(alert)),
+    announceRevision: ({ alert, withdrawnId }) =>
+      pushesOnTheWay.push(() => (alert ? receivePushed(alert) : receiveWithdrawal(withdrawnId))),
   };
   let publisher, app;
   let database = new Sqlite();
@@ -73,7 +74,7 @@ function startWorld() {
     backUp: () => (backup = database.serialize()),
     restore,
     // Late, repeated and out of order.
-    deliverPush: (_, n) => pushesOnTheWay.length && receivePushed(pick(pushesOnTheWay, n)),
+    deliverPush: (_, n) => pushesOnTheWay.length && pick(pushesOnTheWay, n)(),
     async sync() {
       await sync();
       for (const kind of KINDS) {
