@@ -1,26 +1,37 @@
-import type { SeaLayerId, Variant } from "@/ocean/api/layers";
+import type { LayerId, Variant } from "@/ocean/api/layers";
 import type { CalendarDate } from "@/ocean/calendar";
 import { openDataFolder } from "@server/dataFolder";
+import { dayName } from "@server/grids/days";
 import type { Publication } from "@server/grids/publish";
-import { ingestFile } from "@server/ingest/ingestFile";
+import { ingestInJob } from "@server/ingest/job";
 import { messageOf } from "@server/messageOf";
+import { kilobytes, percent, utcMinute } from "./print";
 
 type IngestFlags = {
-  layer: SeaLayerId;
-  variant: Variant;
+  layer: LayerId;
+  variant?: Variant;
   variable?: string[];
   date?: CalendarDate;
+  estimated?: boolean;
   data: string;
 };
 
 /** A bad file is reported, and does not hold back the others. */
 export async function ingest(files: string[], flags: IngestFlags): Promise<void> {
-  const { layer: layerId, variant, variable: variables, date } = flags;
+  const { layer: layerId, variant, variable: variables, date, estimated } = flags;
   const data = openDataFolder(flags.data);
   for (const file of files) {
     try {
-      const publication = await ingestFile(data, file, { layerId, variant, variables, date });
-      console.log(`${file}: ${describe(publication, flags)}`);
+      const publication = await ingestInJob(data, file, {
+        layerId,
+        variant,
+        variables,
+        date,
+        estimated,
+      });
+      const isDateUnused = date && publication.dataDate && publication.dataDate !== date;
+      const note = isDateUnused ? " (the file has its own date, so --date was not used)" : "";
+      console.log(`${file}: ${describe(publication)}${note}`);
     } catch (error) {
       console.error(`error: ${file}: ${messageOf(error)}`);
       process.exitCode = 1;
@@ -28,17 +39,14 @@ export async function ingest(files: string[], flags: IngestFlags): Promise<void>
   }
 }
 
-function describe(publication: Publication, { layer, variant, date }: IngestFlags): string {
-  const { dataDate } = publication;
-  const result = describeOutcome(publication, [layer, variant, dataDate].filter(Boolean).join(" "));
-  const isDateUnused = date && dataDate && dataDate !== date;
-  return isDateUnused ? `${result} (the file has its own date, so --date was not used)` : result;
-}
-
-function describeOutcome({ outcome, bytes, seaShare }: Publication, grid: string): string {
+function describe(publication: Publication): string {
+  const { outcome, layerId, forecast, bytes, seaShare } = publication;
+  const grid = forecast ? `${layerId} run of ${utcMinute(forecast.runAt)}` : dayName(publication);
   if (outcome === "unchanged") return `${grid} is unchanged`;
   if (outcome === "outdated") return `${grid} is older than the published grids, which stay`;
-  if (bytes === 0) return `${grid} filled cloud gaps in the latest grid`;
-  const percent = Number((seaShare * 100).toPrecision(2));
-  return `published ${grid}, ${Math.ceil(bytes / 1000)} kB, ${percent}% of the sea`;
+  if (bytes === 0) return `${grid} filled cloud gaps in later grids`;
+  const steps = forecast
+    ? `, ${forecast.steps.length} steps to ${utcMinute(forecast.steps.at(-1)!)}`
+    : "";
+  return `published ${grid}${steps}, ${kilobytes(bytes)}, ${percent(seaShare)} of the sea`;
 }

@@ -5,6 +5,7 @@ import { z } from "zod";
 import type { CalendarDate } from "@/ocean/calendar";
 import type { Position } from "@/ocean/region";
 import { parsePosition } from "@/ocean/typedPosition";
+import { parseInstant } from "@server/ingest/cf/time";
 
 export function dataOption(): Option {
   return new Option("--data <dir>", "the folder where the server keeps everything").default(
@@ -42,6 +43,15 @@ export function toDate(text: string): CalendarDate {
       ? "There is no such day."
       : "Write it as YYYY-MM-DD, so that day and month cannot be mistaken for each other.",
   );
+}
+
+export function toTime(text: string): number {
+  const [, day = ""] = /^(\d{8}|[\d/-]+)/.exec(text.trim()) ?? [];
+  const instant = parseInstant(text.trim());
+  if (Number.isNaN(instant)) throw new InvalidArgumentError("Write it as 2026-01-15T12:00Z.");
+  // Throws for a day such as 30 February, which a model's calendar may have.
+  toDate(day);
+  return instant;
 }
 
 export function addPosition(text: string, earlier: Position[] = []): Position[] {

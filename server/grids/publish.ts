@@ -32,18 +32,19 @@ const SLIVER_SHARE = 0.5;
 /** For how long good cover is worth more than a newer sliver, unless it fills clouds for longer. */
 const GOOD_COVER_DAYS = 3;
 
-export type Publication = Pick<GridInfo, "dataDate" | "updateHours" | "forecast"> & {
-  /**
-   * "unchanged": these values were there already. "outdated": an earlier day or run that changes
-   * no listed grid. "refused": simulated values, in a folder that holds real ones. Only a feed's
-   * day can be "blank", "sparse" (a sliver) or "withdrawn", and then nothing of it is stored.
-   */
-  outcome: "published" | "unchanged" | "outdated" | "refused" | "blank" | "sparse" | "withdrawn";
-  /** The size of that day's grid, or 0 if it has none of its own. */
-  bytes: number;
-  /** The share of the region's sea seen on that day, from 0 to 1, before clouds are filled. */
-  seaShare: number;
-};
+export type Publication = SeriesDay &
+  Pick<GridInfo, "updateHours" | "forecast"> & {
+    /**
+     * "unchanged": these values were there already. "outdated": an earlier day or run that changes
+     * no listed grid. "refused": simulated values, in a folder that holds real ones. Only a feed's
+     * day can be "blank", "sparse" (a sliver) or "withdrawn", and then nothing of it is stored.
+     */
+    outcome: "published" | "unchanged" | "outdated" | "refused" | "blank" | "sparse" | "withdrawn";
+    /** The size of that day's grid, or 0 if it has none of its own. */
+    bytes: number;
+    /** The share of the region's sea seen on that day, from 0 to 1, before clouds are filled. */
+    seaShare: number;
+  };
 
 type Outcome = Publication["outcome"];
 
@@ -72,10 +73,17 @@ export function toArrival(info: GridInfo, content: Field | Field[]): Arrival {
 
 export function toPublication(
   outcome: Outcome,
-  { dataDate, updateHours, forecast, seaShare = 0 }: GridInfo & { seaShare?: number },
+  {
+    layerId,
+    variant,
+    dataDate,
+    updateHours,
+    forecast,
+    seaShare = 0,
+  }: GridInfo & { seaShare?: number },
   bytes = 0,
 ): Publication {
-  return { outcome, dataDate, updateHours, forecast, bytes, seaShare };
+  return { outcome, layerId, variant, dataDate, updateHours, forecast, bytes, seaShare };
 }
 
 /** Publishes days of one layer and variant in one step, and reports on the first, the newest. */

@@ -15,22 +15,31 @@ const SAMPLES = {
   width: Math.round((REGION.east - REGION.west) / SPACING_DEG),
 };
 
+/** The region's sea, as runs of samples along parallels. */
+const SEA_RUNS = Array.from(
+  { length: Math.round((REGION.north - REGION.south) / SPACING_DEG) },
+  (_, row) => {
+    const lat = REGION.south + (row + 0.5) * SPACING_DEG;
+    return waterRuns(SAMPLES, lat).map((run) => ({ lat, ...run }));
+  },
+).flat();
+const SEA_SAMPLES = SEA_RUNS.reduce((sum, { start, end }) => sum + end - start, 0);
+
 /** The share of the region's sea, from 0 to 1, where a field has a value. */
 export function seaShareOf({ geometry, bands: [values] }: Field): number {
-  let sea = 0;
+  const columns = Int32Array.from({ length: SAMPLES.width }, (_, sample) =>
+    Math.floor(columnAt(geometry, REGION.west + (sample + 0.5) * SPACING_DEG)),
+  );
   let seen = 0;
-  for (let lat = REGION.south + SPACING_DEG / 2; lat < REGION.north; lat += SPACING_DEG) {
+  for (const { lat, start, end } of SEA_RUNS) {
     const row = Math.floor(rowAt(geometry, lat));
-    for (const { start, end } of waterRuns(SAMPLES, lat)) {
-      sea += end - start;
-      for (let sample = start; sample < end; sample++) {
-        const column = Math.floor(columnAt(geometry, REGION.west + (sample + 0.5) * SPACING_DEG));
-        if (column < 0 || column >= geometry.width) continue;
-        if (Number.isFinite(values[row * geometry.width + column])) seen++;
-      }
+    if (row < 0 || row >= geometry.height) continue;
+    const cells = values.subarray(row * geometry.width, (row + 1) * geometry.width);
+    for (let sample = start; sample < end; sample++) {
+      if (Number.isFinite(cells[columns[sample]])) seen++;
     }
   }
-  return seen / sea;
+  return seen / SEA_SAMPLES;
 }
 
 /** The same for a stored day or a published grid. */

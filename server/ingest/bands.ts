@@ -3,7 +3,7 @@ import { shortName } from "./cf/axes";
 import { conversionFrom, type Quantity } from "./cf/units";
 import { levelsOf, surfaceLevel } from "./levels";
 import { textOf, type Variable } from "./netcdf/dataset";
-import { conversionOf, readPlane, type Selection } from "./planes";
+import { conversionOf, readPlane, unitsOf, type Selection } from "./planes";
 import { blankImpossible, keepPossible } from "./possible";
 import { isothermDepth } from "./thermocline";
 
@@ -27,7 +27,7 @@ function surfaceReader(quantity: Quantity, assumedUnits?: string): BandReader {
 }
 
 function readThermocline(variable: Variable, selection: Selection): Float32Array {
-  const isReadyMade = conversionFrom(textOf(variable, "units"), "length") !== null;
+  const isReadyMade = conversionFrom(unitsOf(variable, "length"), "length") !== null;
   if (isReadyMade) return surfaceReader("length")(variable, selection);
 
   const { axes, cut } = selection;

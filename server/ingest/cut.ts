@@ -2,6 +2,7 @@ import type { Geometry } from "@/ocean/grid/types";
 import { REGION } from "@/ocean/region";
 import type { Axes } from "./cf/axes";
 import { readAxis } from "./cf/packing";
+import { nearRegion } from "./cf/straighten";
 
 const MAX_CELLS = 80_000_000;
 
@@ -11,8 +12,20 @@ const JITTER = 5e-5;
 /** How far from its even place a coordinate may lie, in cells. Some are rounded to 0.01°. */
 const MAX_UNEVENNESS = 0.1;
 
+/** How many times its narrowest gap an axis's widest may be. Mercator rows differ by 6% here. */
+const MAX_STRETCH = 1.5;
+
 /** A file's cells in the region: the file's index of each row from the north, and each column. */
-export type Cut = { geometry: Geometry; rows: number[]; columns: number[] };
+export type Cut = {
+  geometry: Geometry;
+  rows: number[];
+  columns: number[];
+  /** Of a stretched axis: where each evenly spaced row or column lies among those, with a fraction. */
+  rowPlaces?: number[];
+  columnPlaces?: number[];
+};
+
+type Spacing = { first: number; step: number; places?: number[] };
 
 type Cell = { index: number; centre: number };
 
@@ -51,11 +64,27 @@ export function cutToRegion({ latitude, longitude }: Axes): Cut {
     },
     rows: rows.map(({ index }) => index).reverse(),
     columns: columns.map(({ index }) => index),
+    rowPlaces: up.places?.map((place) => rows.length - 1 - place).reverse(),
+    columnPlaces: across.places,
   };
 }
 
-function nearRegion(longitude: number): number {
-  return longitude - 360 * Math.round((longitude - REGION.west) / 360);
+/**
+ * Moves a plane from a stretched axis's cells onto even ones. Each takes the nearest cell's value
+ * or gap, blended with the next one's unless they are angles.
+ */
+export function evenOut(plane: Float32Array, cut: Cut, isAngle = false): Float32Array {
+  const along = (values: Float32Array, stride: number, places?: number[]): Float32Array =>
+    !places
+      ? values
+      : values.map((_, cell) => {
+          const at = Math.floor(cell / stride) % places.length;
+          const past = places[at] - Math.round(places[at]);
+          const nearest = cell + (Math.round(places[at]) - at) * stride;
+          const change = isAngle ? 0 : values[nearest + Math.sign(past) * stride] - values[nearest];
+          return values[nearest] + Math.abs(past) * (change || 0);
+        });
+  return along(along(plane, 1, cut.columnPlaces), cut.columns.length, cut.rowPlaces);
 }
 
 /** Ascending, and empty if no cell reaches in between the two. */
@@ -78,7 +107,7 @@ function cellsBetween(centres: number[], low: number, high: number): Cell[] {
  * Recovers the round numbers that an axis stands for, so that the same cells give the same
  * geometry in float32 or float64, and on either range of longitudes.
  */
-function evenSpacing(cells: Cell[], axisName: string): { first: number; step: number } {
+function evenSpacing(cells: Cell[], axisName: string): Spacing {
   const gaps = cells.length - 1;
   const start = cells[0].centre;
   const measured = (cells[gaps].centre - start) / gaps;
@@ -86,12 +115,26 @@ function evenSpacing(cells: Cell[], axisName: string): { first: number; step: nu
     ({ centre }, at) => Math.abs(start + at * measured - centre) <= MAX_UNEVENNESS * measured,
   );
   if (!isEven)
-    throw new Error(`the ${axisName} is unevenly spaced: regrid the file to regular cells`);
+    return { first: start, step: measured, places: evenPlaces(cells, measured, axisName) };
 
   const roundSteps = [1 / Math.round(1 / measured), round(measured, 1e4)];
   const step = roundSteps.find((size) => Math.abs(size - measured) * gaps <= JITTER) ?? measured;
   const onLattice = round(start, 2 / step);
   return { first: Math.abs(onLattice - start) <= JITTER ? onLattice : round(start, 1e4), step };
+}
+
+function evenPlaces(cells: Cell[], step: number, axisName: string): number[] {
+  const gaps = cells.slice(1).map(({ centre }, at) => centre - cells[at].centre);
+  const narrowest = gaps.reduce((a, b) => Math.min(a, b));
+  if (gaps.some((gap) => gap > MAX_STRETCH * narrowest)) {
+    throw new Error(`the ${axisName} is unevenly spaced: regrid the file to regular cells`);
+  }
+  let below = 0;
+  return cells.map((_, at) => {
+    const centre = cells[0].centre + at * step;
+    while (below < gaps.length - 1 && cells[below + 1].centre <= centre) below++;
+    return below + Math.min(1, (centre - cells[below].centre) / gaps[below]);
+  });
 }
 
 function round(value: number, partsPerUnit: number): number {

@@ -1,6 +1,7 @@
-import type { Variant } from "@/ocean/api/layers";
-import type { CalendarDate } from "@/ocean/calendar";
-import { LAYERS } from "@/ocean/layers";
+import type { ForecastId, LayerId, SeaLayerId, Variant } from "@/ocean/api/layers";
+import { HOUR_MS, utcDate, type CalendarDate } from "@/ocean/calendar";
+import type { Geometry, GridInfo } from "@/ocean/grid/types";
+import { isForecast, LAYERS } from "@/ocean/layers";
 import type { DataFolder } from "@server/dataFolder";
 import {
   publishArrivals,
@@ -10,25 +11,36 @@ import {
   type Publication,
   type PublishOptions,
 } from "@server/grids/publish";
-import { textOf, type Dataset } from "./netcdf/dataset";
+import { resolutionOf } from "@server/grids/published";
+import type { FileDay } from "./dates";
+import type { Dataset } from "./netcdf/dataset";
 import { withDataset, type ReadingListener } from "./netcdf/open";
-import { EmptyStep } from "./possible";
-import { findLayer, type LayerChoice } from "./readFields";
+import { EmptyStep, skipEmpty } from "./possible";
+import { creditOf } from "./product";
+import { findLayer } from "./readFields";
+import { readForecast } from "./readForecast";
 
-const LONGEST_CREDIT = 200;
+/** Between the sharp products, of up to 2 km, and the 4 km ones. */
+const LARGEST_HIGH_CELL_DEG = 0.03;
 
-export type IngestOptions = LayerChoice &
-  PublishOptions & {
-    estimated?: boolean;
-    variant: Variant;
-    /** For a file that has no date of its own. */
-    date?: CalendarDate;
-    /** The credit that the app shows. By default, the file's institution and title. */
-    source?: string;
-    updateHours?: number;
-    /** A file whose day is earlier than this is "outdated", and nothing of it is stored. */
-    notBefore?: CalendarDate;
-  };
+export type IngestOptions = PublishOptions & {
+  layerId: LayerId;
+  /** By default, what the size of the file's cells suggests. */
+  variant?: Variant;
+  variables?: string[];
+  /** For a file that has no date of its own. */
+  date?: CalendarDate;
+  /** The credit that the app shows. By default, the file's institution and title. */
+  source?: string;
+  updateHours?: number;
+  /** Whether the product is gap-filled. By default, what the file says of itself. */
+  estimated?: boolean;
+  /** A file whose day is earlier than this is "outdated", and nothing of it is stored. */
+  notBefore?: CalendarDate;
+};
+
+/** What a file gave, newest first. A feed's blank file gives only the day that it is of. */
+type Contents = Arrival[] | { blank: GridInfo };
 
 /** Publishes a NetCDF file. A refused one throws an error that says why, and changes nothing. */
 export async function ingestFile(
@@ -37,38 +49,67 @@ export async function ingestFile(
   options: IngestOptions,
   onReading?: ReadingListener,
 ): Promise<Publication> {
-  if (!LAYERS[options.layerId].variants.includes(options.variant)) {
-    throw new Error(`${options.layerId} has no high variant: only sst and chl do`);
+  const { layerId, variant, notBefore } = options;
+  if (variant && !LAYERS[layerId].variants.includes(variant)) {
+    throw new Error(`${layerId} has no high variant: only sst and chl do`);
   }
-  const arrivals = await withDataset(path, (dataset) => readArrivals(dataset, options), onReading);
-  const [{ day }] = arrivals;
-  if (day.dataDate && options.notBefore && day.dataDate < options.notBefore) {
-    return toPublication("outdated", day);
-  }
-  return publishArrivals(data, arrivals, options);
+  const read = (dataset: Dataset): Contents =>
+    isForecast(layerId) ? readRun(dataset, layerId, options) : readDays(dataset, layerId, options);
+  const contents = await withDataset(path, read, onReading);
+  if ("blank" in contents) return toPublication("blank", contents.blank);
+
+  const [{ day }] = contents;
+  if (day.dataDate && notBefore && day.dataDate < notBefore) return toPublication("outdated", day);
+  return publishArrivals(data, contents, options);
 }
 
-function readArrivals(dataset: Dataset, options: IngestOptions): Arrival[] {
-  const { layerId, variant, source = creditOf(dataset) } = options;
-  const updateHours = options.updateHours ?? LAYERS[layerId].updateHours;
-  const layer = findLayer(dataset, options);
-  const arrivals: Arrival[] = [];
-  let emptiness: EmptyStep | undefined;
-  for (const { dataDate, step } of layer.days(options.date)) {
-    try {
-      const info = { layerId, variant, dataDate, source, updateHours, simulated: false };
-      arrivals.push(toArrival(info, layer.readStep(step)));
-    } catch (error) {
-      if (!(error instanceof EmptyStep)) throw error;
-      emptiness ??= error;
-    }
-  }
-  if (arrivals.length === 0) throw emptiness;
-  return arrivals;
+function describe(dataset: Dataset, options: IngestOptions): Omit<GridInfo, "dataDate"> {
+  const {
+    layerId,
+    source = creditOf(dataset),
+    updateHours = LAYERS[layerId].updateHours,
+  } = options;
+  return { layerId, variant: "standard", source, updateHours, simulated: false };
 }
 
-export function creditOf(dataset: Dataset): string {
-  const parts = ["institution", "title"].map((name) => textOf(dataset, name)).filter(Boolean);
-  const credit = parts.join(": ") || "NetCDF";
-  return credit.length > LONGEST_CREDIT ? `${credit.slice(0, LONGEST_CREDIT - 1)}…` : credit;
+function readRun(dataset: Dataset, layerId: ForecastId, options: IngestOptions): Contents {
+  const { forecast, fields } = readForecast(dataset, layerId, options.variables);
+  const dataDate = utcDate(forecast.runAt);
+  return [toArrival({ ...describe(dataset, options), dataDate, forecast }, fields)];
+}
+
+function readDays(dataset: Dataset, layerId: SeaLayerId, options: IngestOptions): Contents {
+  const layer = findLayer(dataset, { layerId, variables: options.variables });
+  const common = describe(dataset, options);
+  const infoOf = (day: FileDay): GridInfo => ({
+    ...common,
+    variant: options.variant ?? variantFor(layerId, layer.geometry),
+    dataDate: day.dataDate,
+    updateHours: countedFromRun(common.updateHours, day),
+    estimated: options.estimated ?? layer.estimated,
+  });
+
+  const days = layer.days(options.date);
+  try {
+    return skipEmpty(days, (day) => toArrival(infoOf(day), layer.readStep(day.step)));
+  } catch (error) {
+    if (options.fromFeed && error instanceof EmptyStep && error.isBlank)
+      return { blank: infoOf(days[0]) };
+    throw error;
+  }
+}
+
+function variantFor(layerId: LayerId, geometry: Geometry): Variant {
+  const isSharp = resolutionOf(geometry) <= LARGEST_HIGH_CELL_DEG;
+  return isSharp && LAYERS[layerId].variants.includes("high") ? "high" : "standard";
+}
+
+/**
+ * A model that has stopped goes on giving today's step of its last run. Every app takes a grid as
+ * stale two periods after its date, so this shortens the period until that is two after the run.
+ */
+function countedFromRun(updateHours: number, { dataDate, runAt }: FileDay): number {
+  if (!dataDate || !runAt) return updateHours;
+  const leadHours = Math.max(0, Date.parse(dataDate) - runAt) / HOUR_MS;
+  return Math.max(0, updateHours - leadHours / 2);
 }

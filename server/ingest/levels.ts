@@ -22,7 +22,9 @@ export function levelsOf(
     .sort((a, b) => a.depthM - b.depthM);
   if (levels[0].depthM > DEEPEST_SURFACE_M) {
     const top = Math.round(levels[0].depthM);
-    throw new Error(`the depth axis ${depth.name} starts at ${top} m, not at the surface`);
+    throw new Error(
+      `the depth axis ${depth.name} starts at ${top} m, not at the surface: ask for the top level`,
+    );
   }
   return levels;
 }

@@ -5,7 +5,31 @@ import { LAYERS } from "@/ocean/layers";
 import { REGION } from "@/ocean/region";
 
 /** A time step with nothing to show. The rest of its file may still be good. */
-export class EmptyStep extends Error {}
+export class EmptyStep extends Error {
+  /** Nothing was seen, as under cloud. Otherwise there were values, and all were impossible. */
+  readonly isBlank: boolean;
+
+  constructor(message: string, isBlank: boolean) {
+    super(message);
+    this.isBlank = isBlank;
+  }
+}
+
+/** Reads each step but the empty ones. If all are empty, it throws the first one's error. */
+export function skipEmpty<Step, Result>(steps: Step[], read: (step: Step) => Result): Result[] {
+  const results: Result[] = [];
+  let emptiness: EmptyStep | undefined;
+  for (const step of steps) {
+    try {
+      results.push(read(step));
+    } catch (error) {
+      if (!(error instanceof EmptyStep)) throw error;
+      emptiness ??= error;
+    }
+  }
+  if (results.length === 0) throw emptiness;
+  return results;
+}
 
 /** Blanks, in place, the cells that cannot occur at sea, and returns one such value if any. */
 export function blankImpossible(bands: Float32Array[], layerId: LayerId): number | undefined {
@@ -27,8 +51,9 @@ export function keepPossible({ geometry, bands }: Field, layerId: LayerId, name:
   if (hasValueInRegion(geometry, bands[0])) return;
   throw new EmptyStep(
     example === undefined
-      ? `${name} has no valid data in the region: every cell is missing`
+      ? `${name} has no valid data in the region: every cell is missing or flagged as bad`
       : `${name} has no physically possible value in the region (one reads ${Number(example.toPrecision(4))} ${LAYERS[layerId].unit}): check its units`,
+    example === undefined,
   );
 }
 

@@ -1,7 +1,7 @@
-import type { SeaLayerId } from "@/ocean/api/layers";
+import type { LayerId } from "@/ocean/api/layers";
 
 /** CF standard names, then providers' usual variable names in lower case. The best comes first. */
-export type KnownNames = { standard: string[]; usual: string[] };
+export type KnownNames = { standard: string[]; usual: string[]; optional?: boolean };
 
 const WATER_TEMPERATURE: KnownNames = {
   standard: [
@@ -29,8 +29,29 @@ function velocity(direction: string, axis: string, letter: string): KnownNames {
   };
 }
 
-/** One entry for each band of a layer. */
-export const KNOWN_NAMES: Record<SeaLayerId, KnownNames[]> = {
+function wind(direction: string, axis: string, letter: string): KnownNames {
+  const usual = [
+    "*10",
+    "*10m",
+    "10*",
+    "*grd10m",
+    "*grd_10maboveground",
+    "*-component_of_wind_height_above_ground",
+    "*-component_of_wind_surface",
+    "*grdsfc",
+    "*wnd",
+    "wind_*",
+    "*_wind",
+    "*wind",
+  ];
+  return {
+    standard: [`${direction}_wind`, `${axis}_wind`],
+    usual: [...usual.map((name) => name.replace("*", letter)), `${direction}_wind`],
+  };
+}
+
+/** One entry for each variable that a layer is read from. */
+export const KNOWN_NAMES: Record<LayerId, KnownNames[]> = {
   sst: [
     {
       standard: [
@@ -109,6 +130,79 @@ export const KNOWN_NAMES: Record<SeaLayerId, KnownNames[]> = {
         "deptho",
         "band1",
       ],
+    },
+  ],
+  wind: [
+    wind("eastward", "x", "u"),
+    wind("northward", "y", "v"),
+    {
+      standard: ["wind_speed_of_gust"],
+      usual: [
+        "wind_speed_gust_surface",
+        "gust",
+        "gustsfc",
+        "gust_surface",
+        "wind_gust",
+        "i10fg",
+        "fg10",
+        "10fg",
+      ],
+      optional: true,
+    },
+  ],
+  waves: [
+    {
+      standard: ["sea_surface_wave_significant_height"],
+      usual: [
+        "significant_height_of_combined_wind_waves_and_swell_surface",
+        "vhm0",
+        "swh",
+        "hs",
+        "thgt",
+        "htsgwsfc",
+        "htsgw_surface",
+        "htsgw",
+      ],
+    },
+    {
+      standard: [
+        "sea_surface_wave_period_at_variance_spectral_density_maximum",
+        "sea_surface_wave_mean_period",
+      ],
+      usual: [
+        "primary_wave_mean_period_surface",
+        "vtpk",
+        "tper",
+        "pp1d",
+        "tp",
+        "perpwsfc",
+        "perpw_surface",
+        "perpw",
+        "mwp",
+        "vtm10",
+        "vtm02",
+        "t02",
+      ],
+      optional: true,
+    },
+    {
+      standard: [
+        "sea_surface_wave_from_direction",
+        "sea_surface_wave_to_direction",
+        "sea_surface_wave_from_direction_at_variance_spectral_density_maximum",
+      ],
+      usual: [
+        "primary_wave_direction_surface",
+        "vmdr",
+        "tdir",
+        "mwd",
+        "dirpwsfc",
+        "dirpw_surface",
+        "dirpw",
+        "dir",
+        "dp",
+      ],
+      optional: true,
     },
   ],
 };

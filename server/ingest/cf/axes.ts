@@ -1,17 +1,18 @@
 import { textOf, type Dataset, type Variable } from "../netcdf/dataset";
+import { straighten, type Horizontals } from "./straighten";
 import { conversionFrom } from "./units";
 
-/** The variables that place a gridded variable's cells. `time` may be a scalar. */
-export type Axes = { latitude: Variable; longitude: Variable; time?: Variable; depth?: Variable };
+/** The variables that place a gridded variable's cells. `time` and `depth` may be scalars. */
+export type Axes = Horizontals & { time?: Variable; depth?: Variable };
 
 const HORIZONTAL = {
   latitude: {
-    units: /^deg(rees?)?[_ ]?n(orth)?$/i,
+    units: /^deg(rees?)?[-_ .]?n(orth)?$/i,
     names: /^((nav_)?lat(itude)?s?|y)$/i,
     axis: "Y",
   },
   longitude: {
-    units: /^deg(rees?)?[_ ]?e(ast)?$/i,
+    units: /^deg(rees?)?[-_ .]?e(ast)?$/i,
     names: /^((nav_)?lon(g|gitude)?s?|x)$/i,
     axis: "X",
   },
@@ -25,18 +26,24 @@ export function shortName({ name }: Variable): string {
 }
 
 export function findAxes(dataset: Dataset, variable: Variable): Axes {
-  const latitude = findHorizontal(dataset, variable, "latitude");
-  const longitude = findHorizontal(dataset, variable, "longitude");
+  const found = {
+    latitude: findHorizontal(dataset, variable, "latitude"),
+    longitude: findHorizontal(dataset, variable, "longitude"),
+  };
+  const areLines = Object.values(found).every(({ shape }) => shape.length === 1);
+  const { latitude, longitude } = areLines ? found : straighten(found);
   if (latitude.dimensions[0] === longitude.dimensions[0]) {
     throw new Error(`${variable.name} is a list of points, not a latitude and longitude grid`);
   }
   const unexplainedBy = (...axes: (Variable | undefined)[]): string[] =>
     variable.dimensions.filter((name) => !axes.some((axis) => axis?.dimensions[0] === name));
 
+  const times = axesAlong(dataset, unexplainedBy(latitude, longitude)).filter(isTime);
   const time =
-    axesAlong(dataset, unexplainedBy(latitude, longitude)).find(isTime) ??
-    findScalarTime(dataset, variable);
-  const depth = axesAlong(dataset, unexplainedBy(latitude, longitude, time)).find(isDepth);
+    times.find((axis) => !isRunTime(axis)) ?? times.at(0) ?? findScalarTime(dataset, variable);
+  const depth =
+    axesAlong(dataset, unexplainedBy(latitude, longitude, time)).find(isDepth) ??
+    findScalarDepth(dataset, variable);
 
   for (const name of unexplainedBy(latitude, longitude, time, depth)) {
     const length = variable.shape[variable.dimensions.indexOf(name)];
@@ -68,10 +75,10 @@ function findHorizontal(dataset: Dataset, variable: Variable, role: Horizontal):
   );
   // Beside two-dimensional coordinates, an X or Y without units only numbers the cells.
   if (axis && (!curved || textOf(axis, "units"))) return axis;
-  const fault = curved
-    ? `the ${role} axis ${curved.name} is two-dimensional`
-    : `${variable.name} has no ${role} axis`;
-  throw new Error(`${fault}: regrid the file to regular latitudes and longitudes`);
+  if (curved) return curved;
+  throw new Error(
+    `${variable.name} has no ${role} axis: regrid the file to regular latitudes and longitudes`,
+  );
 }
 
 function isHorizontal(axis: Variable, role: Horizontal): boolean {
@@ -95,6 +102,13 @@ function isTime(axis: Variable): boolean {
   );
 }
 
+/** When a model was run, as against the time that a step of it is for. */
+export function isRunTime(axis: Variable): boolean {
+  return [textOf(axis, "standard_name"), shortName(axis)].some((name) =>
+    /^(forecast_reference_time|reftime\d*|time\d*_run)$/.test(name),
+  );
+}
+
 function findScalarTime({ variables }: Dataset, variable: Variable): Variable | undefined {
   const scalars = variables.filter(({ shape }) => shape.every((length) => length === 1));
   const listed = textOf(variable, "coordinates").split(" ");
@@ -111,4 +125,17 @@ function isDepth(axis: Variable): boolean {
     shortName(axis).startsWith("depth") ||
     conversionFrom(textOf(axis, "units"), "length") !== null
   );
+}
+
+/** Tools that pick one level of a model leave its depth behind as a single number. */
+function findScalarDepth({ variables }: Dataset, variable: Variable): Variable | undefined {
+  const listed = textOf(variable, "coordinates").split(" ");
+  return variables.find((axis) => {
+    const isScalar =
+      axis.shape.length === 0 || (axis.shape.join() === "1" && listed.includes(axis.name));
+    const isVertical =
+      textOf(axis, "positive").toLowerCase() === "down" ||
+      /^(depth\w?|height|z|z?lev(el)?)$/.test(textOf(axis, "standard_name") || shortName(axis));
+    return isScalar && isVertical && conversionFrom(textOf(axis, "units") || "m", "length");
+  });
 }

@@ -1,6 +1,8 @@
 import { numbersOf, textOf, type Slice, type StoredValues, type Variable } from "../netcdf/dataset";
 
 const MAX_AXIS_LENGTH = 1_000_000;
+const RANGE_SAMPLES = 20_000;
+const MOST_FLAG_CODES = 8;
 
 /** What the NetCDF library leaves in unwritten cells of a variable with no `_FillValue`. */
 const DEFAULT_FILLS = new Map<unknown, number>([
@@ -29,9 +31,13 @@ export function readUnpacked(variable: Variable, slices: Slice[]): (index: numbe
   // The valid range is in stored units, unless its type shows that it is in unpacked ones.
   const { limits, areFloats } = validRange(variable);
   const limitsUnpacked = areFloats && !isFloat;
-  const [min = -Infinity, max = Infinity] = limits.map((limit) =>
+  const [low = -Infinity, high = Infinity] = limits.map((limit) =>
     limit === undefined || limitsUnpacked ? limit : comparable(limit),
   );
+  const isPackedRange = !isFloat && !areFloats && scale !== 1 && limits.some(Number.isFinite);
+  const isOutside = (raw: number): boolean => (raw < low || raw > high) && !fills.includes(raw);
+  const isLeftOver = isPackedRange && rejectsData(stored, (raw) => isOutside(unsigned(raw)));
+  const [min, max] = isLeftOver ? [-Infinity, Infinity] : [low, high];
 
   return (index) => {
     const raw = unsigned(stored[index]);
@@ -39,6 +45,21 @@ export function readUnpacked(variable: Variable, slices: Slice[]): (index: numbe
     const limited = limitsUnpacked ? value : comparable(raw);
     return limited < min || limited > max || fills.includes(comparable(raw)) ? NaN : value;
   };
+}
+
+/**
+ * Tools that pack a file anew leave the valid range of the old packing behind. A true range shuts
+ * out a few codes, such as one for land. A left-over one shuts out much of the field.
+ */
+function rejectsData(stored: StoredValues, isRejected: (raw: number) => boolean): boolean {
+  const rejected = new Set<number>();
+  const all = new Set<number>();
+  const stride = Math.ceil(stored.length / RANGE_SAMPLES);
+  for (let index = 0; index < stored.length; index += stride) {
+    all.add(stored[index]);
+    if (isRejected(stored[index])) rejected.add(stored[index]);
+  }
+  return rejected.size > Math.max(MOST_FLAG_CODES, all.size / 4);
 }
 
 /** All values of an axis or a scalar. */

@@ -31,6 +31,7 @@ export function parseInstant(text: string): number {
 
 /** How to turn values in units such as "days since 1950-01-01" into instants, or null. */
 export function timeDecoder(units: string, calendar: string): ((value: number) => number) | null {
+  if (/^days? as %Y%m%d/i.test(units)) return fromDayNumber;
   const [, unit = "", since = ""] = /^(\S+) (?:since|after|from) (.+)$/i.exec(units) ?? [];
   const unitMs = conversionFrom(unit, "duration")?.scale;
   const origin = parseTimestamp(since);
@@ -44,6 +45,11 @@ export function timeDecoder(units: string, calendar: string): ((value: number) =
   if (!["standard", "gregorian", "proleptic_gregorian"].includes(name)) return null;
   const start = name === "proleptic_gregorian" ? gregorianInstant(origin) : historicInstant(origin);
   return (value) => start + elapsed(value);
+}
+
+/** CDO's absolute time, in which 20260115.5 is noon on that day. */
+function fromDayNumber(value: number): number {
+  return parseInstant(String(Math.floor(value))) + Math.round((value % 1) * 86_400) * 1000;
 }
 
 function parseTimestamp(text: string): Timestamp | null {

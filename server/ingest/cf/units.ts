@@ -1,25 +1,31 @@
 import { METRES_PER_FATHOM } from "@/ocean/measures";
 
 /** Turns a value in a file's units into ours: `value * scale + offset`. */
-export type Conversion = { scale: number; offset: number };
+export type Conversion = { scale: number; offset: number; isAngle?: boolean };
 
 /** A unit's size in SI units, then its powers of length, mass and time. */
 type Measure = [size: number, length: number, mass: number, time: number];
 
-/** Our units: m, m/s, mg/m³ and ms. Temperature, in °C, is not a product of others. */
+/** Our units: m, m/s, mg/m³, ms and s. °C and a direction's degrees are not products of others. */
 const OUR_UNITS = {
   length: [1, 1, 0, 0],
   speed: [1, 1, 0, -1],
   concentration: [1e-6, -3, 1, 0],
   duration: [1e-3, 0, 0, 1],
+  period: [1, 0, 0, 1],
 } satisfies Record<string, Measure>;
 
-export type Quantity = keyof typeof OUR_UNITS | "temperature";
+export type Quantity = keyof typeof OUR_UNITS | "temperature" | "direction";
 
 const TEMPERATURES: [RegExp, Conversion][] = [
   [/^(c|celsius|celcius|centigrade)$/, { scale: 1, offset: 0 }],
   [/^(k|kelvins?)$/, { scale: 1, offset: -273.15 }],
   [/^(f|fahrenheit)$/, { scale: 5 / 9, offset: -160 / 9 }],
+];
+
+const ANGLES: [RegExp, number][] = [
+  [/^(°|deg(ree)?s?)([ _]?\(?t(rue)?\)?)?$/, 1],
+  [/^rad(ian)?s?$/, 180 / Math.PI],
 ];
 
 const PREFIXES: [string, number][] = [
@@ -35,6 +41,7 @@ const PREFIXES: [string, number][] = [
 const BASE_UNITS: [string, Measure][] = [
   ["m|meters?|metres?", [1, 1, 0, 0]],
   ["ft|foot|feet", [0.3048, 1, 0, 0]],
+  ["mi|miles?", [1609.344, 1, 0, 0]],
   ["fathoms?", [METRES_PER_FATHOM, 1, 0, 0]],
   ["l|liters?|litres?", [1e-3, 3, 0, 0]],
   ["g|grams?|grammes?", [1e-3, 0, 1, 0]],
@@ -43,7 +50,9 @@ const BASE_UNITS: [string, Measure][] = [
   ["h|hrs?|hours?", [3600, 0, 0, 1]],
   ["d|days?", [86_400, 0, 0, 1]],
   ["weeks?", [604_800, 0, 0, 1]],
-  ["kts?|knots?", [1852 / 3600, 1, 0, -1]],
+  ["kn|kts?|knots?", [1852 / 3600, 1, 0, -1]],
+  ["mph", [0.44704, 1, 0, -1]],
+  ["kph|kmh", [1 / 3.6, 1, 0, -1]],
 ];
 
 const NAMED_UNITS = PREFIXES.flatMap(([prefix, multiple]) =>
@@ -61,6 +70,10 @@ export function conversionFrom(units: string, quantity: Quantity): Conversion | 
     // The degree sign also comes as "º", and as a Latin-1 byte that is no UTF-8.
     const name = text.replace(/[\s_]/g, "").replace(/^([°o\ufffd]|degrees?|degs?\.?)/, "");
     return TEMPERATURES.find(([names]) => names.test(name))?.[1] ?? null;
+  }
+  if (quantity === "direction") {
+    const scale = ANGLES.find(([names]) => names.test(text))?.[1];
+    return scale ? { scale, offset: 0, isAngle: true } : null;
   }
   const [size, ...powers] = measureOf(text) ?? [0];
   const [ourSize, ...ourPowers] = OUR_UNITS[quantity];

@@ -8,6 +8,7 @@ import { pipeline } from "node:stream/promises";
 import { createGunzip } from "node:zlib";
 import { openClassic } from "./classic";
 import type { Dataset, Variable } from "./dataset";
+import { unflattenGmt } from "./gmt";
 
 const MAX_GUNZIPPED_BYTES = 1024 ** 3;
 
@@ -37,7 +38,7 @@ export async function withDataset<T>(
     },
   }));
   try {
-    return work({ ...dataset, variables });
+    return work(unflattenGmt({ ...dataset, variables }));
   } finally {
     dataset.close();
   }

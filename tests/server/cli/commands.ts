@@ -1,4 +1,5 @@
 import { expect } from "vitest";
+import type { Waves, Wind } from "@/ocean/forecast";
 import type { Reading } from "@/ocean/probe";
 import { runCli } from "@tests/support/cli";
 
@@ -10,11 +11,15 @@ export async function ingested(dataDir: string, args: string[], env = {}) {
   return stdout;
 }
 
+export async function probeEntries(dataDir: string, positions: string[], ...flags: string[]) {
+  const at = positions.flatMap((position) => ["--at", position]);
+  const { stdout } = await runCli(["probe", ...at, ...flags, "--json", "--data", dataDir]);
+  return JSON.parse(stdout) as { readings: Reading[]; wind: Wind; waves: Waves }[];
+}
+
 /** One layer's reading at each position. */
 export async function probed(dataDir: string, layerId: string, positions: string[]) {
-  const at = positions.flatMap((position) => ["--at", position]);
-  const { stdout } = await runCli(["probe", ...at, "--json", "--data", dataDir]);
-  const entries: { readings: Reading[] }[] = JSON.parse(stdout);
+  const entries = await probeEntries(dataDir, positions);
   return entries.map(({ readings }) => readings.find((reading) => reading.layerId === layerId)!);
 }
 

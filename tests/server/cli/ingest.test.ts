@@ -64,7 +64,7 @@ test("--date dates a climatology, and says so when a file's own date goes first"
 
 test.each([
   [[], "--layer"],
-  [["--layer", "wind"], "Choose from sst, chl,"],
+  [["--layer", "salinity"], "Choose from sst, chl,"],
   [["--layer", "sst", "--date", "2026-02-30"], "no such day"],
   [["--layer", "sst", "--date", "05/01/2026"], "YYYY-MM-DD"],
   [["--layer", "sst", "--varient", "high"], "Did you mean --variant?"],

@@ -18,6 +18,8 @@ test("--json gives an entry for each --at, south of the equator too", async () =
   expect(inside).toEqual({
     lat: 3,
     lon: -90,
+    wind: null,
+    waves: null,
     readings: [
       { ...sst, variant: "standard", dataDate: "2026-03-01", value: 28 },
       { ...sst, variant: "high", dataDate: "2026-03-02", value: 28.5 },
@@ -42,6 +44,8 @@ test.each([
   [[], "--at"],
   [["--at", "Quepos"], '"Quepos" is not a position'],
   [["--at", "95,-85"], "latitude must be within 90°"],
+  [["--at", "3,-90", "--time", "tomorrow"], "2026-01-15T12:00Z"],
+  [["--at", "3,-90", "--time", "2026-02-30T06:00Z"], "no such day"],
 ])("%j is refused in one line", async (flags, cause) => {
   expect(await failure(["probe", "--data", data.path, ...flags])).toContain(cause);
 });

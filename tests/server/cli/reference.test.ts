@@ -5,9 +5,14 @@ import { temporaryFolder } from "@tests/support/cli";
 import { hasReferenceData, referencePath } from "@tests/support/reference";
 import { referenceTable } from "@tests/support/referenceTable";
 import { latestGrid, listed } from "../grids/folder";
-import { failure, ingested, probed } from "./commands";
+import { failure, ingested, probed, probeEntries } from "./commands";
 
 const expected = hasReferenceData ? referenceTable("data/expected.csv") : [];
+const forecasts = hasReferenceData ? referenceTable("data/forecast/expected.csv") : [];
+const FORECAST_TOLERANCES = {
+  wind: { speed: 0.15, gust: 0.15, fromDeg: 5 },
+  waves: { height: 0.05, period: 0.3, fromDeg: 5 },
+};
 const pathOf = (file: string) => referencePath(`data/${file}`);
 
 describe.skipIf(!hasReferenceData)("providers' files", () => {
@@ -39,6 +44,42 @@ describe.skipIf(!hasReferenceData)("providers' files", () => {
       }
     },
   );
+
+  test.each([...new Set(forecasts.map(({ file }) => file))])(
+    "the forecast %s reads as xarray reads it",
+    async (file) => {
+      const rows = forecasts.filter((row) => row.file === file);
+      const [{ kind }] = rows;
+      const folder = temporaryFolder();
+      await ingested(folder, [pathOf(`forecast/${file}`), "--layer", kind]);
+
+      for (const time of new Set(rows.map((row) => row.time))) {
+        const ofTime = rows.filter((row) => row.time === time);
+        const places = ofTime.map(({ lat, lon }) => `${lat},${lon}`);
+        const entries = await probeEntries(folder, places, "--time", time);
+        for (const [index, row] of ofTime.entries()) {
+          for (const [part, tolerance] of Object.entries<number>(FORECAST_TOLERANCES[kind])) {
+            const read = entries[index][kind][part];
+            const place = `${part} at ${places[index]} on ${time}`;
+            if (row[part] === "") expect(read, place).toBeNull();
+            else expect(Math.abs((read ?? NaN) - Number(row[part])), place).toBeLessThan(tolerance);
+          }
+        }
+      }
+    },
+  );
+
+  test.each([
+    ["scenes/sst-mur-1km-20210101.nc", "high", true],
+    ["scenes/sst-acspo-750m-20241020.nc", "high", undefined],
+    ["region/sst-oisst-global-20180410.nc", "standard", true],
+    ["region/sst-modis-erddap-equator-2010.nc", "standard", undefined],
+  ] as const)("%s is %s, and estimated: %s", async (file, variant, estimated) => {
+    const data = openDataFolder(temporaryFolder());
+    await ingested(data.path, [pathOf(file), "--layer", "sst"]);
+    expect(listed(data).grids).toMatchObject([{ variant }]);
+    expect(latestGrid(data, { layerId: "sst", variant }).info.estimated).toBe(estimated);
+  });
 
   test("field report 2: a reply that misses the region is refused, and the week before it stays", async () => {
     const folder = temporaryFolder();

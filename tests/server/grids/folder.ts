@@ -6,7 +6,7 @@ import { probeGrids } from "@/ocean/probe";
 import { openDataFolder, type DataFolder } from "@server/dataFolder";
 import { listLayers, pathOf } from "@server/grids/catalog";
 import type { Series } from "@server/grids/days";
-import { publishArrivals, toArrival } from "@server/grids/publish";
+import { publishArrivals, toArrival, type PublishOptions } from "@server/grids/publish";
 import { temporaryFolder } from "@tests/support/cli";
 
 export const SST: Series = { layerId: "sst", variant: "standard" };
@@ -29,6 +29,7 @@ export function publishDay(
   day: number,
   cells: number[] | Field,
   changes: Partial<GridInfo> = {},
+  options: PublishOptions = {},
 ) {
   const info = {
     ...SST,
@@ -38,7 +39,7 @@ export function publishDay(
     simulated: false,
   };
   const field = Array.isArray(cells) ? strip(cells) : cells;
-  return publishArrivals(data, [toArrival({ ...info, ...changes }, field)]);
+  return publishArrivals(data, [toArrival({ ...info, ...changes }, field)], options);
 }
 
 export function listed(data: DataFolder, layerId = "sst") {
