@@ -25,6 +25,10 @@ import { BANK, evenSea } from "./samples";
 
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-location", () => ({
+  ...jest.requireActual("expo-location"),
+  getForegroundPermissionsAsync: async () => ({ granted: false }),
+}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const ROUTES = {
@@ -133,7 +137,7 @@ test("a save that fails says so and keeps the text for another try", async () =>
 
   await press("Save");
   expect(await pointTable.all()).toEqual([
-    { ...before, name: "🐟".repeat(40), updatedAt: expect.any(String) },
+    { ...before, name: "🐟".repeat(40), symbol: "spot", updatedAt: expect.any(String) },
   ]);
 });
 
