@@ -19,13 +19,14 @@ export type Shown = Moment & {
   overlay: Water | null;
   arrows: { water: Water; opacity: number } | null;
   breaks: Water | null;
+  depthLines: Water | null;
   /** Chosen, but not on the phone. */
   missing: GridKey[];
 };
 
 export type MapChoices = Pick<
   Choices,
-  "base" | "overlay" | "opacity" | "arrows" | "breaks" | "latestOnly"
+  "base" | "overlay" | "opacity" | "arrows" | "breaks" | "depthLines" | "latestOnly"
 >;
 
 /** The layer whose arrows have a switch of their own. */
@@ -82,6 +83,7 @@ export function shownOf(
   const ofSea = !LAYERS[topId].forecast;
   const withCurrents = ofSea && choices.arrows;
   const breaks = ofSea && choices.breaks ? ifHeld(waters[choices.breaks]) : null;
+  const depthLines = ofSea && choices.depthLines ? ifHeld(waters.bathy) : null;
   const [arrows = null] = [
     { water: overlay, opacity: choices.opacity },
     { water: base, opacity: 1 },
@@ -92,5 +94,17 @@ export function shownOf(
 
   const chosen = new Set([choices.base, choices.overlay, withCurrents ? ARROW_LAYER : null]);
   const missing = GRID_KEYS.filter((key) => chosen.has(key) && !open[key]);
-  return { day, time, waters, latest, top: waters[topId], base, overlay, arrows, breaks, missing };
+  return {
+    day,
+    time,
+    waters,
+    latest,
+    top: waters[topId],
+    base,
+    overlay,
+    arrows,
+    breaks,
+    depthLines,
+    missing,
+  };
 }

@@ -60,7 +60,7 @@ function cornersOf(geometry: Geometry): number[][] {
 }
 
 /** Some of a shape's corners, evenly spread, of those in sight. */
-function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
+export function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
   const corners = cornersOf(geometry);
   const anchors: Position[] = [];
   for (let at = 0; at < corners.length; at += Math.ceil(corners.length / TRIED_ALONG_LINE)) {

@@ -1,9 +1,12 @@
 import { purgeCache } from "@tests/support/expoFileSystem";
-import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { router } from "expo-router";
+import { watchFixes } from "@/boat/position";
+import { isFollowing, setFollowing } from "@/boat/steering";
 import { choose, lockRange, wantWater } from "@/layers/choices";
 import { Legend } from "@/layers/components/Legend";
+import { UndoChips } from "@/layers/components/UndoChips";
 import { LiveMap } from "@/map/components/LiveMap";
 import { mapLayout } from "@/map/layout";
 import { revealBounds, revealPosition } from "@/map/reveal";
@@ -17,6 +20,8 @@ jest.mock("expo-router", () => ({
   router: { push: jest.fn(), canDismiss: () => false },
   usePathname: () => "/",
 }));
+
+jest.mock("@/boat/position", () => ({ liveFix: () => null, watchFixes: jest.fn(() => () => {}) }));
 
 const PATIENT = { timeout: 20_000 };
 let recorder, onLongPress;
@@ -48,6 +53,7 @@ beforeEach(async () => {
     <>
       <LiveMap map={recorder.map} onLongPress={onLongPress} />
       <Legend />
+      <UndoChips />
     </>,
   );
   await waitFor(() => expect(layerUrl()).toBeDefined(), PATIENT);
@@ -152,4 +158,43 @@ it("moves the camera to what is off the screen, and zooms to fit an area", async
     () => expect(recorder.last("moveTo")).toMatchObject([{ lon: -84.5, zoom }]),
     PATIENT,
   );
+});
+
+const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
+const ticks = () => screen.getAllByTestId("tick").map(({ children }) => children.join(""));
+
+it("follows the boat with still colours, and seldom moves, until the user drags", async () => {
+  await change(() => choose({ overlay: null, lockedRanges: { sst: { min: 0, max: 40 } } }));
+  await change(() => press("Range locked. Turn off"));
+  const before = ticks();
+  await act(async () => setFollowing(true));
+  const fix = (lat) => watchFixes.mock.lastCall[0]({ lat, lon: -85 });
+  fix(9.31);
+  expect(recorder.last("moveTo")).toBeUndefined();
+  fix(7.8);
+  const [camera] = recorder.last("moveTo");
+  expect(camera.lat).toBeCloseTo(7.8);
+  await change(() => recorder.move(camera));
+  expect(ticks()).toEqual(before);
+
+  await change(() => (recorder.drag(), recorder.move({ ...camera, lon: -88 })));
+  expect(isFollowing()).toBe(false);
+  expect(ticks()).not.toEqual(before);
+});
+
+it("steps through the week under one scale, names a missing day, and returns at a tap", async () => {
+  const day = (date, warmth) =>
+    madeGrid({ layerId: "sst", dataDate: `2026-01-${date}` }, ({ lat }) => warmth + lat / 2);
+  await change(() => {
+    holdGrid("sst", day(15, 20), day(14, 22), day(12, 24));
+    choose({ overlay: null });
+  });
+  const before = ticks();
+  await change(() => press("Day before"));
+  expect(screen.getByTestId("legend")).toHaveTextContent(/Jan 14/);
+  await change(() => press("Day before"));
+  expect(screen.getByTestId("legend")).toHaveTextContent(/Jan 12/);
+  expect(ticks()).toEqual(before);
+  await change(() => press("No data for Tue, Jan 13. Show the latest day"));
+  expect(screen.getByTestId("legend")).toHaveTextContent(/Jan 15/);
 });

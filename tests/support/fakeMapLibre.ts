@@ -11,6 +11,7 @@ export class Map extends EventEmitter {
 
   constructor(public options) {
     super();
+    this.sources = { ...options.style.sources };
     this.layers = [...options.style.layers];
     this.camera = { center: options.center, zoom: options.zoom };
     Map.latest = this;

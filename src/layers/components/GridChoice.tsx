@@ -32,7 +32,7 @@ export function GridChoice({ gridKey, role, chosen, onPress }: Props): ReactNode
           <WhyMissing download={download} />
         )
       }
-      leading={<Palette layerId={layerOf(gridKey)} width={34} height={34} />}
+      leading={<Palette layerId={layerOf(gridKey)} width={34} height={34} radius={17} />}
       trailing={
         <Icon
           name={chosen ? "checkmark-circle" : "ellipse-outline"}

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { downloader, useDownload } from "@/downloads/appDownloader";
+import { FORECAST_IDS } from "@/ocean/api/layers";
+import { LAYERS } from "@/ocean/layers";
 import { Floating } from "@/ui/Floating";
 import { WordButton } from "@/ui/MapButton";
 import { Divider } from "@/ui/Section";
@@ -22,7 +24,7 @@ function QuickLayer({ id }: { id: keyof typeof ICONS }): ReactNode {
       chosen={useShown().top.layerId === id}
       onPress={() => {
         showAlone(id);
-        if (!usable && !offline) void downloader.request([id]);
+        if (!usable && !offline) void downloader.request(LAYERS[id].forecast ? FORECAST_IDS : [id]);
       }}
     />
   );

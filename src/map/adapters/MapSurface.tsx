@@ -1,9 +1,14 @@
 import { setAccessToken, setTelemetryEnabled } from "@rnmapbox/maps";
 import { useEffect, useState, type ReactNode } from "react";
+import { z } from "zod";
 import { log } from "@/platform/logger";
+import { rememberedStore } from "@/platform/stores";
 import { NoMap } from "../components/NoMap";
 import { MapboxMap } from "./MapboxMap";
 import type { MapSurfaceProps } from "./useMapAdapter";
+
+// Mapbox remembers the choice, and on Android each call leaks a whole map (rnmapbox/maps#4458).
+const mapbox = rememberedStore("mapbox", z.object({ telemetryOff: z.boolean().catch(false) }));
 
 /** The phones' map: Mapbox. Android crashes at any Mapbox call made before it has a token. */
 export function MapSurface(props: MapSurfaceProps): ReactNode {
@@ -14,7 +19,8 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
     if (!token) return;
     setAccessToken(token)
       .then(() => {
-        setTelemetryEnabled(false);
+        if (!mapbox.telemetryOff) setTelemetryEnabled(false);
+        mapbox.telemetryOff = true;
         setState("ready");
       })
       .catch((error) => {

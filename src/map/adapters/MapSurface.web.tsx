@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next";
 import { clampCamera, MAX_ZOOM, MIN_ZOOM } from "../camera";
 import type { Camera } from "../oceanMap";
-import { emptyStyle } from "../style/describeMap";
+import { firstStyle } from "../style/describeMap";
 import type { StylePart } from "../style/types";
 import { applyPart } from "./maplibreParts";
 import { reportPresses } from "./maplibrePresses";
@@ -17,7 +17,7 @@ function createMap(
 ): MapLibre {
   const map = new MapLibre({
     container,
-    style: emptyStyle(parts),
+    style: firstStyle(parts),
     center: [lon, lat],
     zoom,
     minZoom: MIN_ZOOM,

@@ -1,18 +1,30 @@
 import { Camera as MapboxCamera, MapView } from "@rnmapbox/maps";
-import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useRef, useState, type ReactNode } from "react";
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type ViewProps,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOffline } from "@/api/offline";
+import { overlap, type Box, type XY } from "@/ocean/grid/geometry";
 import { REGION } from "@/ocean/region";
+import { useStore } from "@/platform/stores";
 import { useSheetLayout } from "@/ui/sheet/layout";
 import { currentCamera, MAX_ZOOM, MIN_ZOOM } from "../camera";
-import type { Camera } from "../oceanMap";
+import { BAR_HEIGHT, LOGO_ROW, mapLayout } from "../layout";
+import { unproject } from "../projection";
 import { positionOf } from "../shapes";
-import { emptyStyle } from "../style/describeMap";
+import { firstStyle } from "../style/describeMap";
 import { MapboxPart } from "./MapboxPart";
-import { MOVE_MS, useMapAdapter, type MapSurfaceProps } from "./useMapAdapter";
+import { useMapAdapter, type MapSurfaceProps } from "./useMapAdapter";
+import { useMapboxCamera } from "./useMapboxCamera";
 
 const CENTRE_BOUNDS = { ne: [REGION.east, REGION.north], sw: [REGION.west, REGION.south] };
+// The first tap of two has already opened the probe.
+const GESTURES = { doubleTapToZoomInEnabled: false, quickZoomEnabled: false };
 
 /** Mapbox's tiles are asked for while online, and after a failure not until the network returns. */
 function useStreets(): [wanted: boolean, giveUp: () => void] {
@@ -22,58 +34,93 @@ function useStreets(): [wanted: boolean, giveUp: () => void] {
   return [!offline && !failed, () => setFailed(true)];
 }
 
+const CREDITS = { logoLeft: 8, buttonLeft: 100, right: 144, bottom: 4 };
+
+/** Mapbox's terms need its logo and attribution in sight, so they lie above the bar or the sheet. */
+function useCredits(): { left: number; bottom: number; box: Box } {
+  const insets = useSafeAreaInsets();
+  const { covers } = useSheetLayout();
+  const left = covers.left || insets.left;
+  const bottom = covers.bottom || insets.bottom + BAR_HEIGHT;
+  const foot = useStore(mapLayout).screen.height - bottom;
+  // iOS places them from the safe area's edges, and Android from the view's.
+  const counted = Platform.OS === "ios" ? insets : { left: 0, bottom: 0 };
+  return {
+    left: left - counted.left,
+    bottom: bottom - counted.bottom + CREDITS.bottom,
+    box: { left, top: foot - LOGO_ROW, right: left + CREDITS.right, bottom: foot },
+  };
+}
+
+const TAP_SLOP_POINTS = 8;
+/** Android's long press comes after 400 ms. */
+const LONGEST_TAP_MS = 350;
+
+/**
+ * Mapbox reports a tap only after waiting 300 ms for a second one. Plain touch events come at once
+ * and, unlike a gesture handler, take nothing from the map beneath.
+ */
+function useTaps(onTap: (point: XY) => void): ViewProps {
+  const down = useRef<(XY & { time: number }) | null>(null);
+  function dropIfMoved({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const from = down.current;
+    if (from && Math.hypot(pageX - from.x, pageY - from.y) > TAP_SLOP_POINTS) down.current = null;
+  }
+  return {
+    onTouchStart({ nativeEvent: { touches, pageX, pageY, timestamp } }) {
+      down.current = touches.length === 1 ? { x: pageX, y: pageY, time: timestamp } : null;
+    },
+    onTouchMove: dropIfMoved,
+    onTouchEnd(event) {
+      dropIfMoved(event);
+      const from = down.current;
+      down.current = null;
+      if (from && event.nativeEvent.timestamp - from.time < LONGEST_TAP_MS) onTap(from);
+    },
+  };
+}
+
 export function MapboxMap({ ref, startAt }: MapSurfaceProps): ReactNode {
-  const camera = useRef<ComponentRef<typeof MapboxCamera>>(null);
-  const moveTo = useCallback(({ lat, lon, zoom }: Camera) => {
-    camera.current?.setCamera({
-      centerCoordinate: [lon, lat],
-      zoomLevel: zoom,
-      animationMode: "easeTo",
-      animationDuration: MOVE_MS,
-    });
-  }, []);
+  const { viewRef, cameraRef, start, moveTo, report } = useMapboxCamera(startAt);
   const [withStreets, giveUpStreets] = useStreets();
   const { parts, events } = useMapAdapter(ref, moveTo, withStreets);
-  const [start] = useState({
-    centerCoordinate: [startAt.lon, startAt.lat],
-    zoomLevel: startAt.zoom,
+  const [style] = useState(() => JSON.stringify(firstStyle(parts)));
+  const { left, bottom, box } = useCredits();
+  const taps = useTaps(({ x, y }) => {
+    if (overlap(box, { left: x, top: y, right: x + 1, bottom: y + 1 })) return;
+    events.tap.tell(unproject({ camera: currentCamera(), screen: mapLayout.screen }, { x, y }));
   });
 
-  // Mapbox's terms need its logo and attribution in sight, so they rise with the sheet.
-  const { covers } = useSheetLayout();
-  const bottom = Math.max(covers.bottom, useSafeAreaInsets().bottom) + 4;
-
   return (
-    <MapView
-      style={StyleSheet.absoluteFill}
-      styleJSON={JSON.stringify(emptyStyle(parts))}
-      projection="mercator"
-      rotateEnabled={false}
-      pitchEnabled={false}
-      scaleBarEnabled={false}
-      logoEnabled
-      logoPosition={{ bottom, left: covers.left + 16 }}
-      attributionEnabled
-      attributionPosition={{ bottom, left: covers.left + 108 }}
-      onPress={({ geometry }) => events.tap.tell(positionOf(geometry))}
-      onLongPress={({ geometry }) => events.longPress.tell(positionOf(geometry))}
-      onCameraChanged={({ properties: { center, zoom }, gestures }) => {
-        if (gestures.isGestureActive && zoom === currentCamera().zoom) events.drag.tell();
-        // Before the starting camera applies, Mapbox reports its own view of the whole world.
-        if (zoom >= MIN_ZOOM) events.move.tell({ lat: center[1], lon: center[0], zoom });
-      }}
-      onMapLoadingError={giveUpStreets}
-    >
-      <MapboxCamera
-        ref={camera}
-        defaultSettings={start}
-        maxBounds={CENTRE_BOUNDS}
-        minZoomLevel={MIN_ZOOM}
-        maxZoomLevel={MAX_ZOOM}
-      />
-      {parts.map((part) => (
-        <MapboxPart key={part.id} part={part} />
-      ))}
-    </MapView>
+    <View testID="mapbox" collapsable={false} style={StyleSheet.absoluteFill} {...taps}>
+      <MapView
+        ref={viewRef}
+        style={StyleSheet.absoluteFill}
+        styleJSON={style}
+        projection="mercator"
+        rotateEnabled={false}
+        pitchEnabled={false}
+        gestureSettings={GESTURES}
+        scaleBarEnabled={false}
+        logoEnabled
+        logoPosition={{ bottom, left: left + CREDITS.logoLeft }}
+        attributionEnabled
+        attributionPosition={{ bottom, left: left + CREDITS.buttonLeft }}
+        onLongPress={({ geometry }) => events.longPress.tell(positionOf(geometry))}
+        onCameraChanged={(state) => report(state, events)}
+        onMapLoadingError={giveUpStreets}
+      >
+        <MapboxCamera
+          ref={cameraRef}
+          defaultSettings={start}
+          maxBounds={CENTRE_BOUNDS}
+          minZoomLevel={MIN_ZOOM}
+          maxZoomLevel={MAX_ZOOM}
+        />
+        {parts.map((part) => (
+          <MapboxPart key={part.id} part={part} />
+        ))}
+      </MapView>
+    </View>
   );
 }

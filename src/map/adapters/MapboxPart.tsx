@@ -36,6 +36,7 @@ function layersOf(part: StylePart, suffix = ""): ReactElement[] {
       <Layer
         key={layer.id}
         id={layer.id + suffix}
+        sourceID={part.id + suffix}
         belowLayerID={ceilingOf(part)}
         sourceLayerID={layer["source-layer"]}
         minZoomLevel={layer.minzoom}
@@ -76,6 +77,7 @@ function PictureSources({ part, image }: { part: StylePart; image: Image }): Rea
 
 function Part({ part }: { part: StylePart }): ReactNode {
   const { id, source } = part;
+  if (part.inStyle) return layersOf(part);
   switch (source?.type) {
     case "image":
       return <PictureSources part={part} image={source} />;
@@ -99,9 +101,10 @@ function Part({ part }: { part: StylePart }): ReactNode {
 const contentOf = ({ source }: StylePart): unknown =>
   source?.type === "geojson" ? source.data : source?.url;
 
-// A ShapeSource turns its shape into text at each render, and the coast is 800 KB.
+// A ShapeSource turns its shape into text at each render, and each fix renders the map.
 export const MapboxPart = memo(
   Part,
   ({ part: a }, { part: b }) =>
-    contentOf(a) === contentOf(b) && JSON.stringify(a.layers) === JSON.stringify(b.layers),
+    contentOf(a) === contentOf(b) &&
+    (a.layers === b.layers || JSON.stringify(a.layers) === JSON.stringify(b.layers)),
 );

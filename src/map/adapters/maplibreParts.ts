@@ -7,7 +7,7 @@ export function applyPart(map: MapLibre, part: StylePart, last: StylePart | unde
   const { id, source, layers } = part;
   const shown = last?.source;
   if (source && !shown) {
-    map.addSource(id, source);
+    if (!part.inStyle) map.addSource(id, source);
     for (const layer of layers) map.addLayer({ ...layer, source: id }, ceilingOf(part));
   } else if (shown && !source) {
     for (const layer of layers) map.removeLayer(layer.id);
@@ -19,6 +19,7 @@ export function applyPart(map: MapLibre, part: StylePart, last: StylePart | unde
     if (source.type === "geojson" && shown.type === "geojson" && source.data !== shown.data) {
       map.getSource<GeoJSONSource>(id)?.setData(source.data);
     }
+    if (layers === last.layers) return;
     for (const layer of layers) {
       for (const [name, value] of Object.entries(layer.paint ?? {}))
         map.setPaintProperty(layer.id, name, value);

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,8 +14,10 @@ import { useSheetLayout } from "@/ui/sheet/layout";
 import { themedStyles } from "@/ui/styles";
 import { MapSurface } from "../adapters/MapSurface";
 import { currentCamera } from "../camera";
-import { BAR_HEIGHT, LOGO_ROW, mapLayout, useCoverTracking } from "../layout";
+import { anchorsOf } from "../labels";
+import { BAR_HEIGHT, LOGO_ROW, mapLayout, useCoverTracking, useRestingView } from "../layout";
 import type { OceanMap } from "../oceanMap";
+import { useShapes } from "../shapes";
 import { Control, measureControls } from "./Control";
 import { LiveMap } from "./LiveMap";
 import { ScreenButtons, SearchButton, ZoomCapsule } from "./MapButtons";
@@ -26,7 +28,7 @@ import { ScaleBar } from "./ScaleBar";
 type Slots = {
   /** Under the strip. */
   underWay: ReactNode;
-  /** Among the chips. */
+  /** Among the chips, while an area is in view. */
   note: ReactNode;
   bell: ReactNode;
   locate: ReactNode;
@@ -37,6 +39,17 @@ type Slots = {
 
 /** The height that each group of controls needs, in points. With less they give way to the sea. */
 const ROOM_FOR = { locate: 110, layers: 230, zoom: 270 };
+
+function NearAreas({ children }: { children: ReactNode }): ReactNode {
+  const styles = useThemedStyles();
+  const { features } = useShapes("area");
+  const { bounds } = useRestingView();
+  const inView = useMemo(
+    () => features.some(({ geometry }) => anchorsOf(geometry, bounds).length > 0),
+    [features, bounds],
+  );
+  return inView && <View style={styles.badge}>{children}</View>;
+}
 
 /** The controls that float over the sea, between the strip and the bar or sheet. */
 function Corners({ map, slots }: { map: OceanMap | null; slots: Slots }): ReactNode {
@@ -61,7 +74,7 @@ function Corners({ map, slots }: { map: OceanMap | null; slots: Slots }): ReactN
               <Badge tone="warning" icon="cloud-offline" label={t("common.offline")} />
             </View>
           )}
-          {uncovered && slots.note}
+          {uncovered && <NearAreas>{slots.note}</NearAreas>}
         </Control>
         {uncovered && (
           <Control style={styles.column}>
@@ -179,7 +192,7 @@ const useThemedStyles = themedStyles((theme) => ({
     alignItems: "center",
     columnGap: 6,
   },
-  badge: { paddingVertical: 10, pointerEvents: "none" },
+  badge: { maxWidth: "100%", paddingVertical: MARGIN, pointerEvents: "none" },
   column: { gap: MARGIN, paddingTop: MARGIN },
   underWay: { top: MARGIN / 2, marginHorizontal: MARGIN },
   card: { paddingHorizontal: MARGIN },

@@ -49,15 +49,14 @@ export function useBreakLines(): void {
 
 export function useDepthLines(): void {
   const view = useRestingView();
-  const { bathy } = useShown().waters;
-  const { depthLines } = useChoices();
+  const relief = useShown().depthLines;
   const unit = depthUnitOf(usePreferences());
   useLinesAs(
     "depth",
     useCallback(() => {
       const levels = depthLevelsAt(view.camera.zoom, unit);
-      return depthLines ? depthLinesIn(bathy, view.bounds, levels, drawnLevels(bathy, view)) : null;
-    }, [depthLines, bathy, unit, view]),
+      return relief && depthLinesIn(relief, view.bounds, levels, drawnLevels(relief, view));
+    }, [relief, unit, view]),
   );
 }
 

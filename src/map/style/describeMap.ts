@@ -72,11 +72,13 @@ export function ceilingOf(part: StylePart): string {
   return `above-${part.id}`;
 }
 
-/** What a map starts with: no sources, glyphs or sprites, so it loads with no network. */
-export function emptyStyle(parts: StylePart[]): StyleSpecification {
+/** What a map starts with: no tiles, glyphs or sprites, so it loads with no network. */
+export function firstStyle(parts: StylePart[]): StyleSpecification {
   return {
     version: 8,
-    sources: {},
+    sources: Object.fromEntries(
+      parts.filter(({ inStyle }) => inStyle).map(({ id, source }) => [id, source!]),
+    ),
     transition: { duration: 0 },
     layers: parts.map((part) => ({
       id: ceilingOf(part),

@@ -37,6 +37,7 @@ export function landParts(theme: Theme, withStreets: boolean): StylePart[] {
     {
       id: "land",
       source: { type: "geojson", data: LAND },
+      inStyle: true,
       layers: [
         { id: "land", type: "fill", paint: { "fill-color": theme.land } },
         { id: "coast", type: "line", paint: { "line-color": theme.coast, "line-width": 0.8 } },

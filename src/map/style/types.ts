@@ -22,4 +22,10 @@ type PartSource =
   ImageSource | { type: "geojson"; data: FeatureCollection } | { type: "vector"; url: string };
 
 /** A source and the layers drawn from it, as style-spec data that both map libraries take. */
-export type StylePart = { id: string; source: PartSource | null; layers: StyleLayer[] };
+export type StylePart = {
+  id: string;
+  source: PartSource | null;
+  layers: StyleLayer[];
+  /** Its source never changes and comes with the style, which a phone reads off its main thread. */
+  inStyle?: boolean;
+};
