@@ -2,17 +2,16 @@ import { contours } from "d3-contour";
 import type { XY } from "@/ocean/grid/geometry";
 import { DEPTH_LEVELS_M } from "@/ocean/grid/lines";
 import type { DepthLine, Field } from "@/ocean/grid/types";
-import { DEPTH_LINES_M, KM_PER_DEGREE } from "@/ocean/measures";
+import { DEPTH_LINES_M, FINE_CELL_KM, KM_PER_DEGREE } from "@/ocean/measures";
 import { toCoordinates } from "./path";
 
 /** A ring around a single cell has five. */
 const MIN_POINTS = 6;
 const TOLERANCE_CELLS = 0.25;
-/** Larger cells would put the shallow lines in the wrong place. */
-const FINE_CELL_KM = 2;
 
 export function findDepthLines(field: Field): DepthLine[] {
   const { geometry, bands } = field;
+  // Large cells would put the shallow lines in the wrong place.
   const isFine = geometry.cellHeight * KM_PER_DEGREE <= FINE_CELL_KM;
   const tracer = contours().size([geometry.width, geometry.height]);
   return (isFine ? Object.values(DEPTH_LEVELS_M).flat() : DEPTH_LINES_M).flatMap((depthM) =>

@@ -1,5 +1,4 @@
-import { refreshAlerts } from "@/alerts/refresh";
-import { readInboxState } from "@/alerts/tables";
+import { checkAlerts, refreshAlerts } from "@/alerts/refresh";
 import { tryGetJson } from "@/api/client";
 import { syncContent } from "@/content/sync";
 import { downloader } from "@/downloads/appDownloader";
@@ -8,10 +7,9 @@ import { changesSchema } from "@/ocean/api/layers";
 /** Asks in one small call what has changed, and fetches that. With no answer it tries everything. */
 export async function refreshChanged(): Promise<void> {
   const changes = await tryGetJson("/changes", changesSchema);
-  const alertsAreHeld = changes && changes.alerts === (await readInboxState()).cursor;
   await Promise.all([
     downloader.refresh({ tag: changes?.grids }),
-    alertsAreHeld || refreshAlerts(),
-    syncContent(),
+    changes ? checkAlerts(changes.alerts) : refreshAlerts(),
+    syncContent(changes?.content),
   ]);
 }

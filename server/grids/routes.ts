@@ -1,1 +1,0 @@
-export { gridRoutes } from "@server/areas/routes";
