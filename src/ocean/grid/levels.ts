@@ -1,3 +1,5 @@
+import type { Bounds } from "../region";
+import { columnAt, rowAt } from "./geometry";
 import type { Geometry } from "./types";
 
 const TILE_SIZE = 64;
@@ -78,4 +80,25 @@ export function finestLevelWithin<L extends Pick<Level, "factor">>(
   return (
     levels.find(({ factor }) => sourceCells / factor ** 2 <= budget) ?? levels[levels.length - 1]
   );
+}
+
+/** The source cells whose centres lie within the bounds. */
+export function centresWithin(geometry: Geometry, { west, south, east, north }: Bounds): CellRect {
+  const left = Math.round(columnAt(geometry, west));
+  const top = Math.round(rowAt(geometry, north));
+  const width = Math.round(columnAt(geometry, east)) - left;
+  return { left, top, width, height: Math.round(rowAt(geometry, south)) - top };
+}
+
+/** Blocks that do not meet share one of no width or no height. */
+export function sharedCells(a: CellRect, b: CellRect): CellRect {
+  const left = Math.max(a.left, b.left);
+  const top = Math.max(a.top, b.top);
+  const width = Math.max(0, Math.min(a.left + a.width, b.left + b.width) - left);
+  return {
+    left,
+    top,
+    width,
+    height: Math.max(0, Math.min(a.top + a.height, b.top + b.height) - top),
+  };
 }

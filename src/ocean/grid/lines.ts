@@ -43,6 +43,9 @@ export const DEPTH_LEVELS_M = {
   fathoms: [10, 20, 50, 100, 200, 500, 1000].map((fathoms) => fathoms * METRES_PER_FATHOM),
 };
 
+/** Listed as a kind of line group, because every reader skips the kinds that it does not know. */
+export const TILE_TOTALS = { id: 2 };
+
 /** Points are stored in line units from the grid's north-west corner. */
 export const UNITS_PER_CELL = 4;
 
@@ -128,7 +131,11 @@ const SMALLEST_CLASS_CELLS = 16;
 const GROUP_SIDE_IN_LINES = 12;
 
 /** The directory of groups, then one chunk for each. */
-export function encodeLines(geometry: Geometry, lines: GridLines): Uint8Array[] {
+export function encodeLines(
+  geometry: Geometry,
+  lines: GridLines,
+  tileTotals: Uint8Array | null,
+): Uint8Array[] {
   const groups = [
     ...groupLines(geometry, BREAKS, lines.breaks ?? []),
     ...groupLines(geometry, DEPTH_LINES, lines.depthLines ?? []),
@@ -137,7 +144,9 @@ export function encodeLines(geometry: Geometry, lines: GridLines): Uint8Array[] 
     const { x, y } = sizeOf(box);
     return [kindId, sizeClass, zigzag(box.left), zigzag(box.top), x, y];
   });
-  return [encodeVarints(directory), ...groups.map(({ traces, box }) => encodeTraces(traces, box))];
+  const chunks = groups.map(({ traces, box }) => encodeTraces(traces, box));
+  if (!tileTotals) return [encodeVarints(directory), ...chunks];
+  return [encodeVarints([...directory, TILE_TOTALS.id, 0, 0, 0, 0, 0]), ...chunks, tileTotals];
 }
 
 function groupLines<Line extends { points: LonLat[] }>(
@@ -176,7 +185,7 @@ function cutEvenly(points: LonLat[]): LonLat[][] {
 
 const directories = new WeakMap<Grid, LineGroup[]>();
 
-export function groupsOf<Line>(grid: Grid, kind: LineKind<Line>): LineGroup[] {
+export function groupsOf(grid: Grid, kind: { id: number }): LineGroup[] {
   const groups = directories.get(grid) ?? readDirectory(grid);
   directories.set(grid, groups);
   return groups.filter(({ kindId }) => kindId === kind.id);

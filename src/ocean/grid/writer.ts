@@ -5,6 +5,7 @@ import { writeContainer, type Header } from "./container";
 import { levelsOf, tilesUnder, wholeOf, type Level } from "./levels";
 import { encodeLines } from "./lines";
 import { encodeTiles } from "./tileCodec";
+import { encodeTileTotals } from "./tileTotals";
 import type { Field, GridInfo, GridLines } from "./types";
 
 /**
@@ -14,7 +15,7 @@ import type { Field, GridInfo, GridLines } from "./types";
 export function encodeGrid(
   info: GridInfo,
   content: Field | Field[],
-  lines: GridLines = {},
+  lines?: GridLines,
 ): Uint8Array {
   const fields = [content].flat();
   if (fields.length !== (info.forecast?.steps.length ?? 1))
@@ -28,7 +29,7 @@ export function encodeGrid(
 export function encodeCells(
   { info, geometry, coding }: Pick<Header, "info" | "geometry" | "coding">,
   sources: Cells[],
-  lines: GridLines,
+  lines?: GridLines,
 ): Uint8Array {
   const oldestAge = sources[0].ages?.reduce((oldest, age) => Math.max(oldest, age)) ?? 0;
   const { tiles, models } = encodeTiles(
@@ -36,7 +37,13 @@ export function encodeCells(
     oldestAge,
   );
   const header = { info, geometry, coding, oldestAge, modelCount: models.length };
-  return writeContainer(header, [...tiles, ...models, ...encodeLines(geometry, lines)]);
+  // Only a file for phones is given lines, and only phones need the totals.
+  const totals = lines ? encodeTileTotals(header, sources[0]) : null;
+  return writeContainer(header, [
+    ...tiles,
+    ...models,
+    ...encodeLines(geometry, lines ?? {}, totals),
+  ]);
 }
 
 function cutTiles(source: Cells, level: Level): Cells[] {
