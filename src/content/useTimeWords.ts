@@ -20,9 +20,10 @@ type TimeWords = {
 };
 
 /** Says when an alert or a rule starts, until when it holds, or that it has ended. */
-export function useTimeWords(now: number): TimeWords {
+export function useTimeWords(now: number, { brief = false } = {}): TimeWords {
   const { t } = useTranslation();
   const { instant, date } = useFormat();
+  const until = brief ? "alerts.untilBrief" : "alerts.until";
   const year = new Date(now).getFullYear();
   const time: TimeWords["time"] = (at) =>
     instant(at, new Date(at).getFullYear() === year ? undefined : WITH_YEAR);
@@ -32,13 +33,13 @@ export function useTimeWords(now: number): TimeWords {
       const phase = alertPhase(alert, now);
       if (phase === "ended") return t("alerts.ended");
       if (phase === "upcoming") return t("alerts.starts", { when: time(alert.validFrom) });
-      return alert.validTo ? t("alerts.until", { when: time(alert.validTo) }) : t("alerts.inForce");
+      return alert.validTo ? t(until, { when: time(alert.validTo) }) : t("alerts.inForce");
     },
     ofRule(rule) {
       const { phase, from, to } = rulePeriod(rule, now);
       if (phase === "ended") return t("alerts.ended");
       if (phase === "upcoming") return t("alerts.starts", { when: date(from) });
-      return to && t("alerts.until", { when: date(to) });
+      return to && t(until, { when: date(to) });
     },
   };
 }

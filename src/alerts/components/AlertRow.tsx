@@ -10,11 +10,13 @@ import { useFormat } from "@/preferences/format";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 
+const DAY = { day: "numeric", month: "short" } as const;
+
 type Props = { alert: Headline; unread: boolean; now: number };
 
 export const AlertRow = memo(function AlertRow({ alert, unread, now }: Props): ReactNode {
   const { t } = useTranslation();
-  const { language } = useFormat();
+  const { language, instant } = useFormat();
   const words = useTimeWords(now);
   const { icon, tone } = ALERT_LOOKS[alert.type];
   const ended = alertPhase(alert, now) === "ended";
@@ -28,7 +30,7 @@ export const AlertRow = memo(function AlertRow({ alert, unread, now }: Props): R
         <>
           <Text variant="detail">
             {unread && <Text variant="label" colour="accent">{`${t("alerts.unread")} · `}</Text>}
-            {`${t(`alerts.types.${alert.type}`)} · ${words.time(alert.sentAt)}`}
+            {`${t(`alerts.types.${alert.type}`)} · ${instant(alert.sentAt, DAY)}`}
           </Text>
           <Text variant="label" colour={ended ? "textMuted" : "text"}>
             {words.ofAlert(alert)}

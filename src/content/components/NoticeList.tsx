@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "@/platform/clock";
+import { foldName } from "@/preferences/names";
 import { useColours } from "@/preferences/theme";
 import { Icon } from "@/ui/Icon";
 import { RADIUS } from "@/ui/styles";
@@ -43,12 +44,15 @@ const SHOWN_PER_TAP = 20;
 
 export function NoticeList({ notices, shownAtFirst, testID }: Props): ReactNode {
   const { t } = useTranslation();
-  const words = useTimeWords(useNow());
+  const words = useTimeWords(useNow(), { brief: true });
   const [shown, setShown] = useState(shownAtFirst);
   if (notices.length === 0) return null;
 
   function detailOf({ alert, rule, rough, title, placeName }: Notice): string {
-    if (alert) return `${t(`alerts.types.${alert.type}`)} · ${words.ofAlert(alert)}`;
+    if (alert) {
+      const type = t(`alerts.types.${alert.type}`);
+      return joinFacts([!foldName(title).includes(foldName(type)) && type, words.ofAlert(alert)]);
+    }
     const closedToAll = rule.effect === "closed" && rule.areaGeoJson && !rule.speciesIds.length;
     return joinFacts([
       rough && placeName && title,

@@ -27,7 +27,7 @@ export const regulations = defineStrings(
     notInForce: "{{name}} (not in force today)",
     closedArea: "No fishing inside it",
     more: "{{total}} more",
-    onlyOutlines: "Only areas with an outline are shown",
+    onlyOutlines: "Only outlined areas are shown",
   },
   {
     title: "Normativa",
@@ -55,6 +55,6 @@ export const regulations = defineStrings(
     notInForce: "{{name}} (hoy no rige)",
     closedArea: "Adentro no se puede pescar",
     more: "{{total}} más",
-    onlyOutlines: "Solo se ven las zonas con límite trazado",
+    onlyOutlines: "Solo se ven las zonas trazadas",
   },
 );

@@ -113,6 +113,7 @@ export function RegulationList(): ReactNode {
 const styles = StyleSheet.create({
   filters: { gap: 8, paddingBottom: 10 },
   inset: { paddingHorizontal: GUTTER },
+  // Wider than its words, which spaces them.
   countries: { minWidth: 840 },
   topicGap: { paddingTop: 24 },
 });

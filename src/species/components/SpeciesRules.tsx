@@ -37,7 +37,7 @@ export function useRulesOf(speciesId: string, now: number): Rules {
 /** "Closed today" or "Must be released", and where. What holds only abroad is grey. */
 export function Verdicts({ rules: { home, elsewhere }, now }: Props): ReactNode {
   const { t } = useTranslation();
-  const words = useTimeWords(now);
+  const words = useTimeWords(now, { brief: true });
 
   function placeOf({ placeName, areaGeoJson, country: code }: Regulation): string {
     const country = t(`regulations.countries.${code ?? "regional"}`);
