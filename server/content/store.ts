@@ -11,7 +11,7 @@ export type Drafts = { [K in Kind]: Draft<Records[K]> };
 export const VERSIONS_KEPT = 100;
 
 type Row = { id: string; document: string | null };
-type Slice = { offset: number; limit: number };
+export type Slice = { offset: number; limit: number };
 type Link = { ruleId: string; effect: RuleEffect | null };
 type AreaTexts = { title: string | null; placeName: string | null };
 type NamedArea = AreaTexts & { kind: Kind; id: string; translation: AreaTexts };

@@ -112,3 +112,131 @@ main .actions {
     width: auto;
   }
 }
+
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 16rem), 1fr));
+  align-items: start;
+  column-gap: 1rem;
+  clear: both;
+}
+.columns > .field {
+  padding-top: 1rem;
+}
+.phones {
+  align-items: stretch;
+  row-gap: 1rem;
+}
+.dayOfYear {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 0.5rem;
+}
+.dayOfYear legend {
+  margin-bottom: 0.25rem;
+}
+details {
+  clear: both;
+}
+details .columns > .field {
+  padding-block: 0 0.75rem;
+}
+summary,
+.links > * {
+  padding: 0.7rem 0;
+  border: 0;
+  background: none;
+  color: var(--accent);
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+.links {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 1.5rem;
+  margin-block: -0.5rem;
+}
+.button[aria-pressed="true"] {
+  background: var(--accent);
+  color: var(--on-accent);
+}
+.button:disabled,
+:disabled + .button {
+  opacity: 0.5;
+}
+
+/* The browser's own file button speaks the browser's language, so its label stands in for it. */
+.upload {
+  position: relative;
+  justify-items: start;
+}
+.upload input[type="file"] {
+  position: absolute;
+  width: 1px;
+  padding: 0;
+  opacity: 0;
+}
+.upload input:focus-visible + label {
+  outline: 3px solid var(--accent);
+}
+#file-areas legend {
+  padding-top: 1rem;
+}
+#file-list {
+  max-height: 14rem;
+  overflow-y: auto;
+}
+#file-list .tick {
+  padding-block: 0.25rem;
+}
+#file-list .hint {
+  display: block;
+}
+.photo {
+  max-width: 100%;
+  max-height: 16rem;
+  border-radius: 12px;
+}
+
+.chart {
+  position: relative;
+  margin-block: 0.5rem;
+}
+#map {
+  height: clamp(20rem, 60vh, 32rem);
+  border: 1px solid var(--outline);
+  border-radius: 12px;
+  background: var(--sea);
+  font: inherit;
+}
+#map .maplibregl-ctrl {
+  color: #10161d;
+  font-size: 0.75rem;
+}
+#map .maplibregl-ctrl button {
+  width: 44px;
+  height: 44px;
+}
+#tool-help:not(:empty) {
+  position: absolute;
+  inset: 10px 64px auto 10px;
+  width: fit-content;
+  padding: 0.25rem 0.6rem;
+  border-radius: 8px;
+  background: var(--ink);
+  color: var(--panel);
+  font-size: 0.9375rem;
+  pointer-events: none;
+}
+.town {
+  font-size: 0.8125rem;
+  white-space: nowrap;
+  text-shadow:
+    0 0 3px var(--land),
+    0 0 3px var(--land);
+  pointer-events: none;
+}
+.town::before {
+  content: "• ";
+}

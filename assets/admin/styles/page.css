@@ -5,7 +5,7 @@ header {
 .bar,
 nav,
 main {
-  max-width: 44rem;
+  max-width: 56rem;
   margin-inline: auto;
   padding-inline: 1rem;
 }
@@ -81,9 +81,6 @@ dt {
 dt {
   font-size: 0.9375rem;
 }
-.lead a {
-  color: var(--accent);
-}
 dd + dt {
   margin-top: 0.75rem;
 }
@@ -131,4 +128,25 @@ dd + dt {
   color: var(--warning);
   font-size: 0.875rem;
   font-weight: 600;
+}
+.ask {
+  border: 2px solid var(--warning);
+}
+.notice.ask,
+.ask > legend {
+  color: var(--warning);
+}
+.notice a {
+  color: var(--accent);
+}
+.stack {
+  display: grid;
+  align-content: start;
+  gap: 0.5rem;
+}
+.deleted {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
+  padding-right: 1rem;
 }

@@ -23,6 +23,8 @@
   --danger: #b9221b;
   --good: #17692f;
   --warning: #824a00;
+  --land: #f3efe4;
+  --sea: #bcd7ea;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -37,12 +39,17 @@
     --danger: #ff8e86;
     --good: #68d687;
     --warning: #ffc15e;
+    --land: #30332f;
+    --sea: #1c3a56;
   }
 }
 
 * {
   box-sizing: border-box;
   margin: 0;
+}
+[hidden] {
+  display: none !important;
 }
 body {
   background: var(--ground);

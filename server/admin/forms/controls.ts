@@ -6,6 +6,9 @@ import { parsePosition } from "@/ocean/typedPosition";
 /** Editors type and read times in Costa Rica's zone, wherever they or the server are. */
 export const IN_EDITOR_ZONE = { in: tz("America/Costa_Rica") };
 
+/** A form's text exactly as typed, by field name. */
+export type Typed = Record<string, string[] | undefined>;
+
 /**
  * Turns what a control posts into a record's value, and back. Text that cannot be read is passed
  * on as it is, for the input's rules to refuse.
@@ -54,7 +57,7 @@ const showEach = (values: unknown): string[] => (values as unknown[]).map(String
 export const CONTROLS = {
   text,
   prose: text,
-  code: text,
+  outline: text,
   address: text,
   choice: text,
   date: text,
@@ -65,6 +68,12 @@ export const CONTROLS = {
     (typed) => typed.split("\n").filter((line) => line.trim()),
     (lines) => showEach(lines).join("\n"),
   ),
+  // Posted as a day and a month.
+  dayOfYear: {
+    read: ([day = "", month = ""]) =>
+      day || month ? `${month.padStart(2, "0")}-${day.padStart(2, "0")}` : null,
+    show: (monthDay) => String(monthDay).split("-").reverse().map(Number).map(String),
+  },
   tick: { read: (typed) => typed.length > 0, show: (ticked) => (ticked ? ["on"] : []) },
   choices: { read: (typed) => typed, show: showEach },
   months: { read: (typed) => typed.map(readNumber), show: showEach },

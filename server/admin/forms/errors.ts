@@ -3,7 +3,8 @@ import { PROBLEMS, type Problem } from "@server/content/inputs/problems";
 import type { Publisher } from "@server/content/publisher";
 import type { Drafts, Kind } from "@server/content/store";
 import type { Words } from "../words/en";
-import { inputFromTyped, type Typed } from "./values";
+import type { Typed } from "./controls";
+import { fieldAt, inputFromTyped } from "./values";
 
 export type FieldErrors = Record<string, string | undefined>;
 
@@ -11,7 +12,7 @@ const PROBLEM_BY_MESSAGE = new Map<string, Problem>(
   (Object.keys(PROBLEMS) as Problem[]).map((problem) => [PROBLEMS[problem], problem]),
 );
 
-function explain(issue: z.core.$ZodIssue, { problems, limits }: Words): string {
+export function explain(issue: z.core.$ZodIssue, { problems, limits }: Words): string {
   if (issue.input === null) return problems.required;
   const problem = PROBLEM_BY_MESSAGE.get(issue.message);
   if (problem) return problems[problem];
@@ -41,8 +42,7 @@ export function checkForm<K extends Kind>(
   });
   const errors: FieldErrors = {};
   for (const issue of error?.issues ?? []) {
-    const field = issue.path.filter((step) => typeof step === "string").join(".");
-    errors[field] ??= explain(issue, words);
+    errors[fieldAt(issue.path, kind, typed)] ??= explain(issue, words);
   }
   return { draft: data, errors };
 }

@@ -1,39 +1,45 @@
 import type { FastifyInstance } from "fastify";
 import { z } from "zod";
 import type { Publisher } from "@server/content/publisher";
-import type { ContentStore, Kind, Records } from "@server/content/store";
+import type { Kind, Records, Slice } from "@server/content/store";
+import { summarise } from "../forms/spelling";
 import type { Words } from "../words/en";
 import { renderPage, wordsFor } from "./render";
-import { summarise } from "./summary";
 
 const PAGE_SIZE = 50;
 
 const querySchema = z.object({
   page: z.coerce.number().int().positive().catch(1),
-  done: z.enum(["sent", "saved", "deleted"]).optional().catch(undefined),
+  done: z.enum(["sent", "saved", "deleted", "restored"]).optional().catch(undefined),
+  undo: z.string().catch(""),
 });
 
-function listInOrder(store: ContentStore, kind: Kind, words: Words): Records[Kind][] {
-  const { compare } = new Intl.Collator(words.language);
-  if (kind === "alerts") return store.list(kind).sort((a, b) => compare(b.sentAt, a.sentAt));
-  return store
-    .list(kind)
-    .sort((a, b) => compare(summarise(a, words).title, summarise(b, words).title));
-}
+export function addListPages(app: FastifyInstance, { store }: Publisher, kind: Kind): void {
+  function published(slice: Slice, words: Words): Records[Kind][] {
+    if (kind === "alerts") return store.sentAlerts(slice);
+    const { compare } = new Intl.Collator(words.language);
+    return store
+      .list(kind)
+      .sort((a, b) => compare(summarise(a, words).title, summarise(b, words).title))
+      .slice(slice.offset, slice.offset + slice.limit);
+  }
 
-export function addListPage(app: FastifyInstance, { store }: Publisher, kind: Kind): void {
-  app.get(`/${kind}`, async (request, reply) => {
-    const words = wordsFor(request);
-    const { page, done } = querySchema.parse(request.query);
-    const records = listInOrder(store, kind, words);
-    return renderPage(reply, "list", {
-      kind,
-      rows: records
-        .slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE)
-        .map((record) => summarise(record, words)),
-      page,
-      hasMore: records.length > page * PAGE_SIZE,
-      done: done && words.done[done],
+  for (const ofDeleted of [false, true]) {
+    app.get(ofDeleted ? `/${kind}/deleted` : `/${kind}`, async (request, reply) => {
+      const words = wordsFor(request);
+      const { page, done, undo } = querySchema.parse(request.query);
+      const slice = { offset: (page - 1) * PAGE_SIZE, limit: PAGE_SIZE + 1 };
+      const records = ofDeleted ? store.deleted(kind, slice) : published(slice, words);
+      return renderPage(reply, "list", {
+        kind,
+        ofDeleted,
+        rows: records.slice(0, PAGE_SIZE).map((record) => summarise(record, words)),
+        page,
+        hasMore: records.length > PAGE_SIZE,
+        hasDeleted: store.deleted(kind, { offset: 0, limit: 1 }).length > 0,
+        undoId: store.find(kind, undo) === null && undo,
+        done: done && words.done[done],
+      });
     });
-  });
+  }
 }

@@ -5,10 +5,11 @@ import { KINDS } from "@server/content/store";
 import type { ServerOptions } from "@server/http/routes";
 import { packagePath } from "@server/paths";
 import type { EditorGate } from "../gate";
+import { addAreaCalls } from "./areas";
 import { addEditingPages } from "./editing";
-import { addListPage } from "./list";
+import { addHistoryPages } from "./history";
+import { addListPages } from "./list";
 import { showRefusal } from "./refusal";
-import { addRemovalPages } from "./removal";
 import { LANGUAGE_COOKIE, renderPage, TABS } from "./render";
 
 const HOME = "/admin/alerts";
@@ -26,6 +27,12 @@ export const pageRoutes: FastifyPluginAsync<Options> = async (app, { publisher, 
   await app.register(fastifyStatic, {
     root: [packagePath("assets/admin/styles"), packagePath("assets/fonts")],
     prefix: "/styles/",
+    decorateReply: false,
+  });
+
+  await app.register(fastifyStatic, {
+    root: packagePath("dist/admin"),
+    prefix: "/scripts/",
     decorateReply: false,
   });
 
@@ -52,10 +59,11 @@ export const pageRoutes: FastifyPluginAsync<Options> = async (app, { publisher, 
       gate.signOut(request, reply);
       return reply.redirect("/admin", 303);
     });
+    addAreaCalls(editorsOnly, publisher);
     for (const kind of KINDS) {
-      addListPage(editorsOnly, publisher, kind);
+      addListPages(editorsOnly, publisher, kind);
       addEditingPages(editorsOnly, publisher, kind);
-      addRemovalPages(editorsOnly, publisher, kind);
+      addHistoryPages(editorsOnly, publisher, kind);
     }
   });
 };

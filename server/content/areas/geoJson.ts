@@ -1,10 +1,9 @@
 import type { Position } from "geojson";
 import proj4, { type Converter } from "proj4";
 import { z } from "zod";
-import { boundsOfPositions } from "@/ocean/api/area";
 import { contains, intersect, REGION } from "@/ocean/region";
 import { AREA_LIMITS, UnusableInput } from "../inputs/problems";
-import { tidyPolygons, type Ring } from "./outline";
+import { boundsOf, tidyPolygons, type Ring } from "./outline";
 
 // Costa Rica's grid, CRTM05, on its 2005 datum and on CR-SIRGAS. Both are within a metre of WGS 84.
 for (const code of ["EPSG:5367", "EPSG:8908"]) {
@@ -65,7 +64,7 @@ function findPolygons(geoJson: unknown, depth: number): Ring[][] {
 
 function checkPlace(polygon: Ring[]): void {
   const liesInRegion = (positions: Position[]): boolean =>
-    intersect(boundsOfPositions(positions), REGION) !== null &&
+    intersect(boundsOf(positions), REGION) !== null &&
     positions.every(([lon, lat]) => contains(WITHIN_REACH, { lat, lon }));
   const positions = polygon.flat();
   if (liesInRegion(positions)) return;

@@ -1,7 +1,6 @@
-import { boundsOfPositions } from "@/ocean/api/area";
 import { waterRuns } from "@/ocean/land";
 import { intersect, REGION } from "@/ocean/region";
-import { DEGREE_M, signedArea, type Ring } from "./outline";
+import { boundsOf, DEGREE_M, polygonsOf, signedArea, type Ring } from "./outline";
 
 const PARALLELS = 48;
 const SAMPLES_ACROSS = 256;
@@ -42,7 +41,7 @@ export function measureArea(polygons: Ring[][]): { km2: number; seaKm2: number }
     .reduce((sum, ring) => sum + squareKm(signedArea(ring), ring[0][1]), 0);
   let seaKm2 = 0;
   for (const polygon of polygons) {
-    const box = intersect(boundsOfPositions(polygon[0]), REGION);
+    const box = intersect(boundsOf(polygon[0]), REGION);
     if (!box) continue;
     const step = (box.north - box.south) / PARALLELS;
     for (let lat = box.south + step / 2; lat < box.north; lat += step) {
@@ -50,4 +49,8 @@ export function measureArea(polygons: Ring[][]): { km2: number; seaKm2: number }
     }
   }
   return { km2, seaKm2: Math.min(seaKm2, km2) };
+}
+
+export function hasSea(areaGeoJson: string): boolean {
+  return measureArea(polygonsOf(areaGeoJson)).seaKm2 > 0;
 }

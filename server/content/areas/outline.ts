@@ -1,6 +1,7 @@
 import type { Position } from "geojson";
 import simplify from "simplify-js";
 import type { Area } from "@/ocean/api/area";
+import type { Bounds } from "@/ocean/region";
 import { AREA_LIMITS, UnusableInput } from "../inputs/problems";
 
 // The editor's page runs this too, to join the features that are picked from a file.
@@ -13,6 +14,17 @@ export const DEGREE_M = 111_195;
 const SLIVER_M = 2;
 
 const TOLERANCES_M = [1, 2, 5, 10, 20, 50, 100, 200, 500];
+
+export function boundsOf(positions: Position[]): Bounds {
+  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+  for (const position of positions) {
+    if (position[0] < bounds.west) bounds.west = position[0];
+    if (position[0] > bounds.east) bounds.east = position[0];
+    if (position[1] < bounds.south) bounds.south = position[1];
+    if (position[1] > bounds.north) bounds.north = position[1];
+  }
+  return bounds;
+}
 
 /** In square degrees, and positive for a closed ring that runs anticlockwise. */
 export function signedArea(ring: Ring): number {
