@@ -22,10 +22,17 @@ export class EditorSessions {
 
   /** False when the session is unknown or has lapsed. */
   renew(session: string): boolean {
-    const { changes } = this.database
-      .prepare("UPDATE editorSessions SET expiresAt = ? WHERE digest = ? AND expiresAt >= ?")
-      .run(Date.now() + SESSION_IDLE_MS, this.digest("session", session), Date.now());
-    return changes > 0;
+    const digest = this.digest("session", session);
+    const open = "SELECT 1 FROM editorSessions WHERE digest = ? AND expiresAt >= ?";
+    if (!this.database.prepare(open).get(digest, Date.now())) return false;
+    try {
+      this.database
+        .prepare("UPDATE editorSessions SET expiresAt = ? WHERE digest = ?")
+        .run(Date.now() + SESSION_IDLE_MS, digest);
+    } catch {
+      // On a full or read-only disk the session goes on, so that the pages can say what is wrong.
+    }
+    return true;
   }
 
   end(session: string): void {

@@ -1,11 +1,19 @@
 import AxeBuilder from "@axe-core/playwright";
 import { NICOYA_RING } from "@tests/support/drafts";
 import { ADMIN_TOKEN } from "@tests/support/fixtureServer";
-import { draftAlert, field, fillIn, scriptFor, signInAsEditor } from "./support/editor";
+import {
+  draftAlert,
+  field,
+  fillIn,
+  follow,
+  publish,
+  scriptFor,
+  signInAsEditor,
+} from "./support/editor";
 import { press } from "./support/press";
 import { expect, test } from "./support/test";
 
-const follow = (page, name) => page.getByRole("link", { name }).click();
+const map = (page) => page.locator("#map[aria-busy=false]");
 
 test("a wrong alert keeps what was typed, and a right one is sent once", async ({
   page,
@@ -51,11 +59,11 @@ for (const [list, add, texts] of [
     await follow(page, list);
     await follow(page, add);
     await fillIn(page, texts);
-    await press(page, "Save");
+    await publish(page);
 
     await follow(page, "Aardfish");
     await field(page, Object.keys(texts)[0]).fill("Abbotfish");
-    await press(page, "Save");
+    await publish(page);
 
     await follow(page, "Abbotfish");
     await follow(page, "Delete");
@@ -77,19 +85,17 @@ test("a second editor sees the first one's change before replacing it", async ({
     await follow(editor, "Wahoo");
   }
   await fillIn(rival, { "Typical size (cm)": "150" });
-  await press(rival, "Save");
-  await expect(rival.getByRole("status")).toBeVisible();
+  await publish(rival);
   await rival.close();
 
   await fillIn(page, { Notes: "Fast." });
-  await press(page, "Save");
+  await press(page, "Review and save");
   await expect(page.getByRole("alert")).toContainText("Someone else changed this");
   await expect(page.getByText("Now published:")).toHaveCount(2);
   await expect(page.getByText("Now published: 150")).toBeVisible();
 
   await fillIn(page, { "Typical size (cm)": "150" });
-  await press(page, "Save");
-  await expect(page.getByRole("status")).toBeVisible();
+  await publish(page);
   const [wahoo] = await scriptFor(server).list("species");
   expect(wahoo).toMatchObject({ typicalCm: 150, notes: "Fast." });
 });
@@ -104,7 +110,7 @@ test("a form that outlives its session is saved after signing in again", async (
   await follow(page, "Wahoo");
   await fillIn(page, { Notes: notes });
   await page.context().clearCookies();
-  await press(page, "Save");
+  await press(page, "Review and save");
   await expect(page.getByRole("alert")).toContainText("go on with what you typed");
 
   await fillIn(page, { "Editor's secret": "mistyped" });
@@ -112,9 +118,91 @@ test("a form that outlives its session is saved after signing in again", async (
   await expect(page.getByRole("alert")).toContainText("not the editor's secret");
   await fillIn(page, { "Editor's secret": ADMIN_TOKEN });
   await press(page, "Sign in");
+  await press(page, "Publish");
   await expect(page.getByRole("status")).toBeVisible();
   await follow(page, "Wahoo");
   await expect(field(page, "Notes")).toHaveValue(notes);
+});
+
+test("a drawn alert is stopped for its faults, and outlives Back and a failed save", async ({
+  page,
+  server,
+}) => {
+  const note = page.locator("#area-note");
+  const ring = async () => JSON.parse(await field(page, "GeoJSON").inputValue()).coordinates[0];
+  await signInAsEditor(page, server);
+  const typed = {
+    "Title (Spanish)": "Veda",
+    "Text (Spanish)": "No pesque.",
+    Starts: "2020-05-01T06:00",
+  };
+  await draftAlert(page, "Fishing ban", {
+    ...typed,
+    Ends: "2020-06-01T06:00",
+    Centre: "9.93, -84.08",
+    "Radius (km)": "5",
+  });
+  await expect(page.getByRole("alert")).toHaveText([/has no sea/, /end has already passed/]);
+  await expect(page.getByRole("button", { name: "Send alert" })).toHaveCount(0);
+
+  await press(page, "Keep editing");
+  await expect(note).toContainText("has no sea");
+  await fillIn(page, { Ends: "", Centre: "9.5, -84.9", "Radius (km)": "30" });
+  await expect(note).toContainText("30 km around 9.5000°N");
+  await press(page, "Place a circle");
+  await map(page).click({ position: { x: 148, y: 260 } });
+  await expect(note).toContainText(/30 km around 9\.[0-4]/);
+
+  await press(page, "Draw an outline");
+  for (const [x, y] of [
+    [60, 120],
+    [220, 140],
+    [150, 280],
+    [60, 120],
+  ])
+    await map(page).click({ position: { x, y } });
+  await expect(note).toContainText(
+    /An outline of \d+ km² within 9\.\d+–9\.\d+°N, 84\.\d+–85\.\d+°W/,
+  );
+  const drawn = await ring();
+  await press(page, "Move corners");
+  await map(page).dragTo(map(page), {
+    sourcePosition: { x: 150, y: 280 },
+    targetPosition: { x: 100, y: 320 },
+    steps: 8,
+  });
+  await expect.poll(ring).not.toEqual(drawn);
+  const moved = await ring();
+
+  await press(page, "Review and send");
+  await expect(page.getByRole("region", { name: "On a phone in English" })).toContainText(
+    "No pesque.",
+  );
+  await expect(map(page)).toBeVisible();
+  await page.goBack();
+  await expect(field(page, "Type")).toHaveValue("ban");
+  for (const [label, text] of Object.entries(typed))
+    await expect(field(page, label)).toHaveValue(text);
+  expect(await ring()).toEqual(moved);
+
+  await press(page, "Review and send");
+  await page.getByRole("button", { name: "Send alert" }).waitFor();
+  await page.waitForLoadState();
+  await page.route("**/alerts/new", (route) => route.abort(), { times: 1 });
+  await press(page, "Send alert");
+  await expect(page.getByRole("alert")).toContainText("What you typed is still here");
+  await press(page, "Send alert");
+  await expect(page.getByRole("status")).toHaveText("Alert sent.");
+  const [sent] = await scriptFor(server).list("alerts");
+  expect(JSON.parse(sent.areaGeoJson).coordinates[0]).toEqual(expect.arrayContaining(moved));
+
+  await follow(page, "New alert");
+  await expect(field(page, "Title (Spanish)")).toHaveValue("");
+  await field(page, "Use an earlier area").selectOption("Veda");
+  await expect(field(page, "GeoJSON")).toHaveValue(sent.areaGeoJson);
+  await press(page, "Clear the area");
+  await press(page, "Undo");
+  await expect(field(page, "GeoJSON")).toHaveValue(sent.areaGeoJson);
 });
 
 for (const colorScheme of ["light", "dark"] as const) {
@@ -128,6 +216,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     await expect(page.getByRole("heading", { name: "Alertas" })).toBeVisible();
     for (const path of ["regulations", "alerts/new", "regulations/new", "species/tarpon/edit"]) {
       await page.goto(`${server.directUrl}/admin/${path}`);
+      if (path.endsWith("new")) await map(page).waitFor();
       expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(360);
       expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     }

@@ -40,3 +40,13 @@ export const NICOYA_RING = [
 export const NICOYA_AREA = { type: "Polygon", coordinates: [NICOYA_RING] };
 
 export const MARKUP = `</textarea><img src=x onerror="alert(1)"> 'a' & "b" {{c}} <%= 1 %>`;
+
+/** A KML file of named rings. */
+export function kmlOf(rings: Record<string, number[][]>): string {
+  const placemarks = Object.entries(rings).map(
+    ([name, ring]) => `<Placemark><name><![CDATA[${name}]]></name><Polygon><outerBoundaryIs>
+      <LinearRing><coordinates>${ring.join(" ")}</coordinates></LinearRing>
+    </outerBoundaryIs></Polygon></Placemark>`,
+  );
+  return `<kml xmlns="http://www.opengis.net/kml/2.2"><Document>${placemarks.join("")}</Document></kml>`;
+}

@@ -22,7 +22,7 @@ export function guessLanguage(texts: Record<string, unknown>): ContentLanguage {
 }
 
 function textOf(typed: Typed, name: string): string {
-  return typed[name]?.[0]?.trim() ?? "";
+  return typed[name]?.[0]?.trim().replaceAll("\r\n", "\n") ?? "";
 }
 
 /** The language to store as the main text: a complete one, and if possible the one that was. */

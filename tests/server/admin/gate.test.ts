@@ -1,6 +1,9 @@
+import { rmSync } from "node:fs";
 import { expect, it, onTestFinished, vi } from "vitest";
 import { EditorSessions, SESSION_IDLE_MS } from "@server/admin/sessions";
+import { loadEditorSecret } from "@server/admin/secret";
 import { KINDS } from "@server/content/store";
+import { temporaryFolder } from "@tests/support/cli";
 import { openContentServer, SECRET } from "@tests/support/contentServer";
 import { DRAFTS } from "@tests/support/drafts";
 
@@ -10,7 +13,9 @@ it("refuses every change without the secret, or with a session but not its form"
   for (const kind of KINDS) {
     const payload = (await server.post(kind, DRAFTS[kind])).json();
     const { cursor } = await server.get("/alerts");
-    const ofRecord = ["", "/delete", "/edit", "/remove"].map((action) => `/${payload.id}${action}`);
+    const ofRecord = ["", "/delete", "/restore", "/edit", "/remove", "/undelete"].map(
+      (action) => `/${payload.id}${action}`,
+    );
     for (const path of ["", "/new", ...ofRecord]) {
       const url = `/admin/${kind}${path}`;
       const foreign = { ...payload, formToken: otherEditor.formToken };
@@ -29,9 +34,9 @@ it("offers to save a signed-out form only if it came from the editor's page", as
   for (const session of [{}, laterSession.headers]) {
     const postFrom = async (site) => {
       const headers = { ...session, "sec-fetch-site": site };
-      return (await server.submit("/admin/alerts/new", { title: "Veda" }, headers)).body;
+      return (await server.submit("/admin/alerts/new", { "es.title": "Veda" }, headers)).body;
     };
-    expect(await postFrom("same-origin")).toContain('name="title" value="Veda"');
+    expect(await postFrom("same-origin")).toContain('name="es.title" value="Veda"');
     for (const site of ["cross-site", "same-site", ""]) {
       expect(await postFrom(site)).not.toContain("Veda");
     }
@@ -74,4 +79,42 @@ it("ends a session when the secret changes or it lies idle", async () => {
   const clock = vi.spyOn(Date, "now").mockReturnValue(later);
   onTestFinished(() => clock.mockRestore());
   expect(sessions.renew(session)).toBe(false);
+});
+
+it("keeps a session open while the database cannot be written", async () => {
+  const server = await openContentServer();
+  const editor = await server.signIn();
+  server.data.database.pragma("query_only = ON");
+  expect((await editor.open("/admin/species")).statusCode).toBe(200);
+});
+
+it("refuses a short secret", () => {
+  expect(() => loadEditorSecret("a", temporaryFolder())).toThrow(/OCEAN_ADMIN_TOKEN is too short/);
+});
+
+it("logs each sign-in and edit, with no secret, and refuses one that would be lost", async () => {
+  const server = await openContentServer();
+  const printed = vi.spyOn(console, "log").mockImplementation(() => {});
+  onTestFinished(() => printed.mockRestore());
+  await server.submit("/admin/sign-in", { secret: `${SECRET}!` });
+  const editor = await server.signIn();
+  const alert = (await server.post("alerts", DRAFTS.alerts)).json();
+  const path = `alerts/${alert.id}`;
+  await server.post(path, { ...alert, title: "Lifted" });
+  await server.post(`${path}/delete`);
+  await server.post(`${path}/restore`);
+
+  rmSync(server.data.path, { recursive: true });
+  const lost = await server.post("alerts", DRAFTS.alerts);
+  expect([lost.statusCode, lost.json().error]).toEqual([
+    503,
+    expect.stringContaining("data folder"),
+  ]);
+  expect((await editor.submit(`/admin/${path}/remove`)).body).toContain("data folder is gone");
+
+  expect(printed.mock.calls.map(([line]) => line.replace(/^\S+ /, ""))).toEqual([
+    "sign-in: a wrong secret came from 127.0.0.1",
+    "sign-in: an editor signed in from 127.0.0.1",
+    ...["added", "edited", "deleted", "restored"].map((change) => `edit: ${change} ${path}`),
+  ]);
 });

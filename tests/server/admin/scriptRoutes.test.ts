@@ -56,6 +56,14 @@ it.each([
   ["alerts", { type: "storm", title: " ", body: "x".repeat(10_001), areaGeoJson: "{" }],
   ["species", { typicalCm: 200, imageUrl: "javascript:alert(1)", bodyShape: "eel" }],
   ["regulations", { effectiveFrom: "2027-02-30", speciesIds: ["kraken"], country: "FR" }],
+  ["regulations", { effectiveTo: "2027-04-30", effect: "open", areaGeoJson: "{" }],
+  [
+    "species",
+    {
+      legalSizes: [30, 40].map((minCm) => ({ country: "CR", minCm })),
+      imageUrl: "//elsewhere/a.webp",
+    },
+  ],
 ])("names each wrong field of %s", async (kind, wrong) => {
   const { post } = await openContentServer();
   const reply = await post(kind, { ...DRAFTS[kind], ...wrong });

@@ -1,5 +1,7 @@
 import { join } from "node:path";
 import { expect, it } from "vitest";
+import { DAY_MS } from "@/ocean/calendar";
+import { readSeeds } from "@server/content/seed";
 import { temporaryFolder } from "@tests/support/cli";
 import { openContentServer } from "@tests/support/contentServer";
 import { DRAFTS } from "@tests/support/drafts";
@@ -31,13 +33,46 @@ it("carries new, edited and withdrawn alerts after a cursor", async () => {
   });
 });
 
+it("leaves out alerts that ended long ago, and tells only a phone that may hold one", async () => {
+  const { get, post } = await openContentServer();
+  const endedAgo = (days) => ({
+    validFrom: "2020-01-01T00:00:00Z",
+    validTo: new Date(Date.now() - days * DAY_MS).toISOString(),
+  });
+  const send = async (fields) => (await post("alerts", { ...DRAFTS.alerts, ...fields })).json();
+  const held = await send({});
+  const { cursor } = await get("/alerts");
+
+  await send(endedAgo(365));
+  const recent = await send(endedAgo(29));
+  await post(`alerts/${held.id}`, { ...held, ...endedAgo(31) });
+  expect(await get("/alerts")).toMatchObject({ alerts: [recent], deleted: [], more: false });
+  expect(await get(`/alerts?since=${cursor}`)).toMatchObject({
+    alerts: [recent],
+    deleted: [held.id],
+  });
+});
+
+it("cuts a reply of large alerts at about a megabyte, whatever limit is asked", async () => {
+  const { app, get, post } = await openContentServer();
+  const long = "x".repeat(10_000);
+  const large = { ...DRAFTS.alerts, body: long, translation: { language: "es", body: long } };
+  for (let sent = 0; sent < 60; sent++) await post("alerts", large);
+  const reply = await app.inject("/alerts?limit=100000");
+  const first = reply.json();
+  const second = await get(`/alerts?since=${first.cursor}`);
+  expect(reply.body.length).toBeLessThan(1_050_000);
+  expect([first.more, second.more]).toEqual([true, false]);
+  expect(new Set([...first.alerts, ...second.alerts].map(({ id }) => id)).size).toBe(60);
+});
+
 it("gives a full snapshot for a since that it did not issue", async () => {
   const [ours, theirs] = [await openContentServer(), await openContentServer()];
   const foreign = (await theirs.get("/content")).cursor;
   for (const since of ["", "0", "2099-01-01T00:00:00Z", foreign]) {
     const reply = await ours.get(`/content?since=${since}`);
     expect(reply.full).toBe(true);
-    expect(reply.species).toHaveLength(28);
+    expect(reply.species).toHaveLength(readSeeds("species").length);
   }
 });
 

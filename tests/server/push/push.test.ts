@@ -6,6 +6,7 @@ import { pushRoutes } from "@server/push/routes";
 import { SocketPush } from "@server/push/socketPush";
 import { openContentServer } from "@tests/support/contentServer";
 import { DRAFTS } from "@tests/support/drafts";
+import { pushMessageSchema } from "../content/releasedSchemas";
 
 const LOOPBACK = { host: "127.0.0.1", port: 0 };
 
@@ -40,6 +41,11 @@ it("pushes a new alert once to every phone, then its edit and its withdrawal", a
 
   for (const { next } of phones) {
     const heard = [await next(), await next(), await next()];
+    expect(heard.map((message) => pushMessageSchema.parse(message).event)).toEqual([
+      "alert",
+      "revised",
+      "revised",
+    ]);
     expect(heard).toEqual([
       { event: "alert", alert },
       { event: "revised", alert: edited },
