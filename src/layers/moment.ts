@@ -18,6 +18,10 @@ export function showMoment(to: Moment, { playing = false } = {}): void {
   Object.assign(moment, to, { playing });
 }
 
+export function stopPlaying(): void {
+  moment.playing = false;
+}
+
 /** Keeps a forecast at the present hour, and goes back to the present when the app is left. */
 export function usePresentKeeping(): void {
   const now = useNow();

@@ -13,8 +13,8 @@ export type Timeline = {
   /** In order of time. */
   stops: Moment[];
   at: number;
-  /** How many of the stops playing goes through. */
-  played: number;
+  /** Where playing goes from here: round to the first stop after the last that has data. */
+  next: Moment;
 };
 
 /** The last stop of a forecast lies this far past its end, to show that it has ended. */
@@ -29,11 +29,9 @@ export function timelineOf(open: OpenGrids, shown: Shown, now: number): Timeline
     const later = steps.filter((step) => step > present);
     const last = steps[steps.length - 1];
     const times = [null, ...later, ...(last >= now ? [last + PAST_END_MS] : [])];
-    return {
-      stops: times.map((time) => ({ day: null, time })),
-      at: times.findLastIndex((time) => (time ?? 0) <= (shown.time ?? 0)),
-      played: later.length + 1,
-    };
+    const stops = times.map((time) => ({ day: null, time }));
+    const at = times.findLastIndex((time) => (time ?? 0) <= (shown.time ?? 0));
+    return { stops, at, next: stops[at < later.length ? at + 1 : 0] };
   }
 
   // The week ends with the grid that the map is named for: HD may be a day behind the standard one.
@@ -42,10 +40,7 @@ export function timelineOf(open: OpenGrids, shown: Shown, now: number): Timeline
   const earlier = Array.from({ length: HISTORY_DAYS - 1 }, (_, index) =>
     shiftDate(named.info.dataDate!, index + 1 - HISTORY_DAYS),
   ).filter((day) => waterOf(open, layerId, { day, onMap: named.info.variant }).grids.length > 0);
-  const days = [...earlier, null];
-  return {
-    stops: days.map((day) => ({ day, time: null })),
-    at: earlier.filter((day) => !shown.day || day < shown.day).length,
-    played: days.length,
-  };
+  const stops = [...earlier, null].map((day) => ({ day, time: null }));
+  const at = earlier.filter((day) => !shown.day || day < shown.day).length;
+  return { stops, at, next: stops[at + 1] ?? stops[0] };
 }

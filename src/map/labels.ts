@@ -6,7 +6,7 @@ import { contains, intersect, REGION, type Bounds, type Position } from "@/ocean
 import type { Work } from "@/ocean/work";
 import type { IconName } from "@/ui/Icon";
 import type { RestingView } from "./layout";
-import { project, unproject } from "./projection";
+import { pointsPerDegree, project, unproject } from "./projection";
 
 export type Label = {
   kind: "boat" | "point" | "area" | "town" | "ring" | "depth";
@@ -31,6 +31,7 @@ const BREATHING_ROOM = 14;
 const LINE_HEIGHT = 20;
 /** A label beside a place starts this far from it, clear of the ring that selects it. */
 export const LABEL_OFFSET = 15;
+const SPECK_POINTS = 90;
 const MARK_RADIUS = 14;
 const DEPTH_LABELS_FROM_ZOOM = 5.5;
 const DEPTH_LABELS_APART = 260;
@@ -60,7 +61,7 @@ function cornersOf(geometry: Geometry): number[][] {
 }
 
 /** Some of a shape's corners, evenly spread, of those in sight. */
-export function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
+function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
   const corners = cornersOf(geometry);
   const anchors: Position[] = [];
   for (let at = 0; at < corners.length; at += Math.ceil(corners.length / TRIED_ALONG_LINE)) {
@@ -68,6 +69,17 @@ export function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
     if (contains(visible, position)) anchors.push(position);
   }
   return anchors;
+}
+
+/** In view, and not a standing area so small that its name would hide more water than it covers. */
+export function standsOut(
+  { geometry, properties }: Feature,
+  { camera, bounds }: RestingView,
+): boolean {
+  if (anchorsOf(geometry, bounds).length === 0) return false;
+  const lons = anchorsOf(geometry, REGION).map(({ lon }) => lon);
+  const across = (Math.max(...lons) - Math.min(...lons)) * pointsPerDegree(camera.zoom);
+  return !properties?.faint || across >= SPECK_POINTS;
 }
 
 /** An old fix, saved points, areas, rings, ports by size, then depths, each where it has room. */
@@ -147,7 +159,7 @@ export function* placeLabels(
 
   yield* name("boat", features.boat, ({ properties }) => properties?.label);
   yield* name("point", features.points, ({ properties }) => properties?.name);
-  yield* name("area", features.area, ({ properties }) => properties?.label);
+  yield* name("area", features.area, (area) => standsOut(area, view) && area.properties?.label);
   yield* name("ring", features.rings, ({ properties }) => properties?.label);
   for (const { name: text, lat, lon } of towns
     .filter((town) => contains(visible, town))

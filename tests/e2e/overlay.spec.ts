@@ -102,7 +102,8 @@ for (const [sea, ingested] of Object.entries(SEAS)) {
         await publishedGrid(server, "chl", "high"),
       ];
       await remember(page, "preferences", { theme: "light" });
-      await remember(page, "layer-choices", { depthLines: false });
+      await remember(page, "layer-choices", { breaks: null, depthLines: false });
+      await remember(page, "home-port", { dismissed: true });
       await page.goto("/");
       await pickLayer(page, "Temperature HD", { overlay: true });
       await pickLayer(page, "Chlorophyll HD", { overlay: true });
@@ -204,7 +205,7 @@ for (const [sea, ingested] of Object.entries(SEAS)) {
       await expect(reading(page, "chl")).toContainText(seen);
       await expect(legend(page)).toContainText("Cloud gaps filled from earlier days");
 
-      await page.getByTestId("scale-chl").click();
+      await legend(page).getByRole("button", { name: "Chlorophyll HD" }).click();
       await expect(sheet(page)).toContainText(
         /Chlorophyll HD: \d\d?% of the water in view was seen on .*Another \d+%/,
       );

@@ -4,27 +4,28 @@ import { LAYERS } from "@/ocean/layers";
 import { IconButton } from "@/ui/IconButton";
 import { useDrawnScales } from "../drawn";
 import { useShown, useTimeline } from "../hooks/useShown";
-import { showMoment, useMoment } from "../moment";
+import { showMoment, stopPlaying, useMoment } from "../moment";
 import type { Timeline } from "../timeline";
 
 const FRAME_MS = 600;
 /** The last one stays longer, so that the eye knows where the loop ends. */
 const LAST_FRAME_MS = 1500;
 
-function Steps({ timeline: { stops, at, played } }: { timeline: Timeline }): ReactNode {
+function Steps({ timeline: { stops, at, next } }: { timeline: Timeline }): ReactNode {
   const { t } = useTranslation();
   const { playing } = useMoment();
   const { top } = useShown();
   // A slow phone plays slowly, and skips no day.
   const drawn = useDrawnScales()[0]?.water === top || top.grids.length === 0;
-  const next = stops[at + 1 < played ? at + 1 : 0];
-  const waitMs = at + 1 < played ? FRAME_MS : LAST_FRAME_MS;
+  const waitMs = next === stops[0] ? LAST_FRAME_MS : FRAME_MS;
 
   useEffect(() => {
     if (!playing || !drawn) return;
     const timer = setTimeout(() => showMoment(next, { playing }), waitMs);
     return () => clearTimeout(timer);
   }, [playing, drawn, next, waitMs]);
+
+  useEffect(() => stopPlaying, []);
 
   const unit = LAYERS[top.layerId].forecast ? "hours" : "days";
   return (
@@ -38,10 +39,10 @@ function Steps({ timeline: { stops, at, played } }: { timeline: Timeline }): Rea
       />
       <IconButton
         icon={playing ? "pause" : "play"}
-        colour={played > 1 ? "accent" : "track"}
+        colour={next !== stops[at] ? "accent" : "track"}
         label={t(playing ? "layers.pause" : `layers.${unit}.play`)}
-        disabled={played < 2}
-        onPress={() => showMoment(playing ? stops[at] : next, { playing: !playing })}
+        disabled={next === stops[at]}
+        onPress={() => (playing ? stopPlaying() : showMoment(next, { playing: true }))}
       />
       <IconButton
         icon="chevron-forward"

@@ -2,6 +2,7 @@ import { areaOf, boundsOf, clip, sizeOf, type Box, type XY } from "@/ocean/grid/
 import { finestLevelWithin } from "@/ocean/grid/levels";
 import type { Grid } from "@/ocean/grid/reader";
 import type { Geometry } from "@/ocean/grid/types";
+import { LAYERS } from "@/ocean/layers";
 import {
   frameOf,
   onLattice,
@@ -149,8 +150,17 @@ function showsEveryCell(grid: Grid, view: Bounds, screen: Screen): boolean {
 /** The map libraries round a picture's corners to 1/8192 of a tile: this far, for the backdrop. */
 const ROUNDING_DEG = 0.003;
 
+/** A forecast has no fine detail, so its pixels may be this many times as wide. */
+const FORECAST_COARSENESS = 2;
+
 /** The frames of a water that has a grid. */
-export function framesFor({ grids }: Water, view: Bounds, screen: Screen): Frames {
+export function framesFor(
+  { grids, layerId }: Water,
+  view: Bounds,
+  { width, height }: Screen,
+): Frames {
+  const coarseness = LAYERS[layerId].forecast ? FORECAST_COARSENESS : 1;
+  const screen = { width: width / coarseness, height: height / coarseness };
   const [sharpest] = grids;
   const { detail, backdrop } =
     grids.length === 1 || encloses(boundsOf(sharpest.geometry), REGION)

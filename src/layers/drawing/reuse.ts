@@ -8,8 +8,12 @@ import { rasterizeWater, waterKey, type Water } from "@/water/water";
 
 // With these, a new colour range or a return to the last layer reads no cells.
 const rasters = new LRUCache<string, Raster[]>({
-  maxSize: 8 * 1024 * 1024,
+  maxSize: 6 * 1024 * 1024,
   sizeCalculation: (each) => each.reduce((sum, { codes }) => sum + codes.byteLength, 1),
+});
+const pngs = new LRUCache<string, Uint8Array>({
+  maxSize: 4 * 1024 * 1024,
+  sizeCalculation: ({ length }) => length,
 });
 const summaries = new LRUCache<string, Summary>({ max: 16 });
 
@@ -26,6 +30,11 @@ function* reuse<T extends object>(
 
 export function rastersOf(water: Water, frame: Frame): Work<Raster[]> {
   return reuse(rasters, [waterKey(water), frame], rasterizeWater(water, frame));
+}
+
+/** A picture that was painted ahead, or in the last round of a week that plays. */
+export function pngOf(inputs: unknown[], painting: Work<Uint8Array>): Work<Uint8Array> {
+  return reuse(pngs, inputs, painting);
 }
 
 export function summaryOf(water: Water, bounds: Bounds): Work<Summary> {

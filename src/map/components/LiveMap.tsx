@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { Position } from "@/ocean/region";
 import { useCameraMoves } from "../hooks/useCameraMoves";
 import { useArrows, useBreakLines, useDepthLines } from "../hooks/useLines";
-import { useLayerPictures, useMyWaterMask } from "../hooks/usePictures";
+import { useLayerPictures, useMyWaterMask, usePreparedSteps } from "../hooks/usePictures";
 import { usePresses } from "../hooks/usePresses";
 import { SHAPE_KINDS, type OceanMap, type ShapeKind } from "../oceanMap";
 import { useShapes } from "../shapes";
@@ -21,6 +21,7 @@ type Props = { map: OceanMap; onLongPress: (position: Position) => void };
 export const LiveMap = memo(function LiveMap({ map, onLongPress }: Props): ReactNode {
   useCameraMoves(map);
   useLayerPictures(map);
+  usePreparedSteps();
   useMyWaterMask(map);
   useBreakLines();
   useDepthLines();

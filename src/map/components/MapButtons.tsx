@@ -27,7 +27,7 @@ export function ZoomCapsule({ map }: { map: OceanMap }): ReactNode {
 
 export function SearchButton(): ReactNode {
   const { t } = useTranslation();
-  return <MapButton icon="search" label={t("map.search")} onPress={() => openSheet("/go-to")} />;
+  return <MapButton icon="search" label={t("search.title")} onPress={() => openSheet("/go-to")} />;
 }
 
 function DownloadsButton(): ReactNode {

@@ -14,7 +14,7 @@ import { useSheetLayout } from "@/ui/sheet/layout";
 import { themedStyles } from "@/ui/styles";
 import { MapSurface } from "../adapters/MapSurface";
 import { currentCamera } from "../camera";
-import { anchorsOf } from "../labels";
+import { standsOut } from "../labels";
 import { BAR_HEIGHT, LOGO_ROW, mapLayout, useCoverTracking, useRestingView } from "../layout";
 import type { OceanMap } from "../oceanMap";
 import { useShapes } from "../shapes";
@@ -43,11 +43,8 @@ const ROOM_FOR = { locate: 110, layers: 230, zoom: 270 };
 function NearAreas({ children }: { children: ReactNode }): ReactNode {
   const styles = useThemedStyles();
   const { features } = useShapes("area");
-  const { bounds } = useRestingView();
-  const inView = useMemo(
-    () => features.some(({ geometry }) => anchorsOf(geometry, bounds).length > 0),
-    [features, bounds],
-  );
+  const view = useRestingView();
+  const inView = useMemo(() => features.some((area) => standsOut(area, view)), [features, view]);
   return inView && <View style={styles.badge}>{children}</View>;
 }
 

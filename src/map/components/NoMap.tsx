@@ -11,7 +11,7 @@ export function NoMap({ reason }: { reason: "noToken" | "failed" }): ReactNode {
       <EmptyState
         icon="map-outline"
         text={t(`map.${reason}`)}
-        action={{ label: t("map.search"), onPress: () => openSheet("/go-to") }}
+        action={{ label: t("search.title"), onPress: () => openSheet("/go-to") }}
       />
     </View>
   );

@@ -1,18 +1,26 @@
 import { useCallback, useEffect, useState } from "react";
 import { isFollowing } from "@/boat/steering";
+import { useOpenGrids } from "@/downloads/openGrids";
 import { useChoices } from "@/layers/choices";
-import { drawLayers } from "@/layers/drawing/drawLayers";
+import { drawLayers, prepareLayers } from "@/layers/drawing/drawLayers";
 import { drawMyWater } from "@/layers/drawing/myWater";
 import { PictureFiles } from "@/layers/drawing/pictureFiles";
-import { drawnRanges, setDrawnLayers } from "@/layers/drawn";
-import { useShown } from "@/layers/hooks/useShown";
+import type { Ranges } from "@/layers/drawing/types";
+import { drawnRanges, setDrawnLayers, useDrawnScales } from "@/layers/drawn";
+import { useShown, useTimeline } from "@/layers/hooks/useShown";
+import { useMoment } from "@/layers/moment";
+import { shownOf } from "@/layers/shown";
 import { BREAK_LAYERS } from "@/ocean/layers";
+import { runInSlices, type Work } from "@/ocean/work";
 import * as pictureFolder from "@/platform/files/pictures";
 import { useWork } from "@/platform/useWork";
 import { useRestingView } from "../layout";
 import type { OceanMap } from "../oceanMap";
 
 const NOTHING_DRAWN = { base: null, overlay: null };
+
+/** While the map follows the boat, colours that were fitted anew at each move would flicker. */
+const heldRanges = (): Ranges => (isFollowing() ? drawnRanges() : {});
 
 export function useLayerPictures(map: OceanMap): void {
   const view = useRestingView();
@@ -23,8 +31,15 @@ export function useLayerPictures(map: OceanMap): void {
     overlay: new PictureFiles(pictureFolder),
   }));
   const draw = useCallback(() => {
-    const heldRanges = isFollowing() ? drawnRanges() : {};
-    return drawLayers({ base, overlay, latest, files, view, lockedRanges, heldRanges });
+    return drawLayers({
+      base,
+      overlay,
+      latest,
+      files,
+      view,
+      lockedRanges,
+      heldRanges: heldRanges(),
+    });
   }, [base, overlay, latest, files, view, lockedRanges]);
   const drawn = useWork(draw) ?? NOTHING_DRAWN;
   const basePictures = drawn.base?.pictures ?? null;
@@ -35,6 +50,45 @@ export function useLayerPictures(map: OceanMap): void {
   useEffect(() => files.base.keepOnly(basePictures), [files, basePictures]);
   useEffect(() => files.overlay.keepOnly(overlayPictures), [files, overlayPictures]);
   useEffect(() => setDrawnLayers(drawn), [drawn]);
+}
+
+/** At the present, most looks at the map end in a pan and not in a step. */
+const IDLE_MS = 1000;
+
+/** Paints the days or hours on either side while nothing else is going on, so that a step is quick. */
+export function usePreparedSteps(): void {
+  const view = useRestingView();
+  const open = useOpenGrids();
+  const choices = useChoices();
+  const timeline = useTimeline();
+  const { top, day, time } = useShown();
+  const { playing, now } = useMoment();
+  const drawn = useDrawnScales()[0]?.water === top;
+  const stepping = playing || (day ?? time) !== null;
+
+  useEffect(() => {
+    if (!timeline || !drawn || (isFollowing() && !stepping)) return;
+    const { stops, at, next } = timeline;
+    function* prepare(): Work<void> {
+      for (const stop of playing ? [next] : [stops[at - 1], stops[at + 1]].filter(Boolean)) {
+        const shown = shownOf(open, choices, { ...stop, now });
+        yield* prepareLayers({
+          ...shown,
+          view,
+          lockedRanges: choices.lockedRanges,
+          heldRanges: heldRanges(),
+        });
+      }
+    }
+    const overtaken = new AbortController();
+    // A fault here is met again, and reported, if that step is drawn.
+    const start = (): void => void runInSlices(prepare(), overtaken.signal).catch(() => {});
+    const timer = setTimeout(start, stepping ? 0 : IDLE_MS);
+    return () => {
+      clearTimeout(timer);
+      overtaken.abort();
+    };
+  }, [view, open, choices, timeline, drawn, stepping, playing, now]);
 }
 
 export function useMyWaterMask(map: OceanMap): void {

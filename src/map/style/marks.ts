@@ -91,7 +91,10 @@ export const MARK_LAYERS: Record<ShapeKind, StyleLayer[]> = {
     only(["==", ["geometry-type"], "Polygon"], {
       id: "area-fill",
       type: "fill",
-      paint: { "fill-color": ALERT, "fill-opacity": ["case", flagged("faint"), 0.1, 0.3] },
+      paint: {
+        "fill-color": ALERT,
+        "fill-opacity": ["case", flagged("rough"), 0, flagged("faint"), 0.1, 0.3],
+      },
     }),
     line("area-casing", CASING, ["case", flagged("faint"), 3.5, 6]),
     only(["!", flagged("rough")], line("area", ALERT, ["case", flagged("faint"), 2, 3])),

@@ -3,7 +3,6 @@ import { defineStrings } from "./define";
 export const map = defineStrings(
   {
     name: "Map",
-    search: "Search",
     edges: "Edges",
     bestEdges: "Best edges",
     tides: "Tides",
@@ -15,7 +14,6 @@ export const map = defineStrings(
   },
   {
     name: "Mapa",
-    search: "Buscar",
     edges: "Frentes",
     bestEdges: "Mejores frentes",
     tides: "Mareas",

@@ -96,8 +96,8 @@ export async function pickLayer(page: Page, name, { overlay = false } = {}) {
 }
 
 export async function typePosition(page: Page, text) {
-  await page.getByRole("button", { name: "Go to a position" }).click();
-  await page.getByLabel("Latitude and longitude").fill(text);
+  await page.getByRole("button", { name: "Search", exact: true }).click();
+  await page.getByLabel("Place or position").fill(text);
   await page.keyboard.press("Enter");
 }
 

@@ -103,7 +103,7 @@ test("a view reads no more tiles of a large grid than of a small one", () => {
         if (index < grid.tileCount) tiles++;
         return grid.chunk(index);
       };
-      finish(summarize({ ...grid, chunk }, view));
+      finish(summarize(waterFrom({ ...grid, chunk }), view));
       finish(rasterize({ ...grid, chunk }, planFrames(grid, view, PHONE).detail));
       return tiles;
     },

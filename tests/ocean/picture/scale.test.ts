@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { LAYER_IDS } from "@/ocean/api/layers";
+import { SEA_LAYER_IDS } from "@/ocean/api/layers";
 import { LAYERS } from "@/ocean/layers";
 import { fitRange, fromFraction, toFraction } from "@/ocean/picture/scale";
 import { SEEDED } from "../grids";
@@ -13,7 +13,7 @@ const seeing = (low: number, high: number) => ({
 
 test("any fitted range holds the view's values, spans the minimum and wastes little", () => {
   const property = fc.property(
-    fc.constantFrom(...LAYER_IDS),
+    fc.constantFrom(...SEA_LAYER_IDS),
     fc.nat(1000),
     fc.nat(1000),
     (layerId, a, b) => {
