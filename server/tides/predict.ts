@@ -7,6 +7,7 @@ import { startOfToday } from "date-fns/startOfToday";
 import { LRUCache } from "lru-cache";
 import type { TideEvent } from "@/ocean/api/tides";
 import { DAY_MS, HOUR_MS, type CalendarDate } from "@/ocean/calendar";
+import type { Work } from "@/ocean/work";
 import { alternate, type Turn } from "./alternate";
 import type { Station } from "./stations";
 
@@ -34,25 +35,26 @@ function predictSpan({ constituents, mslAboveDatumM, offsets }: Station, start: 
     .map(({ time, level, high }) => ({ at: roundToNearestMinutes(time).getTime(), level, high }));
 }
 
-function turnsAround(station: Station, from: number, to: number): Turn[] {
+function* turnsAround(station: Station, from: number, to: number): Work<Turn[]> {
   const turns: Turn[] = [];
   const first = Math.floor((from - MARGIN_MS) / SPAN_STEP_MS) * SPAN_STEP_MS;
   for (let start = first; start < to + MARGIN_MS; start += SPAN_STEP_MS) {
     turns.push(...spans.memo(`${station.id} ${start}`, { context: { station, start } }));
+    yield;
   }
   return turns.sort((a, b) => a.at - b.at);
 }
 
 /** Highs and lows for whole days in the station's zone, starting today unless `from` is given. */
-export function predictTides(
+export function* predictTides(
   station: Station,
   { from, days }: { from?: CalendarDate; days: number },
-): TideEvent[] {
+): Work<TideEvent[]> {
   const zone = { in: tz(station.timeZone) };
   const firstDay = from ? parseISO(from, zone) : startOfToday(zone);
   const start = firstDay.getTime();
   const end = addDays(firstDay, days).getTime();
-  return alternate(turnsAround(station, start, end))
+  return alternate(yield* turnsAround(station, start, end))
     .filter(({ at }) => at >= start && at < end)
     .map(({ at, level, high }) => ({
       stationId: station.id,

@@ -138,3 +138,19 @@ test("an address is refused after 3,000 forecasts in a minute, and no other is",
   expect(new Set(allowed)).toEqual(new Set([200]));
   expect([await askFrom("127.0.0.2"), await askFrom("127.0.0.3")]).toEqual([429, 200]);
 });
+
+test("a flood of year-long calls is cut short, and a phone's call goes ahead of it", async () => {
+  const answered: number[] = [];
+  const askFor = (days) =>
+    app.inject({ url: `/tides/noaa%2F9684403?from=2040-01-01&days=${days}` }).then((reply) => {
+      if (reply.statusCode === 200) answered.push(days);
+      return reply;
+    });
+  const flood = Array.from({ length: 150 }, () => askFor(366));
+  const refusal = await Promise.race(flood);
+  await askFor(40);
+  await Promise.all(flood);
+
+  expect([refusal.statusCode, refusal.headers["retry-after"]]).toEqual([429, "10"]);
+  expect(answered).toEqual([40, ...Array(110).fill(366)]);
+});
