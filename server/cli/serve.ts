@@ -4,8 +4,9 @@ import { createApp } from "@server/app/createApp";
 import { openDataFolder } from "@server/dataFolder";
 import { startDemo } from "@server/demo/start";
 import { readFeedList } from "@server/feeds/list";
-import { keepFresh } from "@server/feeds/start";
+import { createMender, MEND_CHECK_MS } from "@server/feeds/mender";
 import { hasRealData } from "@server/grids/simulated";
+import { repeat } from "@server/jobs/repeat";
 import { jobsEnded } from "@server/jobs/run";
 
 /** How long requests under way may take to finish. Phones resume a download that is cut. */
@@ -16,8 +17,10 @@ type ServeFlags = { port: number; host: string; data: string; feeds?: string };
 export async function serve(flags: ServeFlags): Promise<void> {
   const list = flags.feeds === undefined ? undefined : readFeedList(flags.feeds);
   const data = openDataFolder(flags.data);
-  const app = await createApp({ data, env: process.env });
   const closing = new AbortController();
+  const fetcher =
+    list && new (await import("@server/feeds/fetcher")).Fetcher(data, list, closing.signal);
+  const app = await createApp({ data, env: process.env, fetcher });
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, async () => {
       closing.abort();
@@ -32,7 +35,8 @@ export async function serve(flags: ServeFlags): Promise<void> {
     await startDemo(data, closing.signal);
   }
   const url = await listen(app, flags);
-  if (list) keepFresh(data, list, closing.signal);
+  if (fetcher) fetcher.keepRunning();
+  else repeat(createMender(data, closing.signal), MEND_CHECK_MS, closing.signal);
   console.log(`The app is at ${url}`);
 }
 

@@ -9,9 +9,14 @@ export function openDatabase(dataDir: string): Database {
   }
   mkdirSync(dataDir, { recursive: true });
   const database = new Sqlite(join(dataDir, "ocean.sqlite"), { timeout: 30_000 });
-  database.pragma("journal_mode = WAL");
-  // What the server has acknowledged must survive a power cut too.
-  database.pragma("synchronous = FULL");
-  database.transaction(() => migrate(database)).immediate();
-  return database;
+  try {
+    database.pragma("journal_mode = WAL");
+    // What the server has acknowledged must survive a power cut too.
+    database.pragma("synchronous = FULL");
+    database.transaction(() => migrate(database)).immediate();
+    return database;
+  } catch (error) {
+    if (!/^SQLITE_(CORRUPT|NOTADB)/.test((error as { code?: string }).code ?? "")) throw error;
+    throw new Error(`${database.name} is damaged: restore it from a backup`);
+  }
 }

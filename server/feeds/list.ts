@@ -1,11 +1,14 @@
+import { parse, printParseErrorCode, type ParseError } from "jsonc-parser";
 import { readFileSync, statSync } from "node:fs";
 import { z } from "zod";
-import { SEA_LAYER_IDS, variantSchema } from "@/ocean/api/layers";
+import { layerIdSchema, variantSchema } from "@/ocean/api/layers";
+import { HOUR_MS, shiftDate, type CalendarDate } from "@/ocean/calendar";
 import { LAYERS } from "@/ocean/layers";
 import type { Series } from "@server/grids/days";
 import { messageOf } from "@server/messageOf";
 
-export const DATE_MARK = "{date}";
+/** `{date}`, or so many days after or before it, as in `{date+5}`. */
+const DATE_MARKS = /\{date([+-]\d{1,2})?\}/gi;
 const MAX_LIST_BYTES = 1024 * 1024;
 
 const word = z.string().trim().toLowerCase();
@@ -13,26 +16,26 @@ const word = z.string().trim().toLowerCase();
 const address = z
   .url({ protocol: /^https?$/, abort: true, error: unlessMissing("must be an http(s) address") })
   .refine((url) => !new URL(url).username, "must not hold a user name or password")
+  .refine(
+    (url) => !/\{[\w +-]*\}/.test(url.replace(DATE_MARKS, "")),
+    "may hold {date} or the like of {date+5}, and no other word in braces",
+  )
   // Data servers may refuse raw brackets, and `URL` leaves them in a query as they are.
   .transform((url) => url.replace(/(?<=\?.*)[[\]]/g, encodeURIComponent));
 
-const fixedAddress = address.refine(
-  (url) => !url.includes(DATE_MARK),
-  `only earlierUrl may hold ${DATE_MARK}`,
-);
-
 const sourceSchema = z.strictObject({
-  url: fixedAddress,
-  checkUrl: fixedAddress.optional(),
-  earlierUrl: address.refine((url) => url.includes(DATE_MARK), `must hold ${DATE_MARK}`).optional(),
+  url: address,
+  checkUrl: address.optional(),
+  earlierUrl: address.refine(holdsDate, "must hold {date}").optional(),
   credit: z.string().trim().min(1).max(200),
   updateHours: quotable(z.number().positive().max(8760)).optional(),
-  variables: z.array(z.string().trim().min(1)).min(1).max(2).optional(),
+  variables: z.array(z.string().trim().min(1)).min(1).max(3).optional(),
+  gapFilled: z.union([z.boolean(), z.stringbool()], "must be true or false").optional(),
 });
 
 const feedSchema = sourceSchema
   .extend({
-    layer: word.pipe(z.enum(SEA_LAYER_IDS)),
+    layer: word.pipe(layerIdSchema),
     variant: word.pipe(variantSchema).default("standard"),
     fallback: sourceSchema.optional(),
   })
@@ -78,6 +81,19 @@ export function feedName({ layerId, variant }: Series): string {
   return `${layerId} ${variant}`;
 }
 
+/** A sixth of `checkHours`, doubling with each failure in a row until it is the whole. */
+export function pauseAfter(failures: number, { checkHours }: FeedList): number {
+  return checkHours * HOUR_MS * Math.min(1, 2 ** (failures - 1) / 6);
+}
+
+export function holdsDate(url: string): boolean {
+  return url.search(DATE_MARKS) >= 0;
+}
+
+export function addressOn(date: CalendarDate, url: string): string {
+  return url.replace(DATE_MARKS, (_, days = 0) => shiftDate(date, Number(days)));
+}
+
 export function readFeedList(path: string): FeedList {
   const { data, error } = listSchema.safeParse(readJson(path), {
     error: ({ input }) => (input === undefined ? "is missing" : undefined),
@@ -89,7 +105,13 @@ export function readFeedList(path: string): FeedList {
 function readJson(path: string): unknown {
   try {
     if (statSync(path).size > MAX_LIST_BYTES) throw new Error("it is larger than 1 MB");
-    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(readFileSync(path)));
+    const text = new TextDecoder("utf-8", { fatal: true }).decode(readFileSync(path));
+    const mistakes: ParseError[] = [];
+    const list = parse(text, mistakes, { allowTrailingComma: true });
+    if (mistakes.length === 0) return list;
+    const [{ error, offset }] = mistakes;
+    const mistake = printParseErrorCode(error).replace(/\B[A-Z]/g, " $&");
+    throw new Error(`line ${text.slice(0, offset).split("\n").length}: ${mistake.toLowerCase()}`);
   } catch (error) {
     throw new Error(`${path} cannot be read as a feed list in JSON: ${messageOf(error)}`);
   }

@@ -1,4 +1,5 @@
-import { rm, writeFile } from "node:fs/promises";
+import { writeFile } from "node:fs/promises";
+import { fetch, type Dispatcher, type Response } from "undici";
 import type { FeedList } from "./list";
 import { FeedRefusal, RequestFailure } from "./refusals";
 
@@ -13,16 +14,22 @@ export async function request(
   url: URL,
   path: string,
   { contact, timeoutSeconds, maxMegabytes }: FeedList,
-  signal: AbortSignal,
+  { signal, dispatcher }: { signal: AbortSignal; dispatcher: Dispatcher },
 ): Promise<URL | null> {
   const timeout = AbortSignal.timeout(Math.ceil(timeoutSeconds * 1000));
+  // AbortSignal.any would leave a reference on the server's own signal for each request.
+  const either = new AbortController();
+  for (const cause of [signal, timeout]) {
+    cause.addEventListener("abort", () => either.abort(), { signal: either.signal });
+  }
   let response: Response | undefined;
   try {
     response = await fetch(url, {
       headers: { "user-agent": contact ? `${PRODUCT} (${contact})` : PRODUCT },
       // A mirror may redirect to another host, which is owed its own spacing.
       redirect: "manual",
-      signal: AbortSignal.any([signal, timeout]),
+      signal: either.signal,
+      dispatcher,
     });
     const location = response.headers.get("location");
     if (location && REDIRECT_STATUSES.includes(response.status)) {
@@ -31,18 +38,26 @@ export async function request(
     }
     const body = (response.body ?? []) as Chunks;
     if (!response.ok) throw new FeedRefusal(url.host, response.status, await opening(body));
-    // The ingest of a server that was killed may still be reading the old file.
-    await rm(path, { force: true });
     await writeFile(path, limited(body, maxMegabytes));
     return null;
   } catch (error) {
-    if (error instanceof FeedRefusal) throw error;
+    const isOurDisk = (error as NodeJS.ErrnoException).syscall !== undefined;
+    if (error instanceof FeedRefusal || isOurDisk) throw error;
     if (timeout.aborted)
-      throw new RequestFailure(`${url.host} took more than ${timeoutSeconds} s to reply`);
-    const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
+      throw new RequestFailure("down", `${url.host} took more than ${timeoutSeconds} s to reply`);
+    const { message, code } = firstCause(error as Error);
     const what = response ? "sent an unusable reply" : "could not be reached";
-    throw new RequestFailure(`${url.host} ${what}: ${message || code}`);
+    throw new RequestFailure(
+      response ? "unusable" : "down",
+      `${url.host} ${what}: ${message || code}`,
+    );
+  } finally {
+    either.abort();
   }
+}
+
+function firstCause(error: Error): NodeJS.ErrnoException {
+  return error.cause instanceof Error ? firstCause(error.cause) : error;
 }
 
 /** Counts bytes after decompression, so a small reply cannot unpack without end either. */

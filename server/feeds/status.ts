@@ -1,23 +1,16 @@
-import { z } from "zod";
-import { layerIdSchema, variantSchema } from "@/ocean/api/layers";
-import { HOUR_MS, isStale } from "@/ocean/calendar";
 import type { DataFolder } from "@server/dataFolder";
 import type { Series } from "@server/grids/days";
-import { currentGrids } from "@server/grids/published";
 
-export const feedHealthSchema = z.object({
-  layerId: layerIdSchema,
-  variant: variantSchema,
-  source: z.string().nullable(),
-  dataDate: z.iso.date().nullable(),
-  ageHours: z.int().nullable(),
-  stale: z.boolean(),
-  checkedAt: z.iso.datetime().nullable(),
-  lastError: z.string().nullable(),
-});
+export type ErrorKind = "refused" | "missing" | "down" | "unusable" | "stale" | "empty" | "disk";
 
-type FeedHealth = z.infer<typeof feedHealthSchema>;
-type Status = Series & Pick<FeedHealth, "checkedAt" | "lastError">;
+/** How a feed's last turn went. All is null before its first. */
+export type FeedStatus = Series & {
+  checkedAt: string | null;
+  servedBy: "first" | "fallback" | "none" | null;
+  /** All that went wrong, and the kind of the first. */
+  lastError: string | null;
+  errorKind: ErrorKind | null;
+};
 
 /** Makes these the feeds that are reported on. Those already known keep their status. */
 export function trackFeeds({ database }: DataFolder, feeds: Series[]): void {
@@ -31,28 +24,16 @@ export function trackFeeds({ database }: DataFolder, feeds: Series[]): void {
   for (const { layerId, variant } of feeds) add.run(layerId, variant);
 }
 
-export function recordCheck(
-  { database }: DataFolder,
-  { layerId, variant }: Series,
-  problems: string[],
-): void {
+export function saveFeedStatus({ database }: DataFolder, status: FeedStatus): void {
   database
-    .prepare("UPDATE feedStatus SET checkedAt = ?, lastError = ? WHERE layerId = ? AND variant = ?")
-    .run(new Date().toISOString(), problems.join("; ") || null, layerId, variant);
+    .prepare(
+      `UPDATE feedStatus
+       SET checkedAt = :checkedAt, servedBy = :servedBy, lastError = :lastError, errorKind = :errorKind
+       WHERE layerId = :layerId AND variant = :variant`,
+    )
+    .run(status);
 }
 
-export function readFeedHealth(data: DataFolder): FeedHealth[] {
-  const now = Date.now();
-  const statuses = data.database.prepare<[], Status>("SELECT * FROM feedStatus ORDER BY rowid");
-  return statuses.all().map((status) => {
-    const grid = currentGrids(data, status).at(0);
-    const dataDate = grid?.dataDate ?? null;
-    return {
-      ...status,
-      source: grid?.source ?? null,
-      dataDate,
-      ageHours: dataDate ? Math.max(0, Math.floor((now - Date.parse(dataDate)) / HOUR_MS)) : null,
-      stale: grid !== undefined && isStale(grid, now),
-    };
-  });
+export function readFeedStatuses({ database }: DataFolder): FeedStatus[] {
+  return database.prepare<[], FeedStatus>("SELECT * FROM feedStatus ORDER BY rowid").all();
 }

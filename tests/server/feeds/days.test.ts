@@ -1,8 +1,10 @@
 import { readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
-import { daysAgo, erddapError, page, sstFile } from "@tests/support/feedProvider";
-import { listed } from "../grids/folder";
+import { DAY_MS, HOUR_MS } from "@/ocean/calendar";
+import { currentGrids } from "@server/grids/published";
+import { daysAgo, erddapError, page, sstFile, windFile } from "@tests/support/feedProvider";
+import { latestGrid, listed } from "../grids/folder";
 import { setUp } from "./setUp";
 
 const downloads = ({ requests }) => requests.splice(0).filter(({ url }) => url.includes(".nc?"));
@@ -141,4 +143,65 @@ test("relief is fetched once, and again when its grid is lost or its entry edite
 
   await run({ layer: "bathy", ...provider.source("finer") });
   expect(downloads(provider)).toHaveLength(1);
+});
+
+test("a blank day is downloaded once, is no error, and the days around it come", async () => {
+  const { provider, data, run } = await setUp();
+  const entry = { checkUrl: provider.checkUrl("main"), earlierUrl: provider.earlierUrl("main") };
+  [NaN, 27, NaN, 25].forEach((celsius, age) => provider.addSst("main", age, celsius));
+  for (let i = 0; i < 2; i++) expect(await run(entry)).toBeNull();
+  expect(currentGrids(data).map(({ dataDate }) => dataDate)).toEqual([1, 3].map(daysAgo));
+  expect(provider.requests.filter(({ url }) => url.includes("[(last)]"))).toHaveLength(1);
+  expect(provider.requests.filter(({ url }) => url.includes(daysAgo(2)))).toHaveLength(1);
+});
+
+test("a fallback's sliver and its nearest-day reply leave the first source's days alone", async () => {
+  const { provider, data, run } = await setUp();
+  const entry = {
+    fallback: { ...provider.source("spare"), earlierUrl: provider.earlierUrl("spare") },
+  };
+  provider.addSst("main", 2, 28);
+  await run(entry);
+  const before = listed(data);
+  provider.addSst("spare", 2, 22, 48);
+  provider.addSst("spare", 0, (row) => (row === 10 ? 22 : NaN), 48);
+  provider.faults.push(erddapError(502));
+  expect(await run(entry)).toMatch(/^main: [^;]*502[^;]*$/);
+  expect(listed(data)).toEqual(before);
+});
+
+test("edited labels reach every day's grid, even while the provider is down", async () => {
+  const { provider, data, run } = await setUp();
+  for (const age of [2, 1]) {
+    provider.addSst("main", age, 28);
+    await run();
+  }
+  provider.stop();
+  await run({ credit: "Océano" });
+  await run({ credit: "Instituto", updateHours: 70, gapFilled: true });
+  const labels = { source: "Instituto", updateHours: 70, estimated: true };
+  expect(currentGrids(data)).toMatchObject([labels, labels]);
+  expect(latestGrid(data).info).toMatchObject(labels);
+});
+
+test("a model that has stopped is stale by its run, though its steps reach today", async () => {
+  const { provider, data, run } = await setUp();
+  const now = Math.floor(Date.now() / HOUR_MS) * HOUR_MS;
+  provider.datasets.main = { [daysAgo(0)]: windFile(now - 3 * DAY_MS, 5, now) };
+  const entry = { layer: "wind", fallback: provider.source("spare") };
+  for (const runAt of [now - 2 * HOUR_MS, now - HOUR_MS]) {
+    provider.datasets.spare = { [daysAgo(0)]: windFile(runAt, 7) };
+    expect(await run(entry)).toMatch(/^main: it has gone stale: its newest run[^;]*$/);
+    expect(currentGrids(data)).toMatchObject([{ source: "spare", forecast: { runAt } }]);
+  }
+});
+
+test("an address may hold today's date, and yesterday's is tried until today's file is there", async () => {
+  const { provider, run, celsius } = await setUp();
+  const entry = { url: provider.earlierUrl("main") };
+  provider.addSst("main", 1, 27);
+  provider.addSst("main", 0, 28);
+  provider.faults.push(erddapError(404));
+  expect([await run(entry), celsius()]).toEqual([null, 27]);
+  expect([await run(entry), celsius()]).toEqual([null, 28]);
 });

@@ -1,7 +1,7 @@
 import { onTestFinished, vi } from "vitest";
+import { Fetcher } from "@server/feeds/fetcher";
 import { readFeedList } from "@server/feeds/list";
-import { runFeedsOnce } from "@server/feeds/start";
-import { readFeedHealth } from "@server/feeds/status";
+import { readFeedStatuses } from "@server/feeds/status";
 import { listFile, startProvider } from "@tests/support/feedProvider";
 import { emptyFolder, listed, readingAt } from "../grids/folder";
 
@@ -24,8 +24,8 @@ export async function setUp() {
     /** Runs the feed as a fresh start would, and returns its `lastError`. */
     async run(entry = {}, settings = {}) {
       const path = listFile([{ layer: "sst", ...provider.source("main"), ...entry }], settings);
-      await runFeedsOnce(data, readFeedList(path));
-      return readFeedHealth(data)[0].lastError;
+      await new Fetcher(data, readFeedList(path)).runOnce();
+      return readFeedStatuses(data)[0].lastError;
     },
   };
 }

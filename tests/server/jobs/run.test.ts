@@ -1,10 +1,14 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { watch } from "node:fs";
 import { join } from "node:path";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import type { DataFolder } from "@server/dataFolder";
-import { INGEST_JOB } from "@server/feeds/context";
+import { lockFolder } from "@server/folderLock";
 import { ingestFile } from "@server/ingest/ingestFile";
-import { runJob } from "@server/jobs/run";
+import { INGEST_JOB } from "@server/ingest/job";
+import { JobTimeout, runJob } from "@server/jobs/run";
+import { CLI } from "@tests/support/cli";
 import { saveFile } from "@tests/support/netcdf";
 import { emptyFolder, listed, readingAt, SST } from "../grids/folder";
 import { axis, gridded, lat, lon, sst } from "../ingest/madeUp";
@@ -68,3 +72,26 @@ test.each([1, 4, 7])(
     expect(readingAt(data).value).toBe(2);
   },
 );
+
+test("a job that overruns its limit is stopped", async () => {
+  const job = { ...INGEST_JOB, limitSeconds: 0.001 };
+  const input = { path: dayFile(1), options: SST };
+  await expect(runJob(emptyFolder(), job, input)).rejects.toThrow(JobTimeout);
+});
+
+test("a job whose thread is blocked ends with a parent that is killed", async () => {
+  const data = emptyFolder();
+  onTestFinished(lockFolder(data, "publishing", 0));
+  const announce = saveFile(
+    Buffer.from('if (process.send) process.once("message", () => console.log("job begun"));'),
+    "announce.cjs",
+  );
+  const command = [CLI, "ingest", dayFile(1), "--layer", "sst", "--data", data.path];
+  const env = { ...process.env, NODE_OPTIONS: `--require "${announce}"` };
+  const parent = spawn(process.execPath, command, { env });
+  expect(String(await once(parent.stdout, "data"))).toContain("job begun");
+  parent.kill("SIGKILL");
+  // The job shares its parent's output, which closes only when both are gone.
+  await once(parent, "close");
+  expect(listed(data).grids).toEqual([]);
+});
