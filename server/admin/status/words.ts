@@ -1,0 +1,128 @@
+import type { LayerId } from "@/ocean/api/layers";
+import type { ErrorKind } from "@server/feeds/status";
+import type { Finding } from "@server/health/check";
+
+const en = {
+  title: "Status",
+  allWell: "All is well.",
+  needAttention: "Needs attention:",
+  simulated: "Simulated data, not for fishing. Start the server with a feed list for the real sea.",
+  layers: {
+    sst: "Sea temperature",
+    chl: "Chlorophyll",
+    currents: "Currents",
+    sla: "Sea level anomaly",
+    thermocline: "Thermocline depth",
+    bathy: "Bottom depth",
+    wind: "Wind",
+    waves: "Waves",
+  } satisfies Record<LayerId, string>,
+  picture: "Map of the region:",
+  date: "Date",
+  run: "Model run",
+  source: "Source",
+  coverage: "Sea covered",
+  size: "Size",
+  checked: "Last checked",
+  unused: "No data and no feed:",
+  withdrawnDays: "Withdrawn",
+  details: "Technical details",
+  fetchNow: "Fetch now",
+  fetching: "Fetching… Refresh",
+  withdraw: "Withdraw",
+  withdrawLead:
+    "A withdrawn day leaves each phone at its next connection, and feeds do not bring it back. Only the ingest command can publish it again.",
+  cancel: "Cancel",
+  done: {
+    withdrawn: "Withdrawn. Phones drop it at their next connection.",
+    gone: "That day is no longer published.",
+  },
+  findings: {
+    folderGone: "The data folder was deleted or replaced. Restart the server.",
+    diskFull: "The server's disk is full, so nothing new can be saved. Free some space.",
+    readOnly: "The server cannot write to its data folder.",
+    diskLow: "The server's disk is almost full.",
+    databaseDamaged: "The database is damaged. Restore it from a backup.",
+    roundStuck: "Fetching has not finished for too long. See the server's log.",
+    gridDamaged: "A file is damaged or missing. It is rebuilt or fetched again where possible.",
+    noGrid: "No data has arrived yet.",
+    stale: "The data is out of date.",
+    sourcesFailing: "No source gave fresh data. The server keeps trying.",
+    onFallback: "The first source is failing, so the backup source is in use.",
+    partlyFailing: "The data is fresh, but part of the last check failed.",
+  } satisfies Record<Finding["kind"], string>,
+  errors: {
+    refused: "The provider refused the request.",
+    missing: "The provider does not have that data now.",
+    down: "The provider is down, busy or out of reach.",
+    unusable: "The provider sent a file that cannot be used.",
+    stale: "The provider has stopped updating it.",
+    empty: "The provider's recent days are blank, too patchy or withdrawn.",
+    disk: "The file could not be saved on the server's disk.",
+  } satisfies Record<ErrorKind, string>,
+};
+
+const es: typeof en = {
+  title: "Estado",
+  allWell: "Todo está bien.",
+  needAttention: "Requiere atención:",
+  simulated:
+    "Datos simulados, no sirven para pescar. Inicie el servidor con una lista de fuentes para ver el mar real.",
+  layers: {
+    sst: "Temperatura",
+    chl: "Clorofila",
+    currents: "Corrientes",
+    sla: "Altimetría",
+    thermocline: "Termoclina",
+    bathy: "Profundidad",
+    wind: "Viento",
+    waves: "Olas",
+  },
+  picture: "Mapa de la región:",
+  date: "Fecha",
+  run: "Calculado",
+  source: "Fuente",
+  coverage: "Mar cubierto",
+  size: "Tamaño",
+  checked: "Última consulta",
+  unused: "Sin datos ni fuente:",
+  withdrawnDays: "Retirado",
+  details: "Detalles técnicos (en inglés)",
+  fetchNow: "Descargar ahora",
+  fetching: "Descargando… Actualizar",
+  withdraw: "Retirar",
+  withdrawLead:
+    "Un día retirado sale de cada teléfono en su próxima conexión, y las fuentes no lo vuelven a traer. Solo el comando ingest puede publicarlo de nuevo.",
+  cancel: "Cancelar",
+  done: {
+    withdrawn: "Retirado. Los teléfonos lo quitan en su próxima conexión.",
+    gone: "Ese día ya no está publicado.",
+  },
+  findings: {
+    folderGone: "La carpeta de datos fue borrada o reemplazada. Reinicie el servidor.",
+    diskFull: "El disco del servidor está lleno y no se puede guardar nada. Libere espacio.",
+    readOnly: "El servidor no puede escribir en su carpeta de datos.",
+    diskLow: "El disco del servidor está casi lleno.",
+    databaseDamaged: "La base de datos está dañada. Restáurela desde un respaldo.",
+    roundStuck: "Las descargas llevan demasiado tiempo sin terminar. Vea el registro del servidor.",
+    gridDamaged: "Un archivo está dañado o falta. Se rehace o se descarga de nuevo si es posible.",
+    noGrid: "Todavía no han llegado datos.",
+    stale: "Los datos están desactualizados.",
+    sourcesFailing: "Ninguna fuente dio datos recientes. El servidor sigue intentando.",
+    onFallback: "La primera fuente está fallando y se usa la de respaldo.",
+    partlyFailing: "Los datos están al día, pero falló una parte de la última consulta.",
+  },
+  errors: {
+    refused: "El proveedor rechazó la solicitud.",
+    missing: "El proveedor no tiene esos datos ahora.",
+    down: "El proveedor está caído, saturado o no responde.",
+    unusable: "El proveedor envió un archivo que no se puede usar.",
+    stale: "El proveedor dejó de actualizar estos datos.",
+    empty: "Los últimos días del proveedor están vacíos, muy incompletos o retirados.",
+    disk: "No se pudo guardar el archivo en el disco del servidor.",
+  },
+};
+
+export type StatusWords = typeof en;
+
+export const STATUS_WORDS: Record<string, StatusWords> = { en, es };
