@@ -1,21 +1,17 @@
 import { Worker } from "node:worker_threads";
-import { CUT_JOB } from "@server/areas/cut";
-import { AREA_FILE_JOB } from "@server/content/areas/fileJob";
 import { openDataFolder } from "@server/dataFolder";
-import { DEMO_JOB } from "@server/demo/start";
-import { MEND_JOB, WITHDRAW_JOB } from "@server/grids/jobs";
-import { INGEST_JOB } from "@server/ingest/job";
 import type { Job, JobMessage, JobReply, JobRequest } from "@server/jobs/run";
 import { messageOf } from "@server/messageOf";
 
-const JOBS: Job<never, unknown>[] = [
-  INGEST_JOB,
-  DEMO_JOB,
-  MEND_JOB,
-  WITHDRAW_JOB,
-  CUT_JOB,
-  AREA_FILE_JOB,
-];
+// By name. Each is loaded only when it runs: their libraries together take longer than a cut does.
+const JOBS: Record<string, () => Promise<Job<never, unknown>>> = {
+  ingest: async () => (await import("@server/ingest/job")).INGEST_JOB,
+  demo: async () => (await import("@server/demo/start")).DEMO_JOB,
+  mend: async () => (await import("@server/grids/jobs")).MEND_JOB,
+  withdraw: async () => (await import("@server/grids/jobs")).WITHDRAW_JOB,
+  cut: async () => (await import("@server/areas/cut")).CUT_JOB,
+  "area file": async () => (await import("@server/content/areas/fileJob")).AREA_FILE_JOB,
+};
 
 /**
  * The system closes our input however the parent ends. A thread of its own watches for that, since
@@ -32,7 +28,7 @@ function setLimit(limitSeconds: number): void {
 
 async function answer({ dataDir, name, input }: JobRequest): Promise<JobReply> {
   try {
-    const job = JOBS.find((listed) => listed.name === name)!;
+    const job = await JOBS[name]();
     return { result: await job.run(openDataFolder(dataDir), input as never, setLimit) };
   } catch (error) {
     return { error: messageOf(error) };

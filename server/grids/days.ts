@@ -102,10 +102,6 @@ export function isWithdrawn(data: DataFolder, day: GridInfo): boolean {
   );
 }
 
-export function hasHistory({ layerId, variant }: Series): boolean {
-  return variant === "standard" && LAYERS[layerId].history;
-}
-
 /** How many days before `day` the other was. Relief has no date, so any two are of one day. */
 export function ageOn(day: SeriesDay, other: SeriesDay): number {
   return day.dataDate && other.dataDate ? daysBetween(other.dataDate, day.dataDate) : 0;

@@ -85,12 +85,3 @@ function removeUnusedFiles(data: DataFolder): void {
     if (isChecksum(checksum) && isUnused) rmSync(join(gridFolder(data), name), { force: true });
   }
 }
-
-/** Forgets the superseded grids whose files are damaged or gone. */
-export function forgetLostFiles(data: DataFolder): void {
-  const query = "SELECT checksum FROM publishedGrids WHERE supersededAt IS NOT NULL";
-  for (const checksum of data.database.prepare<[], string>(query).pluck().all()) {
-    if (isSound(gridPath(data, checksum), checksum)) continue;
-    data.database.prepare("DELETE FROM publishedGrids WHERE checksum = ?").run(checksum);
-  }
-}

@@ -14,7 +14,14 @@ export type Hue = { name: "blue" | "mixed" | "green"; below: number; paletteEnd:
 /** `min` and `max` are the region's usual values: the colour range when nothing is in view. */
 export type Layer = LayerProduct & {
   palette:
-    "turbo" | "blue-green" | "pale-purple" | "blue-white-red" | "viridis" | "blues" | "force";
+    | "turbo"
+    | "blue-green"
+    | "pale-purple"
+    | "blue-white-red"
+    | "viridis"
+    | "blues"
+    | "force"
+    | "sea-state";
   /** What each plane of its grid file holds. */
   bands: readonly string[];
   /** The index of a band in which zero means unknown. */
@@ -180,7 +187,7 @@ const TABLE = {
     unit: "m",
     min: 0,
     max: 14,
-    palette: "force",
+    palette: "sea-state",
     updateHours: 12,
     step: 0.04,
     possible: { min: -1, max: 30 },
