@@ -1,11 +1,11 @@
 import { shiftDate, type CalendarDate } from "./calendar";
-import { fromCode, MISSING, type Cells } from "./grid/cells";
-import { columnAt, rowAt, type XY } from "./grid/geometry";
-import { readCells, type Grid } from "./grid/reader";
+import { fromCode, type Cells } from "./grid/cells";
+import { columnAt, rowAt } from "./grid/geometry";
+import { sharedCells, tilesUnder } from "./grid/levels";
+import { readTile, type Grid } from "./grid/reader";
 import { LAYERS } from "./layers";
 import { RADIANS } from "./mercator";
 import type { Position } from "./region";
-import { finish } from "./work";
 
 export type Sample = {
   /** For currents and wind, the speed. */
@@ -20,18 +20,43 @@ export type Sample = {
 /** From a cell's centre to its edge, and 1/1000 more: a point on an edge lies in both cells. */
 const CELL_REACH = 0.501;
 
-/** The four cells around a position, which lies at `x` and `y` from the first cell's centre. */
-function cellsAround(grid: Grid, { lat, lon }: Position): XY & { rect: Cells } {
+/** A cell with data, by its number in its tile. `reach` is its distance in cells along the further axis. */
+type Corner = { tile: Cells; cell: number; weight: number; reach: number };
+
+/** Those of the four cells around a position that have data, the nearest first. */
+function cornersAround(grid: Grid, { lat, lon }: Position, latestOnly = false): Corner[] {
   const x = columnAt(grid.geometry, lon) - 0.5;
   const y = rowAt(grid.geometry, lat) - 0.5;
   const block = { left: Math.floor(x), top: Math.floor(y), width: 2, height: 2 };
-  return { x, y, rect: finish(readCells(grid, grid.levels[0], block)) };
+  const corners: Corner[] = [];
+  for (const place of tilesUnder(grid.levels[0], block)) {
+    const tile = readTile(grid, place, block);
+    const { left, top, width, height } = sharedCells(place, block);
+    for (let row = top; row < top + height; row++) {
+      for (let column = left; column < left + width; column++) {
+        const cell = (row - tile.top) * tile.width + column - tile.left;
+        if (!tile.bands[0]?.[cell] || (latestOnly && tile.ages?.[cell])) continue;
+        const across = Math.abs(column - x);
+        const down = Math.abs(row - y);
+        const corner = {
+          tile,
+          cell,
+          weight: (1 - across) * (1 - down),
+          reach: Math.max(across, down),
+        };
+        if (corners.length > 0 && corner.reach < corners[0].reach) corners.unshift(corner);
+        else corners.push(corner);
+      }
+    }
+  }
+  return corners;
 }
 
-/** The values that a probe blends, with null for a missing cell. */
-export function cornerValues(grid: Grid, position: Position): (number | null)[] {
-  const [codes] = cellsAround(grid, position).rect.bands;
-  return Array.from(codes, (code) => (code === MISSING ? null : fromCode(grid.coding, code)));
+/** The values that a probe blends: four, unless some of the cells are missing. */
+export function cornerValues(grid: Grid, position: Position): number[] {
+  return cornersAround(grid, position).map(({ tile, cell }) =>
+    fromCode(grid.coding, tile.bands[0][cell]),
+  );
 }
 
 /**
@@ -43,35 +68,25 @@ export function sampleBands(
   position: Position,
   latestOnly = false,
 ): { values: number[]; age: number } | null {
-  const { x, y, rect } = cellsAround(grid, position);
-  const { bands, ages } = rect;
-
-  const corners = [0, 1, 2, 3]
-    .filter((cell) => bands[0][cell] !== MISSING && !(latestOnly && ages?.[cell]))
-    .map((cell) => {
-      const across = Math.abs(rect.left + (cell & 1) - x);
-      const down = Math.abs(rect.top + (cell >> 1) - y);
-      return { cell, weight: (1 - across) * (1 - down), reach: Math.max(across, down) };
-    })
-    .sort((a, b) => a.reach - b.reach);
-  const [nearest] = corners;
+  const corners = cornersAround(grid, position, latestOnly);
+  const nearest: Corner | undefined = corners[0];
   if (!nearest || nearest.reach > CELL_REACH) return null;
 
   const { optionalBand } = LAYERS[grid.info.layerId];
-  const values = bands.map((codes, band) => {
+  const values = nearest.tile.bands.map((codes, band) => {
     // Summed as differences, so that four equal cells give exactly their value.
     const base = fromCode(grid.coding, codes[nearest.cell]);
     let total = 0;
     let change = 0;
-    for (const { cell, weight } of corners) {
-      const value = fromCode(grid.coding, codes[cell]);
+    for (const { tile, cell, weight } of corners) {
+      const value = fromCode(grid.coding, tile.bands[band][cell]);
       if (band === optionalBand && !(value && base)) continue;
       total += weight;
       change += weight * (value - base);
     }
     return total && base + change / total;
   });
-  return { values, age: ages?.[nearest.cell] ?? 0 };
+  return { values, age: nearest.tile.ages?.[nearest.cell] ?? 0 };
 }
 
 export function sampleGrid(grid: Grid, position: Position, latestOnly = false): Sample | null {

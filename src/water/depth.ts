@@ -18,7 +18,7 @@ export function depthOf({ grid, value }: WaterReading, position: Position): Dept
   if (cellKm(grid) <= FINE_CELL_KM) return { kind: "exact", metres: value };
   if (value >= SHELF_M) return { kind: "about", metres: value };
   const corners = cornerValues(grid, position);
-  if (!corners.every((depth) => depth !== null)) return { kind: "nearLand" };
+  if (corners.length < 4) return { kind: "nearLand" };
   const max = 2 * Math.max(...corners);
   return max > SHALLOWEST_RANGE_M
     ? { kind: "range", min: Math.min(...corners) / 2, max }

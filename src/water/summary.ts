@@ -8,11 +8,18 @@ import {
   valueBands,
   type Coding,
 } from "@/ocean/grid/cells";
-import { areaOf, boundsOf, columnAt, rowAt } from "@/ocean/grid/geometry";
-import { cutAtTileRows, type CellRect } from "@/ocean/grid/levels";
+import { areaOf, boundsOf } from "@/ocean/grid/geometry";
+import {
+  centresWithin,
+  cutAtTileRows,
+  sharedCells,
+  tilesUnder,
+  type CellRect,
+} from "@/ocean/grid/levels";
 import { peekTile, readCells, type Grid } from "@/ocean/grid/reader";
-import type { Geometry } from "@/ocean/grid/types";
+import { readTileTotals, type TileTotal } from "@/ocean/grid/tileTotals";
 import { waterRuns } from "@/ocean/land";
+import { clamp } from "@/ocean/measures";
 import {
   frameOf,
   onLattice,
@@ -26,7 +33,7 @@ import { intersect, REGION, type Bounds } from "@/ocean/region";
 import { eachRow, type Work } from "@/ocean/work";
 import { rasterizeWater, type Water } from "./water";
 
-/** `low` and `high` leave out the most extreme 2% at each end. */
+/** `low` and `high` leave out the most extreme 2% at each end. They are for colours: `exact` only roughs them in. */
 export type Statistics = { min: number; mean: number; max: number; low: number; high: number };
 
 /** The share of the water that one grid answers for with cells of one day. */
@@ -131,6 +138,15 @@ function countRun(
   for (let at = start; at < end; at++) if (cellAges[at] && codes[at]) ages[cellAges[at]]++;
 }
 
+function countTotal(stats: CellStats, { codes, counts, olderCounts }: TileTotal): void {
+  codes.forEach((code, at) => {
+    if (counts[at] > 0 && stats.counts[code] === 0) stats.present.push(code);
+    stats.counts[code] += counts[at];
+    stats.total += counts[at];
+  });
+  olderCounts.forEach((count, at) => (stats.ages[at + 1] += count));
+}
+
 function* countExactly(water: Water, bounds: Bounds): Work<CellStats[]> {
   const [sharpest] = water.grids;
   const covered = intersect(bounds, boundsOf(sharpest.geometry))!;
@@ -146,39 +162,53 @@ function* countExactly(water: Water, bounds: Bounds): Work<CellStats[]> {
   return [counted, ...inGaps];
 }
 
-/** Counts each source cell whose centre is at sea within the bounds, a row of tiles at a time. */
+/** Counts each source cell whose centre is at sea within the bounds: by its tile's total, if it can. */
 function* countEveryCell(grid: Grid, bounds: Bounds, latestOnly: boolean): Work<CellStats> {
   const { west, north, cellWidth, cellHeight } = grid.geometry;
   const [source] = grid.levels;
   const rect = centresWithin(grid.geometry, bounds);
   const columns = { west: west + rect.left * cellWidth, cellWidth, width: rect.width };
   const stats = emptyStats(grid, grid.coding);
+  const totals = readTileTotals(grid);
+  const inRegion = centresWithin(grid.geometry, REGION);
+  const sizeOf = ({ width, height }: CellRect): number => width * height;
   let sea = 0;
 
-  for (const piece of cutAtTileRows(source, rect)) {
-    const cells = yield* readCells(grid, source, piece, peekTile);
-    cells.bands = valueBands(grid.info.layerId, cells.bands);
-    if (latestOnly) yield* hideOlder(cells);
-    yield* turnToSpeed(cells, grid.coding);
-    yield* eachRow(piece, (row) => {
-      const first = row * piece.width;
-      for (const { start, end } of waterRuns(
-        columns,
-        north - (piece.top + row + 0.5) * cellHeight,
-      )) {
-        countRun(stats, cells.bands[0], cells.ages, first + start, first + end);
-        sea += end - start;
+  for (const band of cutAtTileRows(source, rect)) {
+    const runsOfRows: ReturnType<typeof waterRuns>[] = [];
+    for (const place of tilesUnder(source, band)) {
+      const piece = sharedCells(place, band);
+      const total: TileTotal | undefined = totals[place.index];
+      const isWhole = sizeOf(piece) === sizeOf(sharedCells(place, inRegion));
+      if (total && isWhole && !(latestOnly && total.olderCounts.some(Boolean))) {
+        countTotal(stats, total);
+        sea += total.sea;
+        continue;
       }
-    });
+
+      const cells = yield* readCells(grid, source, piece, peekTile);
+      cells.bands = valueBands(grid.info.layerId, cells.bands);
+      if (latestOnly) yield* hideOlder(cells);
+      yield* turnToSpeed(cells, grid.coding);
+      for (let row = 0; row < piece.height; row++) {
+        runsOfRows[row] ??= waterRuns(columns, north - (piece.top + row + 0.5) * cellHeight);
+        for (const run of runsOfRows[row]) {
+          const start = clamp(rect.left + run.start - piece.left, 0, piece.width);
+          const end = clamp(rect.left + run.end - piece.left, 0, piece.width);
+          countRun(
+            stats,
+            cells.bands[0],
+            cells.ages,
+            row * piece.width + start,
+            row * piece.width + end,
+          );
+          sea += end - start;
+        }
+      }
+    }
+    yield;
   }
   return { ...stats, share: sea && stats.total / sea };
-}
-
-function centresWithin(geometry: Geometry, { west, south, east, north }: Bounds): CellRect {
-  const left = Math.round(columnAt(geometry, west));
-  const top = Math.round(rowAt(geometry, north));
-  const width = Math.round(columnAt(geometry, east)) - left;
-  return { left, top, width, height: Math.round(rowAt(geometry, south)) - top };
 }
 
 /** Counts the pixels of a small picture of the water, each for the grid that answers there. */
@@ -220,7 +250,16 @@ function sampleFrame(grid: Grid, bounds: Bounds): Frame {
     right: box.right - half,
     bottom: box.bottom - half,
   };
-  return frameOf(grid.geometry, snapOutward(centres, pixel), pixel);
+  const { left, top, right, bottom } = snapOutward(centres, pixel);
+  // The middle of an even number of cells is a corner, which may be at sea while its cell is on land.
+  const shift = side > 1 ? 0.5 : 0;
+  const shifted = {
+    left: left + shift,
+    top: top + shift,
+    right: right + shift,
+    bottom: bottom + shift,
+  };
+  return frameOf(grid.geometry, shifted, pixel);
 }
 
 /** Visits the frame's runs of water, as pixel numbers, and returns how many pixels they hold. */

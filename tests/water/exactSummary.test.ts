@@ -16,6 +16,7 @@ import {
   SEEDED,
   withAges,
 } from "@tests/ocean/grids";
+import { readTileTotals } from "@/ocean/grid/tileTotals";
 import { waterFrom } from "@tests/support/madeGrid";
 
 const EXACT = { exact: true };
@@ -23,56 +24,65 @@ const EXACT = { exact: true };
 const BOTH_COASTS = { west: -88.000037, south: 6, east: -80.000037, north: 13 };
 const near = (value: number) => expect.closeTo(value, 5);
 
-test("exact values equal a count of every cell, with land, clouds and older days", () => {
-  const random = randomFrom(5);
-  const geometry = cellsOver(BOTH_COASTS, 0.01, 0.008);
-  const noisy = fieldOf(geometry, () =>
-    random() < 0.3 ? NaN : 20 + Math.log(random() / random()),
-  );
-  const grid = gridOf(
-    "sst",
-    withAges(noisy, () => Math.floor(random() * 3)),
-  );
-  const { bands, ages } = decodeField(grid);
-  const land = planeOf(geometry, (cell) => Number(isLand(cell)));
+test.each([
+  ["decoded", undefined],
+  ["taken from tile totals", {}],
+])(
+  "exact values, %s, equal a count of every cell, with land, clouds and older days",
+  (_, lines) => {
+    const random = randomFrom(5);
+    const geometry = cellsOver(BOTH_COASTS, 0.01, 0.008);
+    const noisy = fieldOf(geometry, () =>
+      random() < 0.3 ? NaN : 20 + Math.log(random() / random()),
+    );
+    const grid = gridOf(
+      "sst",
+      withAges(noisy, () => Math.floor(random() * 3)),
+      lines,
+    );
+    expect(readTileTotals(grid).length > 0).toBe(lines !== undefined);
+    const { bands, ages } = decodeField(grid);
+    const land = planeOf(geometry, (cell) => Number(isLand(cell)));
 
-  function bruteForce(view, latestOnly: boolean) {
-    const inView = planeOf(geometry, (cell) => Number(contains(view, cell)));
-    const water = [...inView.keys()].filter((cell) => inView[cell] && !land[cell]);
-    const seen = water.filter((cell) => !isNaN(bands[0][cell]) && !(latestOnly && ages[cell]));
-    const values = Float32Array.from(seen, (cell) => bands[0][cell]).sort();
-    return {
-      shareWithData: near(seen.length / water.length),
-      days: (latestOnly ? [0] : [0, 1, 2]).map((age) => ({
-        date: `2026-01-${15 - age}`,
-        share: near(seen.filter((cell) => ages[cell] === age).length / water.length),
-      })),
-      values: {
-        min: near(values[0]),
-        mean: near(values.reduce((sum, value) => sum + value) / values.length),
-        max: near(values.at(-1)),
-      },
-    };
-  }
-
-  const inset = fc.nat(1000).map((steps) => (steps * Math.PI) / 1000);
-  const property = fc.property(
-    fc.tuple(inset, inset, inset, inset),
-    fc.boolean(),
-    (by, latestOnly) => {
-      const { west, south, east, north } = BOTH_COASTS;
-      const view = {
-        west: west + by[0],
-        south: south + by[1],
-        east: east - by[2],
-        north: north - by[3],
+    function bruteForce(view, latestOnly: boolean) {
+      const inView = planeOf(geometry, (cell) => Number(contains(view, cell)));
+      const water = [...inView.keys()].filter((cell) => inView[cell] && !land[cell]);
+      const seen = water.filter((cell) => !isNaN(bands[0][cell]) && !(latestOnly && ages[cell]));
+      const values = Float32Array.from(seen, (cell) => bands[0][cell]).sort();
+      return {
+        shareWithData: near(seen.length / water.length),
+        days: (latestOnly ? [0] : [0, 1, 2]).map((age) => ({
+          date: `2026-01-${15 - age}`,
+          share: near(seen.filter((cell) => ages[cell] === age).length / water.length),
+        })),
+        values: {
+          min: near(values[0]),
+          mean: near(values.reduce((sum, value) => sum + value) / values.length),
+          max: near(values.at(-1)),
+        },
       };
-      const summary = finish(summarize(waterFrom(grid, latestOnly), view, EXACT));
-      expect(summary).toMatchObject(bruteForce(view, latestOnly));
-    },
-  );
-  fc.assert(property, { ...SEEDED, numRuns: 8, examples: [[[0, 0, 0, 0], false]] });
-}, 60_000);
+    }
+
+    const inset = fc.nat(1000).map((steps) => (steps * Math.PI) / 1000);
+    const property = fc.property(
+      fc.tuple(inset, inset, inset, inset),
+      fc.boolean(),
+      (by, latestOnly) => {
+        const { west, south, east, north } = BOTH_COASTS;
+        const view = {
+          west: west + by[0],
+          south: south + by[1],
+          east: east - by[2],
+          north: north - by[3],
+        };
+        const summary = finish(summarize(waterFrom(grid, latestOnly), view, EXACT));
+        expect(summary).toMatchObject(bruteForce(view, latestOnly));
+      },
+    );
+    fc.assert(property, { ...SEEDED, numRuns: 8, examples: [[[0, 0, 0, 0], false]] });
+  },
+  60_000,
+);
 
 test.each([0.004, 0.1])("one odd cell of %s° sets the extreme that an estimate misses", (size) => {
   const u = ({ column, row }) => (column === 21 && row === 20 ? -3 : 0);

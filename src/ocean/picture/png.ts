@@ -13,7 +13,7 @@ const EIGHT_BIT_INDEXED = [8, 3, 0, 0, 0];
 const ZLIB_HEADER = [0x78, 0x01];
 const BLOCK_HEADER_BYTES = 5;
 /** One stored block is one step of work. */
-const BLOCK_BYTES = 8_192;
+const BLOCK_BYTES = 16_384;
 
 function bigEndian(word: number): number[] {
   return [word >>> 24, (word >>> 16) & 255, (word >>> 8) & 255, word & 255];
@@ -78,8 +78,7 @@ export function* drawPng(
       drawRow(pixels, row);
       if (cut && row >= cut.top && row < cut.bottom) pixels.fill(0, cut.left, cut.right);
     }
-    crc = crc32(block, crc);
-    adler = adler32(block, adler);
+    ({ crc, adler } = checksums(block, { crc, adler }));
     yield;
   }
   crc = crc32(append(bigEndian(adler)), crc);
@@ -89,8 +88,8 @@ export function* drawPng(
 
 const CRC_POLYNOMIAL = 0xedb88320 | 0;
 const ADLER_MODULUS = 65_521;
-/** Adler's sums stay within 31 bits for this many bytes. A multiple of 8. */
-const ADLER_RUN = 3_800;
+/** Sums of bytes in 16-bit lanes do not overflow within this many words. */
+const LANE_RUN = 64;
 
 function shiftCrc(crc: number, bits: number): number {
   for (let bit = 0; bit < bits; bit++) crc = crc & 1 ? (crc >>> 1) ^ CRC_POLYNOMIAL : crc >>> 1;
@@ -109,32 +108,56 @@ function halfWordTable(firstBit: number): Int32Array {
 
 let crcTables: [low: Int32Array, high: Int32Array] | undefined;
 
-/** A word at a time, which without a JIT is several times faster than the usual byte at a time. */
-export function crc32(bytes: Uint8Array, previous = 0): number {
-  const [low, high] = (crcTables ??= [halfWordTable(0), halfWordTable(16)]);
-  const addByte = (crc: number, byte: number): number => shiftCrc(crc ^ byte, 8);
-  const head = -bytes.byteOffset & 3;
-  const count = Math.max(0, (bytes.length - head) >> 2);
+type Checksums = { crc: number; adler: number };
 
-  let crc = bytes.subarray(0, head).reduce(addByte, ~previous);
-  if (count > 0) {
-    const words = new Int32Array(bytes.buffer, bytes.byteOffset + head, count);
-    for (let at = 0; at < count; at++) {
-      crc ^= words[at];
-      crc = low[crc & 0xffff] ^ high[crc >>> 16];
-    }
-  }
-  return ~bytes.subarray(head + 4 * count).reduce(addByte, crc);
+/** The CRC-32 and Adler-32 of what came before, continued over these bytes. */
+export function checksums(bytes: Uint8Array, before: Checksums = { crc: 0, adler: 1 }): Checksums {
+  const head = Math.min(bytes.length, -bytes.byteOffset & 3);
+  const count = (bytes.length - head) >> 2;
+  let sums = bytes.subarray(0, head).reduce(addByte, before);
+  if (count > 0)
+    sums = addWords(sums, new Int32Array(bytes.buffer, bytes.byteOffset + head, count));
+  return bytes.subarray(head + 4 * count).reduce(addByte, sums);
 }
 
-export function adler32(bytes: Uint8Array, previous = 1): number {
-  let a = previous & 0xffff;
-  let b = previous >>> 16;
-  for (let at = 0; at < bytes.length;) {
-    const end = Math.min(bytes.length, at + ADLER_RUN);
-    for (; at < end; at++) b += a += bytes[at];
+function addByte({ crc, adler }: Checksums, byte: number): Checksums {
+  const a = ((adler & 0xffff) + byte) % ADLER_MODULUS;
+  return {
+    crc: ~shiftCrc(~crc ^ byte, 8),
+    adler: ((((adler >>> 16) + a) % ADLER_MODULUS) << 16) | a,
+  };
+}
+
+/**
+ * Without a JIT a turn of a loop costs more than its arithmetic, so both sums take a word at each turn.
+ * Adler's second sum gains four times the first, less 0, 1, 2 and 3 times the word's bytes.
+ */
+function addWords(before: Checksums, words: Int32Array): Checksums {
+  const [low, high] = (crcTables ??= [halfWordTable(0), halfWordTable(16)]);
+  let crc = ~before.crc;
+  let a = before.adler & 0xffff;
+  let b = before.adler >>> 16;
+  for (let at = 0; at < words.length;) {
+    let oddLanes = 0;
+    let pairLanes = 0;
+    let sumOfA = 0;
+    for (const end = Math.min(words.length, at + LANE_RUN); at < end; at++) {
+      const word = words[at];
+      crc ^= word;
+      crc = low[crc & 0xffff] ^ high[crc >>> 16];
+      const odd = (word >> 8) & 0xff00ff;
+      const pairs = (word & 0xff00ff) + odd;
+      oddLanes += odd;
+      pairLanes += pairs;
+      // Modulo 2^16 - 1 adds the two lanes.
+      sumOfA += a += pairs % 0xffff;
+    }
+    b = (b + 4 * sumOfA - (oddLanes % 0xffff) - 2 * (pairLanes >> 16)) % ADLER_MODULUS;
     a %= ADLER_MODULUS;
-    b %= ADLER_MODULUS;
   }
-  return (b << 16) | a;
+  return { crc: ~crc, adler: (b << 16) | a };
+}
+
+function crc32(bytes: Uint8Array, crc = 0): number {
+  return checksums(bytes, { crc, adler: 1 }).crc;
 }
