@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useHomePort } from "@/boat/homePort";
+import { InForceToday } from "@/content/components/InForceToday";
+import { KM_PER_NAUTICAL_MILE } from "@/ocean/measures";
 import { useNow } from "@/platform/clock";
 import { NextTides, SunAndMoon } from "@/today/components/PortAlmanac";
 import { PortWeather } from "@/today/components/PortWeather";
@@ -17,6 +19,11 @@ export default function TodayRoute(): ReactNode {
     <Sheet title={t("today.title")} subtitle={port?.name}>
       {port ? (
         <>
+          <InForceToday
+            position={port}
+            country={port.country}
+            reachKm={port.reachNmi && port.reachNmi * KM_PER_NAUTICAL_MILE}
+          />
           <PortWeather port={port} />
           <NextTides now={now} />
           <SunAndMoon port={port} now={now} />

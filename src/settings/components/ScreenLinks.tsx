@@ -12,13 +12,15 @@ const SCREENS = [
   { name: "tide", icon: "moon" },
   { name: "inbox", icon: "notifications" },
   { name: "downloads", icon: "cloud-download" },
+  { name: "guide", icon: "help-circle" },
   { name: "about", icon: "information-circle" },
 ] as const;
 
-export function ScreenLinks(): ReactNode {
+export function ScreenLinks({ first }: { first: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <Section rows>
+      {first}
       {SCREENS.map(({ name, icon }) => (
         <Row
           key={name}

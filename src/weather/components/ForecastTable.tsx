@@ -93,6 +93,6 @@ export function ForecastTable({ position }: { position: Position }): ReactNode {
 const styles = StyleSheet.create({
   table: { gap: 10 },
   row: { flexDirection: "row" },
-  day: { flex: 2 },
+  day: { flex: 2.5 },
   cell: { flex: 5, paddingLeft: 5, borderLeftWidth: 5, borderColor: "transparent" },
 });
