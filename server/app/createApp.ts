@@ -9,7 +9,7 @@ import {
   validatorCompiler,
 } from "fastify-type-provider-zod";
 import { gridRoutes } from "@server/areas/routes";
-import { healthRoutes } from "@server/feeds/routes";
+import { healthRoutes } from "@server/health/routes";
 import { sendError } from "@server/http/errors";
 import type { ServerOptions } from "@server/http/routes";
 import { licenseRoutes } from "@server/licenses/routes";
@@ -30,7 +30,6 @@ export async function createApp(options: ServerOptions): Promise<FastifyInstance
     forceCloseConnections: true,
     // Forwarded addresses are believed only from a named proxy, or anyone could dodge a rate limit.
     trustProxy: options.env.OCEAN_TRUST_PROXY ?? false,
-    logger: { level: "error" },
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
