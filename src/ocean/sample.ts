@@ -20,13 +20,18 @@ export type Sample = {
 /** From a cell's centre to its edge, and 1/1000 more: a point on an edge lies in both cells. */
 const CELL_REACH = 0.501;
 
+/** Rounding errors must not decide between two cells, or a cut could differ from its whole grid. */
+const snap = (cells: number): number => Math.round(cells * 2 ** 28) / 2 ** 28;
+/** Of two cells equally near, the northern and then the western wins, whichever tiles they lie in. */
+const TIE_BREAK = 2 ** -32;
+
 /** A cell with data, by its number in its tile. `reach` is its distance in cells along the further axis. */
 type Corner = { tile: Cells; cell: number; weight: number; reach: number };
 
 /** Those of the four cells around a position that have data, the nearest first. */
 function cornersAround(grid: Grid, { lat, lon }: Position, latestOnly = false): Corner[] {
-  const x = columnAt(grid.geometry, lon) - 0.5;
-  const y = rowAt(grid.geometry, lat) - 0.5;
+  const x = snap(columnAt(grid.geometry, lon)) - 0.5;
+  const y = snap(rowAt(grid.geometry, lat)) - 0.5;
   const block = { left: Math.floor(x), top: Math.floor(y), width: 2, height: 2 };
   const corners: Corner[] = [];
   for (const place of tilesUnder(grid.levels[0], block)) {
@@ -42,7 +47,7 @@ function cornersAround(grid: Grid, { lat, lon }: Position, latestOnly = false): 
           tile,
           cell,
           weight: (1 - across) * (1 - down),
-          reach: Math.max(across, down),
+          reach: Math.max(across, down) + TIE_BREAK * (2 * (row - block.top) + column - block.left),
         };
         if (corners.length > 0 && corner.reach < corners[0].reach) corners.unshift(corner);
         else corners.push(corner);
