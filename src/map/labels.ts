@@ -6,7 +6,7 @@ import { contains, intersect, REGION, type Bounds, type Position } from "@/ocean
 import type { Work } from "@/ocean/work";
 import type { IconName } from "@/ui/Icon";
 import type { RestingView } from "./layout";
-import { pointsPerDegree, project, unproject } from "./projection";
+import { boxAround, MARK_RADIUS, pointsPerDegree, project, unproject } from "./projection";
 
 export type Label = {
   kind: "boat" | "point" | "area" | "town" | "ring" | "depth";
@@ -32,9 +32,8 @@ const LINE_HEIGHT = 20;
 /** A label beside a place starts this far from it, clear of the ring that selects it. */
 export const LABEL_OFFSET = 15;
 const SPECK_POINTS = 90;
-const MARK_RADIUS = 14;
 const DEPTH_LABELS_FROM_ZOOM = 5.5;
-const DEPTH_LABELS_APART = 260;
+const REPEATS_APART = 260;
 
 function boxOf(view: RestingView, { text, icon, position, side }: Label): Box {
   const { x, y } = project(view, position);
@@ -93,15 +92,9 @@ export function* placeLabels(
   if (!visible) return [];
   const placed: { label: Label; box: Box }[] = [];
   const marks = features.marks
-    .filter(({ geometry }) => geometry.type === "Point")
+    .filter(({ geometry }) => geometry.type !== "LineString")
     .flatMap(({ geometry }) => anchorsOf(geometry, visible))
-    .map((position) => project(view, position))
-    .map(({ x, y }) => ({
-      left: x - MARK_RADIUS,
-      top: y - MARK_RADIUS,
-      right: x + MARK_RADIUS,
-      bottom: y + MARK_RADIUS,
-    }));
+    .map((position) => boxAround(project(view, position), MARK_RADIUS));
   const taken = [...controls, ...marks];
   const isFull = (kind: Label["kind"]): boolean =>
     placed.filter(({ label }) => label.kind === kind).length === MOST[kind];
@@ -111,7 +104,7 @@ export function* placeLabels(
     const repeats = (other: (typeof placed)[number]): boolean =>
       label.kind !== "point" &&
       other.label.text === label.text &&
-      Math.hypot(other.box.left - box.left, other.box.top - box.top) < DEPTH_LABELS_APART;
+      Math.hypot(other.box.left - box.left, other.box.top - box.top) < REPEATS_APART;
     const cut = box.left < 0 || box.right > view.screen.width;
     if (cut || placed.some(repeats) || taken.some((other) => overlap(other, box))) return false;
     placed.push({ label, box });

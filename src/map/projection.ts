@@ -1,5 +1,5 @@
 import type { Screen } from "@/layers/drawing/frames";
-import type { XY } from "@/ocean/grid/geometry";
+import type { Box, XY } from "@/ocean/grid/geometry";
 import { latitudeOf, mercatorY } from "@/ocean/mercator";
 import type { Bounds, Position } from "@/ocean/region";
 import type { Camera } from "./oceanMap";
@@ -41,4 +41,11 @@ export function visibleBounds(
 export function pointsApart(viewpoint: Viewpoint, a: Position, b: Position): number {
   const [from, to] = [project(viewpoint, a), project(viewpoint, b)];
   return Math.hypot(from.x - to.x, from.y - to.y);
+}
+
+/** Of the selection's ring and the boat, in points. */
+export const MARK_RADIUS = 14;
+
+export function boxAround({ x, y }: XY, radius: number): Box {
+  return { left: x - radius, top: y - radius, right: x + radius, bottom: y + radius };
 }

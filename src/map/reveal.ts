@@ -1,10 +1,17 @@
 import { proxy } from "valtio/vanilla";
-import type { Box } from "@/ocean/grid/geometry";
+import { overlap, type Box } from "@/ocean/grid/geometry";
 import { mercatorY } from "@/ocean/mercator";
 import type { Bounds, Position } from "@/ocean/region";
 import { clampCamera } from "./camera";
 import type { Camera } from "./oceanMap";
-import { pointsPerDegree, project, unproject, type Viewpoint } from "./projection";
+import {
+  boxAround,
+  MARK_RADIUS,
+  pointsPerDegree,
+  project,
+  unproject,
+  type Viewpoint,
+} from "./projection";
 
 type Target = { position: Position; centre?: boolean; fit?: Bounds };
 
@@ -39,10 +46,13 @@ export function cameraFor(
   { position, centre, fit }: Target,
   from: Viewpoint,
   uncovered: Box,
+  controls: Box[] = [],
 ): Camera | null {
   const { left, top, right, bottom } = uncovered;
   const { x, y } = project(from, position);
-  if (!centre && Math.min(x - left, right - x, y - top, bottom - y) >= EDGE_POINTS) return null;
+  const inside = Math.min(x - left, right - x, y - top, bottom - y) >= EDGE_POINTS;
+  if (!centre && inside && !controls.some((box) => overlap(box, boxAround({ x, y }, MARK_RADIUS))))
+    return null;
 
   const { screen } = from;
   const { zoom } = clampCamera({

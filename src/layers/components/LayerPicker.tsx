@@ -127,7 +127,7 @@ export function LayerPicker(): ReactNode {
         <IconButton
           icon="help-circle-outline"
           colour="accent"
-          label={t("layers.guide")}
+          label={t("edges.guide.title")}
           onPress={() => router.push("/guide")}
         />
       }

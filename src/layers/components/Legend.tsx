@@ -143,7 +143,7 @@ export function Legend(): ReactNode {
 
   return (
     <View testID="legend">
-      {(first || blank) && (
+      {(first || !missing.includes(top.layerId)) && (
         <View style={styles.head}>
           <Touchable
             accessibilityHint={t("layers.colours")}

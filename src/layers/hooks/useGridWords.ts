@@ -4,6 +4,8 @@ import { keyOfGrid } from "@/downloads/keys";
 import type { LayerId } from "@/ocean/api/layers";
 import { isStale, type CalendarDate } from "@/ocean/calendar";
 import type { Grid } from "@/ocean/grid/reader";
+import type { BreakLine } from "@/ocean/grid/types";
+import { LAYERS } from "@/ocean/layers";
 import type { ColourRange } from "@/ocean/picture/scale";
 import { useNow } from "@/platform/clock";
 import { useFormat } from "@/preferences/format";
@@ -22,6 +24,8 @@ type GridWords = {
   /** The span of the days that answer for a noticeable share of some water. */
   days(days: DayShare[]): string | null;
   cell(grid: Grid): string;
+  /** "0.7 °C across 2 km". */
+  breakSize(layerId: LayerId, line: Pick<BreakLine, "step" | "widthKm">): string;
   staleness(grid: Grid): string | null;
   range(layerId: LayerId, range: ColourRange): string;
 };
@@ -60,6 +64,13 @@ export function useGridWords(): GridWords {
         noticeable.every(({ grid }) => grid.info.estimated),
       );
     },
+    breakSize: (layerId, { step, widthKm }) =>
+      t("probe.across", {
+        step: LAYERS[layerId].log
+          ? t("probe.timesGreener", { ratio: format.number(10 ** step, 1) })
+          : format.measure("temperatureStep", step).text,
+        width: format.measure("span", widthKm).text,
+      }),
     staleness: ({ info }) => (isStale(info, now) ? t("common.stale") : null),
     range: (layerId, { min, max }) =>
       t("layers.range", {

@@ -15,7 +15,7 @@ import { useStore } from "@/platform/stores";
 import { useSheetLayout } from "@/ui/sheet/layout";
 import { currentCamera, MAX_ZOOM, MIN_ZOOM } from "../camera";
 import { BAR_HEIGHT, LOGO_ROW, mapLayout } from "../layout";
-import { unproject } from "../projection";
+import { boxAround, unproject } from "../projection";
 import { positionOf } from "../shapes";
 import { firstStyle } from "../style/describeMap";
 import { MapboxPart } from "./MapboxPart";
@@ -86,9 +86,9 @@ export function MapboxMap({ ref, startAt }: MapSurfaceProps): ReactNode {
   const { parts, events } = useMapAdapter(ref, moveTo, withStreets);
   const [style] = useState(() => JSON.stringify(firstStyle(parts)));
   const { left, bottom, box } = useCredits();
-  const taps = useTaps(({ x, y }) => {
-    if (overlap(box, { left: x, top: y, right: x + 1, bottom: y + 1 })) return;
-    events.tap.tell(unproject({ camera: currentCamera(), screen: mapLayout.screen }, { x, y }));
+  const taps = useTaps((point) => {
+    if (overlap(box, boxAround(point, 1))) return;
+    events.tap.tell(unproject({ camera: currentCamera(), screen: mapLayout.screen }, point));
   });
 
   return (

@@ -57,7 +57,7 @@ export function ScreenButtons(): ReactNode {
       <WordButton
         icon="compass"
         word={t("map.edges")}
-        label={t("map.bestEdges")}
+        label={t("edges.title")}
         onPress={() => openSheet("/edges")}
       />
       <WordButton

@@ -35,6 +35,9 @@ const Words = memo(function Words({ label }: { label: Label }): ReactNode {
   );
 });
 
+/** A rough relief's lines are at round fathoms, and no surer than this in metres. */
+const DEPTH_FIGURES = 2;
+
 /** Drawn as views, because the map libraries fetch their lettering from the network. */
 export function MapLabels(): ReactNode {
   const styles = useThemedStyles();
@@ -57,7 +60,8 @@ export function MapLabels(): ReactNode {
       : { left: 0, top: height - bottom, right: width, bottom: Infinity };
     // A live boat is only read, or each fix would place every label again.
     const marks = [...selection, ...shownShapes("boat").features];
-    const nameDepth = (metres: number): string => format.measure("bathy", metres).text;
+    const nameDepth = (metres: number): string =>
+      format.measure("bathy", metres, DEPTH_FIGURES).text;
     return placeLabels(view, { boat, points, area, rings, depth, marks }, nameDepth, [
       ...controls,
       sheet,
@@ -92,7 +96,13 @@ const useThemedStyles = themedStyles((theme) => ({
     borderColor: theme.land,
     backgroundColor: theme.text,
   },
-  room: { position: "absolute", top: -10, width: ROOM },
+  room: {
+    position: "absolute",
+    top: -ROOM / 2,
+    width: ROOM,
+    height: ROOM,
+    justifyContent: "center",
+  },
   left: { left: -ROOM - LABEL_OFFSET, alignItems: "flex-end" },
   centre: { left: -ROOM / 2, alignItems: "center" },
   right: { left: LABEL_OFFSET, alignItems: "flex-start" },

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOffline } from "@/api/offline";
+import { useUnderWay } from "@/boat/steering";
 import { Legend } from "@/layers/components/Legend";
 import { QuickLayers } from "@/layers/components/QuickLayers";
 import { UndoChips } from "@/layers/components/UndoChips";
@@ -28,7 +29,7 @@ import { ScaleBar } from "./ScaleBar";
 type Slots = {
   /** Under the strip. */
   underWay: ReactNode;
-  /** Among the chips, while an area is in view. */
+  /** Among the chips, while an area is in view and the boat is not under way. */
   note: ReactNode;
   bell: ReactNode;
   locate: ReactNode;
@@ -45,7 +46,8 @@ function NearAreas({ children }: { children: ReactNode }): ReactNode {
   const { features } = useShapes("area");
   const view = useRestingView();
   const inView = useMemo(() => features.some((area) => standsOut(area, view)), [features, view]);
-  return inView && <View style={styles.badge}>{children}</View>;
+  const underWay = useUnderWay();
+  return inView && !underWay && <View style={styles.badge}>{children}</View>;
 }
 
 /** The controls that float over the sea, between the strip and the bar or sheet. */

@@ -5,6 +5,7 @@ import { contains, REGION, type Position } from "@/ocean/region";
 import { useStore } from "@/platform/stores";
 import { useSheetLayout } from "@/ui/sheet/layout";
 import { currentCamera, trackCamera, useRestingCamera } from "../camera";
+import { useControlBoxes } from "../components/Control";
 import { mapLayout, useUncoveredRect } from "../layout";
 import type { OceanMap } from "../oceanMap";
 import { pointsApart } from "../projection";
@@ -19,18 +20,19 @@ function useReveal(map: OceanMap): void {
   const { target } = useStore(revealing);
   const { screen } = useStore(mapLayout);
   const uncovered = useUncoveredRect();
+  const controls = useControlBoxes();
 
   useEffect(() => {
     if (!target || !uncovered) return;
     const timer = setTimeout(() => {
-      const camera = cameraFor(target, { camera: currentCamera(), screen }, uncovered);
+      const camera = cameraFor(target, { camera: currentCamera(), screen }, uncovered, controls);
       revealing.target = null;
       if (!camera) return;
       setFollowing(false);
       map.moveTo(camera);
     }, SHEET_CHANGE_MS);
     return () => clearTimeout(timer);
-  }, [map, target, screen, uncovered]);
+  }, [map, target, screen, uncovered, controls]);
 }
 
 function useFollow(map: OceanMap): void {

@@ -96,9 +96,11 @@ export const MARK_LAYERS: Record<ShapeKind, StyleLayer[]> = {
         "fill-opacity": ["case", flagged("rough"), 0, flagged("faint"), 0.1, 0.3],
       },
     }),
-    line("area-casing", CASING, ["case", flagged("faint"), 3.5, 6]),
+    line("area-casing", CASING, ["case", flagged("faint"), 3, 6], {
+      "line-opacity": ["case", flagged("rough"), 0.3, 1],
+    }),
     only(["!", flagged("rough")], line("area", ALERT, ["case", flagged("faint"), 2, 3])),
-    only(flagged("rough"), line("area-rough", ALERT, 2.5, { "line-dasharray": [1.5, 2.5] })),
+    only(flagged("rough"), line("area-rough", ALERT, 1.5, { "line-dasharray": [3, 3] })),
     dot("area-point", 7, ALERT, CASING, 2),
   ],
   rings: [

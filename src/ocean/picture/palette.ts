@@ -42,7 +42,7 @@ const CALM_TO_STORM = [
   "#0d0618",
 ];
 
-const RAMPS: Record<Layer["palette"] | "sea-state", (fraction: number) => Rgba> = {
+const RAMPS: Record<Layer["palette"], (fraction: number) => Rgba> = {
   // Turbo's ends are nearly black, which would hide lines and read as dimmed water.
   turbo: (fraction) => parseColour(interpolateTurbo(0.05 + 0.9 * fraction)),
   "blue-green": (fraction) => blend(BLUE_TO_GREEN, fraction),
@@ -51,7 +51,7 @@ const RAMPS: Record<Layer["palette"] | "sea-state", (fraction: number) => Rgba> 
   viridis: (fraction) => parseColour(interpolateViridis(1 - fraction)),
   force: (fraction) => blend(CALM_TO_STORM, fraction),
   // Two metres already keep a small boat in, and lie only a seventh of the way to a hurricane's sea.
-  "sea-state": (fraction: number) => blend(CALM_TO_STORM, fraction ** 0.65),
+  "sea-state": (fraction) => blend(CALM_TO_STORM, fraction ** 0.65),
   blues: (fraction) => parseColour(interpolateBlues(0.12 + 0.88 * fraction)),
 };
 

@@ -12,7 +12,6 @@ export const layers = defineStrings(
     },
     high: "High detail (HD)",
     highHint: "Temperature and chlorophyll",
-    guide: "How to read this",
     days: {
       earlier: "Day before",
       later: "Day after",
@@ -93,7 +92,6 @@ export const layers = defineStrings(
     },
     high: "Más detalle (HD)",
     highHint: "Temperatura y clorofila",
-    guide: "Cómo leer el mapa",
     days: {
       earlier: "Un día antes",
       later: "Un día después",

@@ -4,7 +4,6 @@ export const map = defineStrings(
   {
     name: "Map",
     edges: "Edges",
-    bestEdges: "Best edges",
     tides: "Tides",
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
@@ -15,7 +14,6 @@ export const map = defineStrings(
   {
     name: "Mapa",
     edges: "Frentes",
-    bestEdges: "Mejores frentes",
     tides: "Mareas",
     zoomIn: "Acercar",
     zoomOut: "Alejar",

@@ -5,9 +5,8 @@ import { useCourse } from "@/boat/course";
 import { useChoices } from "@/layers/choices";
 import { useGridWords } from "@/layers/hooks/useGridWords";
 import { selectionAt, useSelect } from "@/map/selection";
-import { LAYERS, type BreakLayer } from "@/ocean/layers";
+import type { BreakLayer } from "@/ocean/layers";
 import type { Position } from "@/ocean/region";
-import { useFormat } from "@/preferences/format";
 import type { IconName } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
@@ -18,18 +17,12 @@ const ICONS: Record<BreakLayer, IconName> = { sst: "thermometer", chl: "water" }
 
 function useBreakWords(): (found: NearbyBreak) => { name: string; size: string; note: string } {
   const { t } = useTranslation();
-  const format = useFormat();
   const words = useGridWords();
-  return ({ variable, line, grid, date }) => {
-    const step = LAYERS[variable].log
-      ? t("probe.timesGreener", { ratio: format.number(10 ** line.step, 1) })
-      : format.measure("temperatureStep", line.step).text;
-    return {
-      name: t(`probe.breakOf.${variable}`),
-      size: t("probe.across", { step, width: format.measure("span", line.widthKm).text }),
-      note: `${t(`layers.strength${line.strength}`)} · ${words.day(grid, date)}`,
-    };
-  };
+  return ({ variable, line, grid, date }) => ({
+    name: t(`probe.breakOf.${variable}`),
+    size: words.breakSize(variable, line),
+    note: `${t(`layers.strength${line.strength}`)} · ${words.day(grid, date)}`,
+  });
 }
 
 export function SelectedBreak({ found }: { found: NearbyBreak }): ReactNode {

@@ -7,7 +7,7 @@ import { codingOf, fromCode, toCode } from "@/ocean/grid/cells";
 import { hueOf, LAYERS } from "@/ocean/layers";
 import { paint } from "@/ocean/picture/paint";
 import { colourOf } from "@/ocean/picture/palette";
-import { adler32, crc32 } from "@/ocean/picture/png";
+import { checksums } from "@/ocean/picture/png";
 import { fromFraction } from "@/ocean/picture/scale";
 import { finish } from "@/ocean/work";
 import { OPEN_SEA, pixelsOf, SEEDED } from "../grids";
@@ -37,8 +37,10 @@ test("checksums agree with zlib's at any length and alignment, in one piece or t
   );
   const property = fc.property(anyBytes, fc.nat(9), (bytes, cut) => {
     const [head, tail] = [bytes.subarray(0, cut), bytes.subarray(cut)];
-    expect(crc32(tail, crc32(head))).toBe(zlibCrc32(bytes) | 0);
-    expect(adler32(tail, adler32(head))).toBe(deflateSync(bytes).subarray(-4).readInt32BE());
+    expect(checksums(tail, checksums(head))).toEqual({
+      crc: zlibCrc32(bytes) | 0,
+      adler: deflateSync(bytes).subarray(-4).readInt32BE(),
+    });
   });
   fc.assert(property, SEEDED);
 });
