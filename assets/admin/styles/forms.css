@@ -44,7 +44,10 @@ textarea {
   resize: vertical;
 }
 textarea.prose {
-  height: 10rem;
+  field-sizing: content;
+  height: auto;
+  min-height: 9rem;
+  max-height: 28rem;
 }
 textarea.code {
   font-family: ui-monospace, monospace;
@@ -146,6 +149,7 @@ summary,
   padding: 0.7rem 0;
   border: 0;
   background: none;
+  text-align: start;
   color: var(--accent);
   font-weight: 600;
   text-decoration: none;
@@ -155,7 +159,6 @@ summary,
   display: flex;
   flex-wrap: wrap;
   column-gap: 1.5rem;
-  margin-block: -0.5rem;
 }
 .button[aria-pressed="true"] {
   background: var(--accent);

@@ -8,7 +8,7 @@ import {
   ValidateNotSelfIntersecting,
 } from "terra-draw";
 import { TerraDrawMapLibreGLAdapter } from "terra-draw-maplibre-gl-adapter";
-import { LAND } from "@/ocean/land";
+import { isLand, LAND } from "@/ocean/land";
 import { REGION, type Bounds } from "@/ocean/region";
 import { boundsOf, polygonsOf, type Ring } from "@server/content/areas/outline";
 import { withFigure, WORDS } from "./page";
@@ -104,6 +104,18 @@ function nameTowns(map: maplibre.Map): void {
   place();
 }
 
+function frame(map: maplibre.Map, bounds: Bounds): void {
+  const { west, south, east, north } = bounds;
+  const isInland = [south, north].every((lat) => [west, east].every((lon) => isLand({ lat, lon })));
+  const middle = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  // An area that strayed inland is shown from far enough to see the coast.
+  map.fitBounds(box(bounds), {
+    padding: 70,
+    maxZoom: isInland && isLand(middle) ? 6 : 11,
+    animate: false,
+  });
+}
+
 function startDrawing(map: maplibre.Map): TerraDraw {
   const coordinates = { draggable: true, deletable: true, midpoints: { draggable: true } };
   const draw = new TerraDraw({
@@ -168,13 +180,7 @@ export async function openMap(container: HTMLElement): Promise<AreaMap> {
       map
         .getSource<GeoJSONSource>("area")
         ?.setData({ type: "MultiPolygon", coordinates: polygons });
-      if (moveMap && areaGeoJson) {
-        map.fitBounds(box(boundsOf(polygons.flat(2))), {
-          padding: 70,
-          maxZoom: 11,
-          animate: false,
-        });
-      }
+      if (moveMap && areaGeoJson) frame(map, boundsOf(polygons.flat(2)));
       container.ariaBusy = "true";
       map.once("idle", () => (container.ariaBusy = "false"));
     },

@@ -59,7 +59,7 @@ export const LAYOUTS: Record<Kind, Section[]> = {
   alerts: [
     section("message", one("type", "choice"), pair("title", "text"), pair("body", "prose")),
     section("period", [...one("validFrom", "dateTime"), ...one("validTo", "dateTime")]),
-    section("area", pair("placeName", "text"), CIRCLE, OUTLINE),
+    section("area", CIRCLE, OUTLINE, pair("placeName", "text")),
   ],
   regulations: [
     section(
@@ -70,7 +70,7 @@ export const LAYOUTS: Record<Kind, Section[]> = {
       pair("body", "prose"),
     ),
     section("inForce", [...one("effectiveFrom", "date"), ...one("effectiveTo", "date")], SEASON),
-    section("area", pair("placeName", "text"), CIRCLE, OUTLINE, one("areaRough", "tick")),
+    section("area", CIRCLE, OUTLINE, pair("placeName", "text"), one("areaRough", "tick")),
     section("related", one("speciesIds", "choices"), one("effect", "choice")),
     section(
       "origin",

@@ -67,6 +67,7 @@ export class FormView {
     const [{ country, control, language }] = row;
     const ordered = language === otherLanguage ? [...row].reverse() : row;
     const fields = ordered.map((field) => this.field(field, state));
+    if (language) fields[1].hint = undefined;
     return {
       fields,
       summary: control === "outline" ? pasteOutline : country && countries[country],

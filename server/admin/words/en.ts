@@ -42,7 +42,7 @@ export const ENGLISH = {
     },
   },
   bothLanguages: "Write in one language or in both. Where one is blank, phones show the other.",
-  swapLanguages: "Swap English and Spanish",
+  swapLanguages: "Texts under the wrong language? Swap them",
   back: "Back",
   cancel: "Cancel",
   delete: "Delete",

@@ -43,7 +43,7 @@ export const SPANISH: Words = {
   },
   bothLanguages:
     "Escriba en un idioma o en los dos. Donde uno quede en blanco, los teléfonos muestran el otro.",
-  swapLanguages: "Intercambiar español e inglés",
+  swapLanguages: "¿Textos en el idioma equivocado? Intercámbielos",
   back: "Volver",
   cancel: "Cancelar",
   delete: "Eliminar",
