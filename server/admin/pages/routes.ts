@@ -5,6 +5,7 @@ import { KINDS } from "@server/content/store";
 import type { ServerOptions } from "@server/http/routes";
 import { packagePath } from "@server/paths";
 import type { EditorGate } from "../gate";
+import { statusRoutes } from "../status/routes";
 import { addAreaCalls } from "./areas";
 import { addEditingPages } from "./editing";
 import { addHistoryPages } from "./history";
@@ -17,7 +18,7 @@ const YEAR_S = 365 * 24 * 3600;
 
 type Options = { publisher: Publisher; gate: EditorGate; server: ServerOptions };
 
-export const pageRoutes: FastifyPluginAsync<Options> = async (app, { publisher, gate }) => {
+export const pageRoutes: FastifyPluginAsync<Options> = async (app, { publisher, gate, server }) => {
   app.setErrorHandler(showRefusal);
   // Pages are not part of the API's description.
   app.addHook("onRoute", (route) => {
@@ -60,6 +61,7 @@ export const pageRoutes: FastifyPluginAsync<Options> = async (app, { publisher, 
       return reply.redirect("/admin", 303);
     });
     addAreaCalls(editorsOnly, publisher);
+    await editorsOnly.register(statusRoutes, server);
     for (const kind of KINDS) {
       addListPages(editorsOnly, publisher, kind);
       addEditingPages(editorsOnly, publisher, kind);
