@@ -13,9 +13,13 @@ export default function MapRoute(): null {
   useFocusEffect(useCallback(() => resizeSheet("closed"), []));
   useEffect(() => {
     if (!at) return;
-    // The link leaves the browser's history first, or Back would open the probe again for ever.
-    navigation.setParams({ at: undefined });
-    setTimeout(() => openSheet(hrefOf({ kind: "water", id: String(at) })));
+    // The navigator drops a change made while it mounts. The link is then cleared in a step of its
+    // own, so that Back leads to the plain map and the same link can be opened again.
+    const mounted = setTimeout(() => {
+      navigation.setParams({ at: undefined });
+      setTimeout(() => openSheet(hrefOf({ kind: "water", id: String(at) })));
+    });
+    return () => clearTimeout(mounted);
   }, [at, navigation]);
   return null;
 }

@@ -7,7 +7,7 @@ import { contains, REGION } from "@/ocean/region";
 import { finish } from "@/ocean/work";
 import { createMemoryRepository } from "@/platform/repository/memory";
 import { save, setRepository } from "@/platform/repository/tables";
-import { importGpx, MAX_POINTS } from "@/points/gpx/import";
+import { importGpx, MAX_POINTS, undoImport } from "@/points/gpx/import";
 import { readGpx } from "@/points/gpx/read";
 import { writeGpx } from "@/points/gpx/write";
 import { GpxError } from "@/points/gpx/xml";
@@ -40,6 +40,16 @@ it("counts the points added, already there and outside the region", async () => 
     ["GPX 1", "Ida\nCon luna"],
     ["GPX 2", "Ida"],
   ]);
+});
+
+it("undoes only its own points, and of those only the unedited", async () => {
+  await take(gpx(wpt("<name>Old</name>")));
+  const imported = await take(
+    gpx(["Old", "A", "B"].map((name) => wpt(`<name>${name}</name>`)).join("")),
+  );
+  await save(pointTable.put([{ ...imported.added[1], updatedAt: "2099-01-01T00:00:00.000Z" }]));
+  await undoImport(imported);
+  expect(await pointTable.all()).toMatchObject([{ name: "Old" }, { name: "B" }]);
 });
 
 it("loses no text", async () => {

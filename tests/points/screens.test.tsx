@@ -175,17 +175,25 @@ test("a point is shared with its name and a link, and without its note", async (
   });
 });
 
+test("a shared link opens the probe, and does so again after Back", async () => {
+  const probe = () => screen.findByRole("heading", { name: "5°30.000′N 93°00.000′W" });
+  await open("/?at=5.5,-93");
+  expect(await probe()).toBeVisible();
+  await androidBack();
+  expect(screen).toHavePathnameWithParams("/");
+  await act(async () => router.navigate("/?at=5.5,-93"));
+  expect(await probe()).toBeVisible();
+});
+
 describe("GPX files on a phone", () => {
   const COPY = "file:///container/cache/picked.gpx";
 
   async function pick(bytes) {
     disk.files.set(COPY, bytes);
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ uri: COPY, name: "a.gpx", lastModified: 0 }],
-      });
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: COPY, name: "a.gpx", lastModified: 0 }],
+    });
     await press("Import GPX");
   }
 

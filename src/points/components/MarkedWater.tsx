@@ -29,7 +29,7 @@ export function MarkedWater({ point }: { point: SavedPoint }): ReactNode {
       : [
           hue && t(`probe.water.${hue}`),
           toward !== null && t("probe.toward", { bearing: bearing(toward, point).text }),
-          dataDate && t("points.dataOf", { date: format.date(dataDate) }),
+          dataDate && format.date(dataDate),
         ];
     return notes.filter((note) => typeof note === "string");
   }

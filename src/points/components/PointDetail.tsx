@@ -8,7 +8,7 @@ import { WhatApplies } from "@/content/components/WhatApplies";
 import { gridKey } from "@/downloads/keys";
 import { ReadingDetails, ReadingList } from "@/layers/components/ReadingList";
 import { useSelectionMark } from "@/map/hooks/useSelectionMark";
-import { SEA_LAYER_IDS, type LayerId } from "@/ocean/api/layers";
+import { SEA_LAYER_IDS } from "@/ocean/api/layers";
 import { BREAK_LAYERS } from "@/ocean/layers";
 import { writeDegrees, writeMinutes } from "@/preferences/coordinates";
 import { useFormat } from "@/preferences/format";
@@ -19,12 +19,13 @@ import { ExpandButton } from "@/ui/sheet/TitleBar";
 import { Text } from "@/ui/Text";
 import { useWriteAttempt } from "@/ui/useWriteAttempt";
 import { ForecastTable } from "@/weather/components/ForecastTable";
-import { useReading } from "../hooks/useReading";
 import { recordLatestReadings, type SavedPoint } from "../points";
+import type { KnownReading } from "../readings";
 import { symbolOf } from "../symbols";
 import { deleteWithUndo } from "../undo";
 import { HistoryChart } from "./HistoryChart";
 import { MarkedWater } from "./MarkedWater";
+import { PointReading } from "./PointReading";
 import { ShareButton } from "./ShareButton";
 import { SymbolDisc } from "./Symbols";
 import { WithPoint } from "./WithPoint";
@@ -34,16 +35,15 @@ export function PointDetail({ id }: { id: string }): ReactNode {
 }
 
 /** The last value seen at a point, shown only while the water has none there. */
-function RecordedReading({ point, layerId }: { point: SavedPoint; layerId: LayerId }): ReactNode {
+function RecordedReading({ layerId, variant, dataDate, value }: KnownReading): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { earlier } = useReading(point, layerId);
-  if (!earlier?.dataDate) return null;
+  if (!dataDate) return null;
   return (
     <Row
-      title={t(`grids.${gridKey(layerId, earlier.variant)}`)}
-      subtitle={t("points.recorded", { date: format.date(earlier.dataDate) })}
-      trailing={<Text variant="heading">{format.measure(layerId, earlier.value).text}</Text>}
+      title={t(`grids.${gridKey(layerId, variant)}`)}
+      subtitle={t("points.recorded", { date: format.date(dataDate) })}
+      trailing={<Text variant="heading">{format.measure(layerId, value).text}</Text>}
     />
   );
 }
@@ -85,7 +85,9 @@ function PointSheet({ point }: { point: SavedPoint }): ReactNode {
           {note !== "" && <Text selectable>{note}</Text>}
         </ReadingList>
         {SEA_LAYER_IDS.map((layerId) => (
-          <RecordedReading key={layerId} point={point} layerId={layerId} />
+          <PointReading key={layerId} point={point} layerId={layerId}>
+            {({ earlier }) => earlier && <RecordedReading {...earlier} />}
+          </PointReading>
         ))}
         <Row
           leading={<SymbolDisc symbol={symbolOf(point)} />}

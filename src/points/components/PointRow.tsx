@@ -10,17 +10,16 @@ import { useFormat } from "@/preferences/format";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { useReading } from "../hooks/useReading";
 import type { Order } from "../list";
 import { SAVED_AT, type SavedPoint } from "../points";
+import type { KnownReading } from "../readings";
 import { symbolOf } from "../symbols";
+import { PointReading } from "./PointReading";
 import { SymbolDisc } from "./Symbols";
 
-const Temperature = memo(function Temperature({ point }: { point: SavedPoint }): ReactNode {
+const Temperature = memo(function Temperature({ reading }: { reading?: KnownReading }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { live, earlier } = useReading(point, "sst");
-  const reading = live ?? earlier;
   if (!reading) return <Text variant="detail">{t("common.noData")}</Text>;
   return (
     <View style={styles.end}>
@@ -64,7 +63,12 @@ export const PointRow = memo(function PointRow(props: Props): ReactNode {
   };
   if (ticked === undefined) {
     const open = (): void => router.navigate(hrefOf({ kind: "point", id: point.id }));
-    return <Row {...words} trailing={<Temperature point={point} />} onPress={open} />;
+    const temperature = (
+      <PointReading point={point} layerId="sst">
+        {({ live, earlier }) => <Temperature reading={live ?? earlier} />}
+      </PointReading>
+    );
+    return <Row {...words} trailing={temperature} onPress={open} />;
   }
   return (
     <Row

@@ -7,6 +7,7 @@ import {
   MAX_NAME_LENGTH,
   plotterName,
   pointTable,
+  removePoints,
   type PointDraft,
   type SavedPoint,
 } from "../points";
@@ -107,4 +108,11 @@ export async function importGpx(bytes: Uint8Array, newId: () => string): Promise
   const imported = await runInSlices(findNew(bytes, await pointTable.all(), newId));
   await save(pointTable.put(imported.added));
   return imported;
+}
+
+/** Takes the added points away again, but for any that the user has edited since. */
+export async function undoImport({ added }: Imported): Promise<void> {
+  const importedAt = new Map(added.map(({ id, updatedAt }) => [id, updatedAt]));
+  const points = await pointTable.all();
+  await removePoints(points.filter(({ id, updatedAt }) => importedAt.get(id) === updatedAt));
 }

@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { log } from "@/platform/logger";
 import { pickFile, shareFile } from "@/platform/sharing";
 import { dateIn } from "@/preferences/zones";
+import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Pending } from "@/ui/Pending";
 import { showToast } from "@/ui/Toast";
-import { importGpx, MAX_GPX_MEGABYTES, type Imported } from "../gpx/import";
+import { importGpx, MAX_GPX_MEGABYTES, undoImport, type Imported } from "../gpx/import";
 import { GPX_TYPE, writeGpx } from "../gpx/write";
 import { GpxError } from "../gpx/xml";
-import { recordLatestReadings, removePoints, type SavedPoint } from "../points";
+import { recordLatestReadings, type SavedPoint } from "../points";
 import { showWriteFailure } from "../undo";
 
 type GpxActions = {
@@ -85,7 +86,15 @@ function ImportReport({ outcome, onUndone }: ReportProps): ReactNode {
     .filter(Boolean)
     .join(" ");
   if (added.length === 0) return <Notice text={text} />;
-  const onPress = (): void => void removePoints(added).then(onUndone, showWriteFailure);
-  const undo = { label: t("points.gpx.undo"), onPress };
-  return <Notice tone="success" icon="checkmark-circle" text={text} action={undo} />;
+  return (
+    <>
+      <Notice tone="success" icon="checkmark-circle" text={text} />
+      <Button
+        kind="secondary"
+        icon="arrow-undo"
+        label={t("points.gpx.undo")}
+        onPress={() => undoImport(outcome).then(onUndone, showWriteFailure)}
+      />
+    </>
+  );
 }

@@ -4,7 +4,7 @@ export const search = defineStrings(
   {
     title: "Search",
     field: "Place or position",
-    hint: "Type a port, a town, one of your points, or a position such as 9 30.5 N 85 10.2 W. You can also paste a message or a map link.",
+    hint: "Type a port, a town, one of your points, or a position such as:\n9 30.5 N 85 10.2 W\n\nYou can also paste a message or a map link.",
     west: "W",
     kinds: { point: "Your point", port: "Port", town: "Town" },
     readAs: {
@@ -26,7 +26,7 @@ export const search = defineStrings(
   {
     title: "Buscar",
     field: "Lugar o posición",
-    hint: "Escriba un puerto, un pueblo, uno de sus puntos o una posición, como 9 30.5 N 85 10.2 O. También puede pegar un mensaje o un enlace de mapa.",
+    hint: "Escriba un puerto, un pueblo, uno de sus puntos o una posición, como:\n9 30.5 N 85 10.2 O\n\nTambién puede pegar un mensaje o un enlace de mapa.",
     west: "O",
     kinds: { point: "Su punto", port: "Puerto", town: "Pueblo" },
     readAs: {

@@ -2,7 +2,8 @@ import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { proxy } from "valtio/vanilla";
-import { useCourseFromOrigin } from "@/boat/origin";
+import { useCourse } from "@/boat/course";
+import { useOrigin } from "@/boat/origin";
 import { hrefOf, selectionAt } from "@/map/selection";
 import { contains, REGION } from "@/ocean/region";
 import { useStore } from "@/platform/stores";
@@ -55,7 +56,7 @@ function ResultRow({ result, course }: { result: Result; course: string | null }
 /** Finds ports, towns and these saved points by name, and reads positions. */
 export function Search({ points }: { points?: (NamedPlace & { id: string })[] }): ReactNode {
   const { t } = useTranslation();
-  const courseTo = useCourseFromOrigin();
+  const [origin, course] = [useOrigin(), useCourse()];
   const { text } = useStore(typed);
   const [submitted, setSubmitted] = useState<string | null>(null);
   const index = useMemo(() => indexPlaces(points ?? []), [points]);
@@ -105,7 +106,9 @@ export function Search({ points }: { points?: (NamedPlace & { id: string })[] })
           ) : null
         }
         ListEmptyComponent={text.trim() ? null : <Text colour="textMuted">{t("search.hint")}</Text>}
-        renderItem={({ item }) => <ResultRow result={item} course={courseTo(item)} />}
+        renderItem={({ item }) => (
+          <ResultRow result={item} course={origin && course(origin, item)} />
+        )}
       />
     </Sheet>
   );
