@@ -1,5 +1,6 @@
 import { cutStrips, MISSING } from "./cells";
 import { corrupt } from "./container";
+import { STRIP_ROWS } from "./levels";
 import { ESCAPE, LOWEST_STATE } from "./rans";
 import { unzigzag, type VarintReader } from "./varints";
 
@@ -15,17 +16,54 @@ export type PredictedBand = {
   meanMiss: number;
 };
 
-function firstCode(codes: Uint16Array): number {
-  return codes.find(Boolean) ?? MISSING;
+/** `MISSING` if there is none. */
+export function firstCode(codes: Uint16Array): number {
+  for (let cell = 0; cell < codes.length; cell++) if (codes[cell] !== MISSING) return codes[cell];
+  return MISSING;
 }
 
 export function predictBest(codes: Uint16Array, width: number): PredictedBand {
-  return WEIGHTS.map((weight) => {
-    const strips = cutStrips(codes, width).map((strip) => predict(strip, width, weight));
-    const misses = strips.reduce((sum, strip) => sum + strip.misses, 0);
-    const count = strips.reduce((sum, strip) => sum + strip.residuals.length, 0);
-    return { weight, first: firstCode(codes), strips, meanMiss: misses / count };
-  }).reduce((best, other) => (other.meanMiss < best.meanMiss ? other : best));
+  const weight = bestWeight(codes, width);
+  const strips = cutStrips(codes, width).map((strip) => predict(strip, width, weight));
+  const misses = strips.reduce((sum, strip) => sum + strip.misses, 0);
+  const count = strips.reduce((sum, strip) => sum + strip.residuals.length, 0);
+  return { weight, first: firstCode(codes), strips, meanMiss: misses / count };
+}
+
+/**
+ * Sums each weight's misses in one pass, over the cells where `predict` depends on the weight.
+ * Cutting an area spends most of its time here, so the five sums are written out.
+ */
+function bestWeight(codes: Uint16Array, width: number): number {
+  let [at4, at5, at6, at7, at8] = [0, 0, 0, 0, 0];
+  for (let start = 0; start < codes.length; start += width) {
+    const hasRowAbove = (start / width) % STRIP_ROWS > 0;
+    for (let cell = start + 1; cell < start + width; cell++) {
+      const code = codes[cell];
+      const left = codes[cell - 1];
+      if (!code || !left) continue;
+      const up = hasRowAbove ? codes[cell - width] : 0;
+      const corner = up && codes[cell - width - 1];
+      if (corner) {
+        const rise = code - corner;
+        const slope = left + up - 2 * corner;
+        at4 += size(rise - ((4 * slope + 4) >> 3));
+        at5 += size(rise - ((5 * slope + 4) >> 3));
+        at6 += size(rise - ((6 * slope + 4) >> 3));
+        at7 += size(rise - ((7 * slope + 4) >> 3));
+        at8 += size(rise - slope);
+      } else if (!up && cell > start + 1 && codes[cell - 2]) {
+        at8 += size(code - 2 * left + codes[cell - 2]) - size(code - left);
+      }
+    }
+  }
+  const misses = [at4, at5, at6, at7, at8];
+  return WEIGHTS[misses.indexOf(Math.min(...misses))];
+}
+
+/** `Math.abs` with no branch, which the random signs of misses would mispredict. */
+function size(miss: number): number {
+  return (miss ^ (miss >> 31)) - (miss >> 31);
 }
 
 /** `decodeBand` makes the same predictions, and the two must stay in step. */
@@ -48,7 +86,7 @@ function predict(codes: Uint16Array, width: number, weight: number): PredictedSt
     }
     last = codes[cell];
     residuals[count++] = last - guess;
-    misses += Math.abs(last - guess);
+    misses += size(last - guess);
   }
   return { first, residuals: residuals.subarray(0, count), misses };
 }

@@ -24,7 +24,9 @@ function symbolOf(residual: number): number {
 
 export function fitModel(samples: Int16Array[]): Model {
   const counts = new Array<number>(SYMBOLS).fill(0);
-  for (const residuals of samples) for (const residual of residuals) counts[symbolOf(residual)]++;
+  for (const residuals of samples) {
+    for (let at = 0; at < residuals.length; at++) counts[symbolOf(residuals[at])]++;
+  }
   const perSlot = counts.reduce((sum, count) => sum + count) / SLOTS;
   for (let symbol = 1; symbol < SYMBOLS; symbol++) {
     if (counts[symbol] >= Math.max(2, FEWEST_SLOTS * perSlot)) continue;

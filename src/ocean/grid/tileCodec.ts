@@ -1,7 +1,7 @@
 import { bandCount, cutStrips, MISSING, type Cells } from "./cells";
 import { corrupt } from "./container";
 import { STRIP_ROWS, type CellRect, type TilePlace } from "./levels";
-import { decodeBand, predictBest, type Band, type PredictedBand } from "./predictor";
+import { decodeBand, firstCode, predictBest, type Band, type PredictedBand } from "./predictor";
 import { encodeResiduals, fitModel, slotTable, type Model } from "./rans";
 import type { Grid } from "./reader";
 import { encodeVarints, VarintReader, zigzag } from "./varints";
@@ -14,7 +14,7 @@ export function encodeTiles(
   oldestAge: number,
 ): { tiles: Uint8Array[]; models: Uint8Array[] } {
   const predicted = tiles.map(({ bands, width }) =>
-    bands[0].some(Boolean) ? bands.map((codes) => predictBest(codes, width)) : [],
+    firstCode(bands[0]) ? bands.map((codes) => predictBest(codes, width)) : [],
   );
   const all = predicted.flat();
   const grades = [...new Set(all.map(gradeOf))];
@@ -37,24 +37,37 @@ function encodeTile(tile: Cells, bands: ModelledBand[], oldestAge: number): Uint
   if (bands.length === 0) return new Uint8Array();
   const opening = bands.flatMap(({ modelIndex, weight, first }) => [modelIndex, weight, first]);
   const ages = tile.ages && cutStrips(tile.ages, tile.width);
-  const bytes = [...encodeVarints(opening)];
-  cutStrips(tile.bands[0], tile.width).forEach((codes, strip) => {
-    const body = codes.some(Boolean)
-      ? [...encodeVarints(encodeRuns(codes, ages?.[strip], oldestAge))].concat(
-          ...bands.map((band) => encodeBand(band, strip)),
-        )
+  const strips = cutStrips(tile.bands[0], tile.width).flatMap((codes, strip) => {
+    const parts = firstCode(codes)
+      ? [
+          encodeVarints(encodeRuns(codes, ages?.[strip], oldestAge)),
+          ...bands.flatMap((band) => encodeBand(band, strip)),
+        ]
       : [];
-    bytes.push(...encodeVarints([body.length]), ...body);
+    return [encodeVarints([lengthOf(parts)]), ...parts];
   });
-  return new Uint8Array(bytes);
+  return join([encodeVarints(opening), ...strips]);
 }
 
-function encodeBand(band: ModelledBand, strip: number): number[] {
+type Part = ArrayLike<number>;
+
+function encodeBand(band: ModelledBand, strip: number): Part[] {
   const { first, residuals } = band.strips[strip];
-  return [
-    ...encodeVarints([zigzag(first - band.first)]),
-    ...encodeResiduals(residuals, band.model),
-  ];
+  return [encodeVarints([zigzag(first - band.first)]), encodeResiduals(residuals, band.model)];
+}
+
+function lengthOf(parts: Part[]): number {
+  return parts.reduce((sum, { length }) => sum + length, 0);
+}
+
+function join(parts: Part[]): Uint8Array {
+  const bytes = new Uint8Array(lengthOf(parts));
+  let end = 0;
+  for (const part of parts) {
+    bytes.set(part, end);
+    end += part.length;
+  }
+  return bytes;
 }
 
 function gradeOf({ meanMiss }: PredictedBand): number {

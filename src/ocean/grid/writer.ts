@@ -31,7 +31,7 @@ export function encodeCells(
   sources: Cells[],
   lines?: GridLines,
 ): Uint8Array {
-  const oldestAge = sources[0].ages?.reduce((oldest, age) => Math.max(oldest, age)) ?? 0;
+  const oldestAge = oldestAgeIn(sources[0]);
   const { tiles, models } = encodeTiles(
     sources.flatMap((source) => levelsOf(geometry).flatMap((level) => cutTiles(source, level))),
     oldestAge,
@@ -44,6 +44,13 @@ export function encodeCells(
     ...models,
     ...encodeLines(geometry, lines ?? {}, totals),
   ]);
+}
+
+function oldestAgeIn({ ages }: Cells): number {
+  let oldest = 0;
+  for (let cell = 0; ages && cell < ages.length; cell++)
+    if (ages[cell] > oldest) oldest = ages[cell];
+  return oldest;
 }
 
 function cutTiles(source: Cells, level: Level): Cells[] {
