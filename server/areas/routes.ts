@@ -1,6 +1,7 @@
 import staticFiles, { type SendOptions } from "@fastify/static";
 import type { FastifyReply } from "fastify";
 import { basename, dirname } from "node:path";
+import { setImmediate } from "node:timers/promises";
 import { z } from "zod";
 import { catalogSchema, FORECAST_IDS, SEA_LAYER_IDS } from "@/ocean/api/layers";
 import { listLayers, pathOf } from "@server/grids/catalog";
@@ -50,16 +51,18 @@ export const gridRoutes: Routes = async (app, { data }) => {
     return reply.sendFile(basename(path), dirname(path), { ...LARGE_READS, ...caching });
   }
 
+  let turn = Promise.resolve();
   for (const [path, summary, layerIds] of LISTS) {
     const querystring = z.object({ area: areaSchema.optional() });
     app.get(
       path,
       { schema: { summary, querystring, response: { 200: catalogSchema } } },
-      ({ query: { area }, ip }, reply) => {
+      async ({ query: { area }, ip }, reply) => {
         reply.header("cache-control", "no-cache");
-        return area
-          ? listArea(data, layerIds, area, (sources) => cut(sources, area, ip))
-          : listLayers(data, layerIds);
+        if (!area) return listLayers(data, layerIds);
+        // One area for each turn of the event loop, so that a burst of them lets other calls through.
+        await (turn = turn.then(() => setImmediate()));
+        return listArea(data, layerIds, area, (sources) => cut(sources, area, ip));
       },
     );
   }

@@ -2,7 +2,7 @@ import type { FastifyInstance } from "fastify";
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { catalogSchema, LAYER_IDS } from "@/ocean/api/layers";
+import { catalogSchema, SEA_LAYER_IDS } from "@/ocean/api/layers";
 import { createApp } from "@server/app/createApp";
 import { emptyFolder, listed, publishDay } from "./folder";
 
@@ -22,7 +22,7 @@ afterAll(() => app.close());
 test("every listed grid, history included, is served for ever under its checksum", async () => {
   for (const day of [9, 10]) publishDay(data, day, [20 + day]);
   const catalog = catalogSchema.parse((await get("/layers")).json());
-  expect(catalog.map(({ id }) => id)).toEqual(LAYER_IDS);
+  expect(catalog.map(({ id }) => id)).toEqual(SEA_LAYER_IDS);
 
   const files = catalog.flatMap(({ grids, history = [] }) => [...grids, ...history]);
   expect(files.length).toBeGreaterThanOrEqual(3);
