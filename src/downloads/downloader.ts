@@ -5,8 +5,9 @@ import type { Connection } from "@/platform/connection";
 import { log } from "@/platform/logger";
 import { createGridStore, type GridStoreDependencies } from "./gridStore";
 import { HOME_KEYS, type GridKey } from "./keys";
-import { bytesToFetch, missingFiles } from "./offers";
+import { bytesToFetch, holdsListOf, missingFiles } from "./offers";
 import { createQueue, type Queue, type QueueDependencies } from "./queue";
+import type { Failure } from "./receive";
 import { emptyRecord, filesOf, NO_ALLOWANCE, type GridRecord } from "./records";
 import { firstSnapshot, type CheckedCatalog, type DownloadSnapshot } from "./snapshot";
 
@@ -44,6 +45,8 @@ export type Downloader = Pick<Queue, "idle"> & {
   /** Removes a grid with its history. It stays away until the user asks for it again. */
   discard(key: GridKey): Promise<void>;
 };
+
+const NOT_FOUND = 404;
 
 export function createDownloader(dependencies: DownloaderDependencies): Downloader {
   const { folder, catalogCache } = dependencies;
@@ -85,18 +88,22 @@ export function createDownloader(dependencies: DownloaderDependencies): Download
   async function fetchLists(tag: string | null): Promise<CheckedCatalog> {
     const { area, catalog, catalogArea, catalogTag } = snapshot;
     if (tag && tag === catalogTag && area === catalogArea)
-      return { catalog, catalogArea, catalogTag, checkedAt: Date.now() };
+      return { catalog, catalogArea, catalogTag, forecastFailure: null, checkedAt: Date.now() };
 
     const query = area ? `?area=${area}` : "";
-    const [layers, forecasts] = await Promise.all([
+    let forecastFailure: Failure | null = null;
+    const lists = await Promise.all([
       dependencies.fetchCatalog(`/layers${query}`),
-      dependencies.fetchCatalog(`/forecasts${query}`).catch(() => null),
+      dependencies.fetchCatalog(`/forecasts${query}`).catch(({ status, failure }: ApiError) => {
+        if (status !== NOT_FOUND) forecastFailure = failure;
+        return catalog?.filter(({ id }) => LAYERS[id].forecast && area === catalogArea) ?? [];
+      }),
     ]);
-    const known = area === catalogArea && catalog?.filter(({ id }) => LAYERS[id].forecast);
     return {
-      catalog: [...layers, ...(forecasts || known || [])],
+      catalog: lists.flat(),
       catalogArea: area,
-      catalogTag: forecasts && tag,
+      catalogTag: forecastFailure ? null : tag,
+      forecastFailure,
       checkedAt: Date.now(),
     };
   }
@@ -145,7 +152,7 @@ export function createDownloader(dependencies: DownloaderDependencies): Download
 
     const ask = ({ id }: GridRecord): Partial<GridRecord> => ({
       wanted: true,
-      requested: snapshot.catalog
+      requested: holdsListOf(snapshot, id)
         ? missingFiles(snapshot, id).some(({ isLatest }) => isLatest)
         : !snapshot.openGrids[id],
       skippedFiles: {},

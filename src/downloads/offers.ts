@@ -1,6 +1,6 @@
 import type { Catalog, PublishedGrid } from "@/ocean/api/layers";
 import { LAYERS } from "@/ocean/layers";
-import { GRID_KEYS, isEssential, layerOf, variantOf, type GridKey } from "./keys";
+import { GRID_KEYS, isEssential, isForecast, layerOf, variantOf, type GridKey } from "./keys";
 import { dayOf, EARLIER_DAYS, filesOf, type StoredGrid } from "./records";
 import type { DownloadSnapshot } from "./snapshot";
 
@@ -24,6 +24,12 @@ export function isDemo(catalog: Catalog): boolean {
 
 function listing({ catalog }: DownloadSnapshot, key: GridKey): Catalog[number] | undefined {
   return catalog?.find(({ id }) => id === layerOf(key));
+}
+
+/** Whether a server has said what it has of this grid, which may be nothing. */
+export function holdsListOf(snapshot: DownloadSnapshot, key: GridKey): boolean {
+  const listFailed = isForecast(key) && snapshot.forecastFailure !== null;
+  return listFailed ? listing(snapshot, key) !== undefined : snapshot.catalog !== null;
 }
 
 /** The server's latest grid, unless taking it would mix simulated data with real. */

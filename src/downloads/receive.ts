@@ -87,7 +87,7 @@ const TAB = 9;
 
 /** A page is text, and all but the shortest stretch of a grid file has control bytes. */
 function isPage(reply: Bytes): boolean {
-  return reply.every((byte) => byte >= TAB);
+  return reply.length > 0 && reply.every((byte) => byte >= TAB);
 }
 
 async function verifyPieces(

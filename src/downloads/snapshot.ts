@@ -14,6 +14,8 @@ export type CheckedCatalog = {
   catalogArea: string | null;
   /** What `/changes` called these lists, if it was asked. */
   catalogTag: string | null;
+  /** What went wrong, if the layers were listed and the forecasts were not. */
+  forecastFailure: Failure | null;
   /** In milliseconds. */
   checkedAt: number | null;
 };
@@ -61,6 +63,7 @@ export function firstSnapshot(): DownloadSnapshot {
     catalog: null,
     catalogArea: null,
     catalogTag: null,
+    forecastFailure: null,
     checkedAt: null,
     checkFailure: null,
     connection: "cellular",

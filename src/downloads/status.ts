@@ -7,6 +7,7 @@ import { isEssential, isForecast, layerOf, variantOf, type GridKey } from "./key
 import {
   bytesToFetch,
   connectionAllows,
+  holdsListOf,
   missingFiles,
   offeredGrid,
   type MissingFile,
@@ -49,10 +50,12 @@ export type Download = {
 };
 
 export function describeDownload(snapshot: DownloadSnapshot, key: GridKey, now: number): Download {
-  const { attempts, checkFailure } = snapshot;
+  const { attempts, forecastFailure } = snapshot;
+  const checkFailure = snapshot.checkFailure ?? (isForecast(key) ? forecastFailure : null);
   const record = snapshot.records[key];
   const info = snapshot.openGrids[key]?.[0].info;
   const offered = offeredGrid(snapshot, key);
+  const unavailable = holdsListOf(snapshot, key) && !offered;
   const missing = missingFiles(snapshot, key);
   const missingBytes = bytesToFetch(snapshot, missing);
   const newer = missing.find(({ isLatest }) => isLatest);
@@ -83,7 +86,7 @@ export function describeDownload(snapshot: DownloadSnapshot, key: GridKey, now: 
     const { area, catalogArea } = snapshot;
     if (!area || !comesCut(layerOf(key), variantOf(key))) return false;
     const { latest, wanted } = record;
-    if (!latest) return area !== catalogArea;
+    if (!latest || unavailable) return area !== catalogArea;
     return wanted && !!latest.area && !encloses(readArea(latest.area), readArea(area));
   }
 
@@ -104,7 +107,7 @@ export function describeDownload(snapshot: DownloadSnapshot, key: GridKey, now: 
     failure,
     historyFailure: (!newer && missing.map(failureOf).find(Boolean)) || null,
     offered,
-    unavailable: snapshot.catalog !== null && !offered,
+    unavailable,
     offline: snapshot.connection === "none" || checkFailure === "unreachable",
     usable: info !== undefined,
     wanted: record.wanted,

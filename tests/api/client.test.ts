@@ -22,6 +22,7 @@ it.each([
     async (_, { signal }) => ({ ok: true, text: () => untilAborted(signal) }),
     "unreachable",
   ],
+  ["is cut off in mid-reply, which Android does not report", answer(200, '{"fi'), "unreachable"],
   ["refuses", answer(503, ""), "refused"],
   ["is a Wi-Fi login page", answer(200, "<html>"), "unreadable"],
   ["answers in another shape", answer(200, "{}"), "unreadable"],

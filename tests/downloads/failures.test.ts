@@ -35,6 +35,7 @@ describe.each(SYSTEMS)("with a good grid on %s and a newer one on the server", (
     ["silence", { stallAt: 0 }, "stalled"],
     ["silence halfway", { stallAt: 0.5 }, "stalled"],
     ["a cut", { cutAt: 0.5 }, "unreachable"],
+    ["a cut with no error", { cutAt: 0.5, unmeasured: true }, "unreachable"],
     ["a changed byte", { flipAt: 0.5 }, "corrupt"],
   ])("%s fails the row and keeps the grid, and a retry mends it", async (_, fault, failure) => {
     breakGrids(fault);

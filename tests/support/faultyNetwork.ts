@@ -6,6 +6,8 @@ export type Fault = {
   /** The connection breaks, or goes silent, at this share of the whole file. */
   cutAt?: number;
   stallAt?: number;
+  /** The reply states no length, so a cut ends it with no error. */
+  unmeasured?: boolean;
   /** One byte is changed at this share of the whole file. */
   flipAt?: number;
   ignoreRange?: boolean;
@@ -71,6 +73,7 @@ async function serve(url, { headers = {} as { Range?: string }, signal = undefin
     if (at >= end && !fault.endless) return { done: true };
     const broken = at >= breakAt;
     await wait(broken && "stallAt" in fault ? Infinity : (fault.chunkMs ?? 0), signal);
+    if (broken && fault.unmeasured) return { done: true };
     if (broken) throw new TypeError("The connection was lost");
     const value = fault.endless
       ? new Uint8Array(CHUNK_BYTES)
@@ -82,7 +85,8 @@ async function serve(url, { headers = {} as { Range?: string }, signal = undefin
     status,
     ok: status < 300,
     body: { getReader: () => ({ read }) },
-    text: async () => Buffer.from(file).toString(),
+    // As expo/fetch does on Android, this resolves with what came before a cut.
+    text: async () => Buffer.from(file.subarray(0, breakAt)).toString(),
     arrayBuffer: async () => file.buffer,
   };
 }

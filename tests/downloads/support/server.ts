@@ -1,8 +1,9 @@
 import { createHash } from "node:crypto";
 import { GRID_KEYS, layerOf, variantOf } from "@/downloads/keys";
-import { SEA_LAYER_IDS } from "@/ocean/api/layers";
+import { FORECAST_IDS, SEA_LAYER_IDS } from "@/ocean/api/layers";
 import { shiftDate } from "@/ocean/calendar";
 import { encodeGrid } from "@/ocean/grid/writer";
+import { LAYERS } from "@/ocean/layers";
 import { network, type Fault } from "@tests/support/faultyNetwork";
 
 export const TODAY = "2027-01-07";
@@ -18,7 +19,10 @@ export function listed(bytes, facts) {
 }
 
 /** A real grid file with its catalog entry. Its `source` names it, so tests can tell which is held. */
-export function makeGrid(key, { age = 0, side = 8, simulated = false, revision = 0 } = {}) {
+export function makeGrid(
+  key,
+  { age = 0, side = 8, simulated = false, revision = 0, area = undefined } = {},
+) {
   const layerId = layerOf(key);
   const cell = 20 / side;
   let seed = 1;
@@ -28,7 +32,7 @@ export function makeGrid(key, { age = 0, side = 8, simulated = false, revision =
     layerId,
     variant: variantOf(key),
     dataDate: key === "bathy" ? null : daysAgo(age),
-    source: [key, age, side, simulated, revision].join(" "),
+    source: [key, age, side, simulated, revision, area].join(" "),
     updateHours: 24,
     simulated,
   };
@@ -41,23 +45,40 @@ export function makeGrid(key, { age = 0, side = 8, simulated = false, revision =
       width: side,
       height: side,
     },
-    bands: layerId === "currents" ? [band, band] : [band],
+    bands: LAYERS[layerId].bands.map(() => band),
   };
-  return listed(encodeGrid(info, field), { ...info, key, resolutionDeg: cell });
+  return listed(encodeGrid(info, field), { ...info, key, area, resolutionDeg: cell });
 }
 
-/** Makes these the server's grids. Of each key the first is the latest, and the rest its history. */
-export function publish(...grids) {
+/** Of each key the first is the latest, and the rest its history. */
+function list(path, layerIds, grids) {
   grids.forEach(({ url, file }) => network.files.set(url, file));
   const entries = grids.map(({ file, ...entry }) => entry);
-  const catalog = SEA_LAYER_IDS.map((id) => ({
+  const daysOf = (key) => entries.filter((entry) => entry.key === key && !entry.withdrawn);
+  const catalog = layerIds.map((id) => ({
     ...{ id, name: id, unit: "", min: 0, max: 1, palette: "", updateHours: 24 },
-    grids: GRID_KEYS.filter((key) => layerOf(key) === id).flatMap(
-      (key) => entries.find((entry) => entry.key === key) ?? [],
-    ),
-    history: entries.filter((entry) => entry.key === id && entry.dataDate).slice(1),
+    grids: GRID_KEYS.filter((key) => layerOf(key) === id).flatMap((key) => {
+      const [latest, ...history] = daysOf(key);
+      return latest?.variant === "high" && path.includes("?")
+        ? { ...latest, history }
+        : (latest ?? []);
+    }),
+    history: daysOf(id)
+      .filter(({ dataDate }) => dataDate)
+      .slice(1),
+    withdrawn: entries.filter(({ key, withdrawn }) => withdrawn && layerOf(key) === id),
   }));
-  network.files.set("/layers", new TextEncoder().encode(JSON.stringify(catalog)));
+  network.files.set(path, new TextEncoder().encode(JSON.stringify(catalog)));
+}
+
+/** Makes these the grids of a server that, like release 0.1.0's, has only `/layers`. */
+export const publish = (...grids) => list("/layers", SEA_LAYER_IDS, grids);
+
+/** Makes these the grids and forecasts for an area, or for phones with none. */
+export function publishFor(area, ...grids) {
+  const query = area ? `?area=${area}` : "";
+  list(`/layers${query}`, SEA_LAYER_IDS, grids);
+  list(`/forecasts${query}`, FORECAST_IDS, grids);
 }
 
 const isGrid = ({ path }) => path.includes("/grids/");

@@ -2,11 +2,11 @@ import { expect, test } from "vitest";
 import { findLines } from "@server/lines/findLines";
 import { water } from "./waters";
 
-const depthLinesOf = (depth, cellKm = 1) =>
-  findLines("bathy", water(cellKm, depth, { noise: 0 })).depthLines;
+const depthLinesOf = (depth, cellDeg = 0.01) =>
+  findLines("bathy", water(1, depth, { cellDeg, noise: 0 })).depthLines;
 
 test("a rough relief has lines at 100 and 1,000 fathoms alone", () => {
-  expect(depthLinesOf((x) => 10 * x, 5).map(({ depthM }) => depthM)).toEqual([182.88, 1828.8]);
+  expect(depthLinesOf((x) => 10 * x, 0.02).map(({ depthM }) => depthM)).toEqual([182.88, 1828.8]);
 });
 
 test("an even slope has one straight line at each round depth, and none on the rim", () => {
