@@ -1,8 +1,9 @@
 import { getDistance } from "geolib";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { proxy, ref, subscribe } from "valtio/vanilla";
 import { placeOf, type Probe } from "@/ocean/probe";
+import type { Position } from "@/ocean/region";
 import { log } from "@/platform/logger";
 import { createFixReader, makesWay, OLD_AFTER_MS, type Access, type Fix } from "./fix";
 import { receiver } from "./receiver";
@@ -38,7 +39,8 @@ const readFix = createFixReader();
 const users = new Set<(fix: Fix) => void>();
 let madeWayAt = -Infinity;
 let appState: { remove(): void } | undefined;
-let watch: AbortController | undefined;
+let stopWatch: (() => void) | undefined;
+let restarts = 0;
 let restartTimer: ReturnType<typeof setTimeout> | undefined;
 let ageTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -69,39 +71,48 @@ function restartIn(delayMs: number): void {
   restartTimer = setTimeout(() => void restartWatch(), delayMs);
 }
 
-/** Ends the watch, and starts another if anyone needs it. `known` saves asking the phone again. */
+function replaceWatch(stopNew?: () => void): void {
+  stopWatch?.();
+  stopWatch = stopNew;
+}
+
+/**
+ * Starts a new watch if anyone needs one, and only then ends the old: a receiver that is switched off
+ * while it searches must begin again. `known` saves asking the phone twice.
+ */
 async function restartWatch(known?: Access): Promise<void> {
-  watch?.abort();
+  const restart = ++restarts;
   clearTimeout(restartTimer);
   // Timers stand still while the phone sleeps.
   if (!liveFix()) loseFix();
-  if (users.size === 0 || AppState.currentState === "background") return;
+  if (users.size === 0 || AppState.currentState === "background") return replaceWatch();
 
-  const { signal } = (watch = new AbortController());
   try {
     const access = known ?? (await receiver.access(false));
-    if (signal.aborted) return;
+    if (restart !== restarts) return;
     boat.access = access;
     if (access !== "allowed") {
       loseFix();
-      return restartIn(RETRY_MS);
+      // The switch can be turned on without leaving the app.
+      if (access === "off") restartIn(RETRY_MS);
+      return replaceWatch();
     }
     restartIn(SILENCE_MS);
     let reports = 0;
     const stop = await receiver.watch(
       (report) => {
-        const fix = !signal.aborted && readFix(report, reports++ === 0);
+        const fix = readFix(report, reports++ === 0);
         if (!fix) return;
         restartIn(SILENCE_MS);
         takeFix(fix);
       },
-      () => signal.aborted || restartIn(RETRY_MS),
+      () => restartIn(RETRY_MS),
     );
-    if (signal.aborted) stop();
-    else signal.addEventListener("abort", stop);
+    if (restart === restarts) replaceWatch(stop);
+    else stop();
   } catch (error) {
     log.warn("Location is unavailable", error);
-    if (!signal.aborted) restartIn(RETRY_MS);
+    if (restart === restarts) restartIn(RETRY_MS);
   }
 }
 
@@ -140,36 +151,48 @@ export function liveFix(): Fix | null {
 
 const onBoatChange = (changed: () => void): (() => void) => subscribe(boat, changed, true);
 
-/** One field, so that a screen is not drawn again by fixes that leave it alone. */
-function useBoat<Key extends keyof Boat>(key: Key): Boat[Key] {
+/** Reads one thing, so that a screen is not drawn again by fixes that leave it alone. */
+function useBoat<T>(read: () => T): T {
   useEffect(() => watchFixes(), []);
-  return useSyncExternalStore(onBoatChange, () => boat[key]);
+  return useSyncExternalStore(onBoatChange, read);
+}
+
+export function useHasLiveFix(): boolean {
+  return useBoat(() => boat.live !== null);
 }
 
 /** Changes every second or two. Null once the fix is old. */
 export function useLiveFix(): Fix | null {
-  return useBoat("live");
+  return useBoat(() => boat.live);
 }
 
 /** However old: for showing where the boat was, never for steering. */
 export function useLastFix(): Fix | null {
-  return useBoat("last");
+  return useBoat(() => boat.last);
 }
 
 /** As `useLiveFix`, but it changes only once the boat has moved 25 m. */
 export function useBoatPosition(): Fix | null {
-  return useBoat("position");
+  return useBoat(() => boat.position);
+}
+
+/** A moving position as it was, until it has gone so far. For work that a few metres can't change. */
+export function useSteadied<Place extends Position>(position: Place, metres: number): Place {
+  const [held, setHeld] = useState(position);
+  if (getDistance(held, position) < metres) return held;
+  setHeld(position);
+  return position;
 }
 
 export function useWhereabouts(): Boat["whereabouts"] {
-  return useBoat("whereabouts");
+  return useBoat(() => boat.whereabouts);
 }
 
 /** Whether the boat has made way at sea of late. */
 export function useMoving(): boolean {
-  return useBoat("moving");
+  return useBoat(() => boat.moving);
 }
 
 export function useLocationAccess(): Access | null {
-  return useBoat("access");
+  return useBoat(() => boat.access);
 }

@@ -1,12 +1,16 @@
-import type { Receiver } from "./fix";
+import type { Access, Receiver } from "./fix";
+
+/** After a "yes" for this visit only, a browser may still report "prompt". */
+let agreed = false;
 
 // expo-location's web watch drops errors, never asks for satellites, and loses every report once
 // the browser's watch ids differ from its own.
 export const receiver: Receiver = {
   async access(asking) {
     const { state } = await navigator.permissions.query({ name: "geolocation" });
-    if (!asking) return state === "granted" ? "allowed" : "denied";
-    return new Promise((resolve) =>
+    if (!asking)
+      return state === "granted" || (state === "prompt" && agreed) ? "allowed" : "denied";
+    const access = await new Promise<Access>((resolve) =>
       navigator.geolocation.getCurrentPosition(
         () => resolve("allowed"),
         (error) => {
@@ -16,6 +20,8 @@ export const receiver: Receiver = {
         { enableHighAccuracy: true, timeout: 1000 },
       ),
     );
+    agreed = access !== "denied";
+    return access;
   },
 
   async watch(onReport, onEnd) {

@@ -1,3 +1,4 @@
+import type { OpenGrids } from "@/downloads/openGrids";
 import { daysBetween } from "@/ocean/calendar";
 import type { XY } from "@/ocean/grid/geometry";
 import type { BreakLine, GridInfo, LonLat } from "@/ocean/grid/types";
@@ -5,7 +6,7 @@ import { BREAK_LAYERS, type BreakLayer } from "@/ocean/layers";
 import { KM_PER_NAUTICAL_MILE, METRES_PER_FATHOM } from "@/ocean/measures";
 import type { Position } from "@/ocean/region";
 import type { Work } from "@/ocean/work";
-import { readWater, type Water, type WaterDay, type WaterReading } from "@/water/water";
+import { readWater, waterOf, weekOf, type Water, type WaterReading } from "@/water/water";
 import { nearestBlueWater, type BlueWater } from "./blueWater";
 import {
   areParallel,
@@ -31,13 +32,6 @@ export type Edge = History & {
   /** Whether the other variable has an edge along it. */
   shared: boolean;
   dropOff: boolean;
-};
-
-export type EdgeQuery = {
-  origin: Position;
-  reachNmi: number;
-  weeks: Record<BreakLayer, WaterDay[]>;
-  relief: Water;
 };
 
 export type BestEdges = {
@@ -142,14 +136,8 @@ function hasDropOff(relief: Water, { x, y }: XY, reach: Reach): boolean {
   return top <= DROP_OFF.deepestTopM && Math.max(...depths) - top >= DROP_OFF.fallM;
 }
 
-export function* findBestEdges({ origin, reachNmi, weeks, relief }: EdgeQuery): Work<BestEdges> {
-  const reach = yield* reachFrom(origin, reachNmi * KM_PER_NAUTICAL_MILE);
-  const fronts: Front[] = [];
-  for (const variable of BREAK_LAYERS) {
-    const water = weeks[variable].at(-1)?.water;
-    if (water) fronts.push(...(yield* frontsIn(variable, water, reach)));
-  }
-
+/** Each front's candidates, the front with the best one first. */
+function* rankFronts(fronts: Front[], reach: Reach): Work<Candidate[][]> {
   const ranked: Candidate[][] = [];
   for (const variable of BREAK_LAYERS) {
     const others = fronts.filter((front) => front.variable !== variable).flatMap(spotsOf);
@@ -160,52 +148,51 @@ export function* findBestEdges({ origin, reachNmi, weeks, relief }: EdgeQuery): 
       yield;
     }
   }
-  ranked.sort((a, b) => byPoints(a[0], b[0]));
+  return ranked.sort((a, b) => byPoints(a[0], b[0]));
+}
+
+/** In the latest water, whatever day or layer the map shows. */
+export function* findBestEdges(
+  open: OpenGrids,
+  origin: Position,
+  reachNmi: number,
+): Work<BestEdges> {
+  const reach = yield* reachFrom(origin, reachNmi * KM_PER_NAUTICAL_MILE);
+  const grids = BREAK_LAYERS.flatMap((id) => waterOf(open, id).grids.map(({ info }) => info));
+  const latest = grids.map(({ dataDate }) => dataDate!).sort()[grids.length - 1];
+  const fronts: Front[][] = [];
+  for (const id of BREAK_LAYERS) fronts.push(yield* frontsIn(id, waterOf(open, id), reach));
 
   const scored: { edge: Edge; points: number }[] = [];
-  const lastDays = BREAK_LAYERS.flatMap((variable) => weeks[variable].slice(-1));
-  const [latest] = lastDays
-    .map(({ day }) => day)
-    .sort()
-    .reverse();
   const linesNear = createLineReader(reach);
+  const ranked = yield* rankFronts(fronts.flat(), reach);
   for (const { spot, shared, points } of yield* shortlist(ranked, reach)) {
     const { line, front } = spot.piece;
-    const week = weeks[front.variable].map(({ water }) => water);
+    const { variable } = front;
     const position = reach.toPosition(spot);
-    const reading = readWater(week[week.length - 1], position);
+    const reading = readWater(waterOf(open, variable), position);
     if (!reading) continue;
+    const week = weekOf(open, variable).map(({ water }) => water);
     const history = yield* traceBack(spot, reading, { week, linesNear, reach });
-    const dropOff = hasDropOff(relief, spot, reach);
+    const dropOff = hasDropOff(waterOf(open, "bathy"), spot, reach);
     const paths = front.pieces.map((piece) => piece.line.points);
-    const daysOld = daysBetween(reading.dataDate!, latest);
     scored.push({
-      edge: {
-        ...history,
-        variable: front.variable,
-        position,
-        line,
-        paths,
-        reading,
-        shared,
-        dropOff,
-      },
+      edge: { ...history, variable, position, line, paths, reading, shared, dropOff },
       points:
         points +
         Math.min(POINTS.mostForDays, (history.days - 1) * POINTS.perDayHeld) +
         (dropOff ? POINTS.dropOff : 0) +
-        daysOld * POINTS.perDayOld,
+        daysBetween(reading.dataDate!, latest) * POINTS.perDayOld,
     });
   }
 
-  const colour = weeks.chl.at(-1)?.water;
   return {
-    grids: lastDays.flatMap(({ water }) => water.grids.map(({ info }) => info)),
+    grids,
     start: reach.toPosition(reach.start),
     edges: scored
       .sort(byPoints)
       .slice(0, MOST_ROWS)
       .map(({ edge }) => edge),
-    blueWater: colour ? yield* nearestBlueWater(colour, reach) : null,
+    blueWater: yield* nearestBlueWater(waterOf(open, "chl"), reach),
   };
 }

@@ -128,6 +128,8 @@ function canJoin(a: Spot, b: Spot, km: number): boolean {
 
 /** The server cuts a long front into pieces, and clouds and seams cut it more. Shortest gaps join first. */
 export function* frontsIn(variable: BreakLayer, water: Water, reach: Reach): Work<Front[]> {
+  const [sharpest] = water.grids;
+  if (!sharpest) return [];
   const pieces: Piece[] = [];
   for (const line of yield* breaksIn(water, reach.bounds, 1, overviewOf)) {
     const piece: Piece = { line, spots: [], front: { variable, pieces: [] } };
@@ -148,7 +150,6 @@ export function* frontsIn(variable: BreakLayer, water: Water, reach: Reach): Wor
     yield;
   }
 
-  const [sharpest] = water.grids;
   const seenGapKm = Math.max(SEEN_GAP.km, SEEN_GAP.cells * cellKm(sharpest));
   const joined = new Set<Spot>();
   for (const { a, b, km } of gaps.sort((one, other) => one.km - other.km)) {

@@ -3,7 +3,6 @@ import { shiftDate } from "@/ocean/calendar";
 import { openGrid } from "@/ocean/grid/reader";
 import { encodeGrid } from "@/ocean/grid/writer";
 import { finish } from "@/ocean/work";
-import { waterOf, weekOf } from "@/water/water";
 import { fillGaps } from "@server/grids/clouds";
 import { findLines } from "@server/lines/findLines";
 
@@ -23,6 +22,5 @@ export function daysOf(layerId, fields) {
 }
 
 export function edgesIn(open, origin, reachNmi) {
-  const weeks = { sst: weekOf(open, "sst"), chl: weekOf(open, "chl") };
-  return finish(findBestEdges({ origin, reachNmi, weeks, relief: waterOf(open, "bathy") }));
+  return finish(findBestEdges(open, origin, reachNmi));
 }

@@ -1,6 +1,6 @@
 import inPolygon from "point-in-polygon-hao";
 import { expect, test } from "vitest";
-import { isLand, LAND, landMask } from "@/ocean/land";
+import { crossesLand, isLand, LAND, landMask } from "@/ocean/land";
 import { cellsOver, planeOf, randomFrom } from "./grids";
 
 test("agrees with a point-in-polygon library close to the coast", () => {
@@ -27,4 +27,42 @@ test.each([
   expect(landMask(geometry)).toEqual(
     new Uint8Array(planeOf(geometry, (cell) => Number(isLand(cell)))),
   );
+});
+
+test.each([
+  ["open sea", [9, -85], [8, -86], false],
+  ["the isthmus", [8.8, -79.5], [9.8, -79.9], true],
+  ["a peninsula, along a parallel", [9.7, -84.8], [9.7, -85.5], true],
+  ["an island, along a meridian", [7.2, -81.75], [7.8, -81.75], true],
+  ["the dock at Quepos", [9.4, -84.3], [9.4306, -84.1623], false],
+  ["the way to a town inland", [9.4, -84.3], [9.93, -84.08], true],
+  ["no distance at all", [9, -85], [9, -85], false],
+])("a line over %s", (_, [lat, lon], to, crosses) => {
+  const ends = [
+    { lat, lon },
+    { lat: to[0], lon: to[1] },
+  ];
+  expect([crossesLand(ends[0], ends[1]), crossesLand(ends[1], ends[0])]).toEqual([
+    crosses,
+    crosses,
+  ]);
+});
+
+test("among islands, a line crosses land just when a close walk along it meets some", () => {
+  const random = randomFrom(11);
+  const places = Array.from({ length: 300 }, () => ({
+    lat: 7.3 + random(),
+    lon: -82.4 + random(),
+  }));
+  const [first, ...others] = places.filter((place) => !isLand(place));
+  const walked = others.map((to, at) => {
+    const from = others[at - 1] ?? first;
+    const along = (share) => ({
+      lat: from.lat + share * (to.lat - from.lat),
+      lon: from.lon + share * (to.lon - from.lon),
+    });
+    return Array.from({ length: 1500 }).some((_, step) => isLand(along(step / 1500)));
+  });
+  expect(new Set(walked).size).toBe(2);
+  expect(others.map((to, at) => crossesLand(others[at - 1] ?? first, to))).toEqual(walked);
 });

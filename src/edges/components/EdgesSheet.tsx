@@ -8,9 +8,12 @@ import { SteerButton } from "@/boat/components/SteerButton";
 import { useCourse } from "@/boat/course";
 import { useHomePort } from "@/boat/homePort";
 import { useOrigin, type Origin } from "@/boat/origin";
+import { useSteadied } from "@/boat/position";
 import { setFollowing } from "@/boat/steering";
-import { chooseBase } from "@/layers/choices";
-import { useWater, useWeek } from "@/layers/hooks/useShown";
+import { useOpenGrids } from "@/downloads/openGrids";
+import { showAlone } from "@/layers/choices";
+import { showMoment } from "@/layers/moment";
+import { PRESENT } from "@/layers/timeline";
 import { revealBounds } from "@/map/reveal";
 import { collectionOf, lineThrough, NO_SHAPES, pointAt, showShapes } from "@/map/shapes";
 import { LAYERS } from "@/ocean/layers";
@@ -24,7 +27,7 @@ import { Pending } from "@/ui/Pending";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Segmented } from "@/ui/Segmented";
-import { resizeSheet } from "@/ui/sheet/layout";
+import { resizeSheet, useSheetLayout } from "@/ui/sheet/layout";
 import { Sheet } from "@/ui/sheet/Sheet";
 import { Text } from "@/ui/Text";
 import { findBestEdges, type BestEdges } from "../bestEdges";
@@ -39,19 +42,16 @@ const APPROACH_M = 6000;
 const MARGIN_DEG = 0.08;
 
 function useBestEdges(origin: Position, reachNmi: number): BestEdges | null {
-  const [anchor, setAnchor] = useState(origin);
-  if (getDistance(anchor, origin) > SEARCH_AGAIN_M) setAnchor(origin);
-  const [sst, chl, relief] = [useWeek("sst"), useWeek("chl"), useWater("bathy")];
+  const anchor = useSteadied(origin, SEARCH_AGAIN_M);
+  const open = useOpenGrids();
   return useWork(
-    useCallback(
-      () => findBestEdges({ origin: anchor, reachNmi, weeks: { sst, chl }, relief }),
-      [anchor, reachNmi, sst, chl, relief],
-    ),
+    useCallback(() => findBestEdges(open, anchor, reachNmi), [open, anchor, reachNmi]),
   );
 }
 
 function show({ target, variable }: Choice, from: Position): void {
-  chooseBase(variable);
+  showAlone(variable);
+  showMoment(PRESENT);
   resizeSheet("half");
   revealBounds({
     west: Math.min(from.lon, target.lon - MARGIN_DEG),
@@ -67,6 +67,7 @@ function EdgeList({ origin, reachNmi, reach, ...rest }: ListProps): ReactNode {
   const { t } = useTranslation();
   const course = useCourse();
   const found = useBestEdges(origin, reachNmi);
+  const hidesMap = useSheetLayout().size === "full";
   if (!found) return <Pending />;
 
   const { start, edges, blueWater, grids } = found;
@@ -78,7 +79,7 @@ function EdgeList({ origin, reachNmi, reach, ...rest }: ListProps): ReactNode {
   const hasColour = grids.some(({ layerId }) => LAYERS[layerId].hues);
   return (
     <>
-      {grids.some(({ simulated }) => simulated) && (
+      {hidesMap && grids.some(({ simulated }) => simulated) && (
         <Badge tone="warning" label={t("common.simulated")} />
       )}
       {isSheltered && (

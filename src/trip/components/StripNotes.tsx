@@ -1,11 +1,17 @@
-import { useMemo, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { turnOnLocation } from "@/boat/ask";
 import { useCourseWords } from "@/boat/course";
-import { makesWay } from "@/boat/fix";
+import { makesWay, type Fix } from "@/boat/fix";
 import { useHomePort } from "@/boat/homePort";
-import { useBoatPosition, useLiveFix, useLocationAccess, useWhereabouts } from "@/boat/position";
+import {
+  useBoatPosition,
+  useLiveFix,
+  useLocationAccess,
+  useSteadied,
+  useWhereabouts,
+} from "@/boat/position";
 import { useAreasAt, useAreasCrossed, type Notice } from "@/content/notices";
 import { crossesLand } from "@/ocean/land";
 import type { Position } from "@/ocean/region";
@@ -20,6 +26,8 @@ import { useOldFixAge } from "../hooks";
 
 /** Phones give kilometres when only "approximate location" is allowed. */
 const ROUGH_FIX_M = 200;
+const OBSTACLES_EVERY_M = 100;
+const FORECAST_EVERY_M = 2000;
 
 type NoteProps = { text: string; icon?: IconName; tone?: Tone; onPress?: () => void };
 
@@ -74,16 +82,39 @@ export function PlaceNotes(): ReactNode {
   return <AreaNote of="boat" areas={useAreasAt(useBoatPosition())} />;
 }
 
-type LineProps = { from: Position; to: Position; speedMps: number };
-
-function LineNotes({ from, to, speedMps }: LineProps): ReactNode {
+const Obstacles = memo(function Obstacles({
+  from,
+  to,
+}: {
+  from: Position;
+  to: Position;
+}): ReactNode {
   const { t } = useTranslation();
-  const overLand = useMemo(() => crossesLand(from, to), [from, to]);
   return (
     <>
-      {overLand && <Note tone="danger" text={t("trip.crossesLand")} />}
+      {crossesLand(from, to) && <Note tone="danger" text={t("trip.crossesLand")} />}
       <AreaNote of="line" areas={useAreasCrossed(from, to)} />
-      <RunForecast from={from} to={to} speedMps={speedMps} />
+    </>
+  );
+});
+
+const Forecast = memo(RunForecast);
+
+function LineNotes({
+  from,
+  to,
+  cruiseMps,
+}: {
+  from: Position | Fix;
+  to: Position;
+  cruiseMps: number;
+}): ReactNode {
+  const start = useSteadied(from, FORECAST_EVERY_M);
+  const speedMps = "speedMps" in start && makesWay(start) ? start.speedMps : cruiseMps;
+  return (
+    <>
+      <Obstacles from={useSteadied(from, OBSTACLES_EVERY_M)} to={to} />
+      <Forecast from={start} to={to} speedMps={speedMps} />
     </>
   );
 }
@@ -96,15 +127,14 @@ export function RunNotes({ target }: { target: Position }): ReactNode {
   const whereabouts = useWhereabouts();
   const port = useHomePort();
   if (position && whereabouts !== "outside") {
-    const speedMps = makesWay(position) ? position.speedMps : cruiseMps;
-    return <LineNotes from={position} to={target} speedMps={speedMps} />;
+    return <LineNotes from={position} to={target} cruiseMps={cruiseMps} />;
   }
   if (!port || whereabouts === "sea") return null;
   const fromPort = t("trip.courseFrom.home", { name: port.name, course: course(port, target) });
   return (
     <>
       <Text variant="label">{`${fromPort} · ${runTime(port, target)}`}</Text>
-      <LineNotes from={port} to={target} speedMps={cruiseMps} />
+      <LineNotes from={port} to={target} cruiseMps={cruiseMps} />
     </>
   );
 }

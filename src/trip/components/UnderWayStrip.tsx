@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { durationParts, useCourseWords } from "@/boat/course";
 import { makesWay, type Fix } from "@/boat/fix";
 import { useHomePort } from "@/boat/homePort";
-import { useBoatPosition, useWhereabouts } from "@/boat/position";
+import { useHasLiveFix, useWhereabouts } from "@/boat/position";
 import { steerTo, stopSteering, useSteering, useUnderWay, type Target } from "@/boat/steering";
 import { useFormat } from "@/preferences/format";
 import { usePreferences } from "@/preferences/preferences";
@@ -109,11 +109,13 @@ function Destination({ target }: { target: Target }): ReactNode {
         <Text variant="label" numberOfLines={1} style={styles.fill}>
           {target.name}
         </Text>
-        <Text variant="detail" colour="text">
-          {fix && makesWay(fix)
-            ? `${speed.number} ${speed.unit} · ${heading.number}`
-            : t("trip.atSpeed", { speed: `${cruiseKnots} ${t("common.knots")}` })}
-        </Text>
+        {fix && (
+          <Text variant="detail" colour="text">
+            {makesWay(fix)
+              ? `${speed.number} ${speed.unit} · ${heading.number}`
+              : t("trip.atSpeed", { speed: `${cruiseKnots} ${t("common.knots")}` })}
+          </Text>
+        )}
       </View>
       {fix && <Way fix={fix} target={target} />}
     </View>
@@ -126,7 +128,7 @@ export function UnderWayStrip(): ReactNode {
   const { target, following } = useSteering();
   const underWay = useUnderWay();
   const whereabouts = useWhereabouts();
-  const located = useBoatPosition() !== null && whereabouts !== "outside";
+  const located = useHasLiveFix() && whereabouts !== "outside";
   if (!underWay && (located || !following)) return null;
   return (
     <Floating testID="under-way" style={styles.card}>
