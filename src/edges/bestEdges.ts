@@ -2,6 +2,7 @@ import type { OpenGrids } from "@/downloads/openGrids";
 import { daysBetween } from "@/ocean/calendar";
 import type { XY } from "@/ocean/grid/geometry";
 import type { BreakLine, GridInfo, LonLat } from "@/ocean/grid/types";
+import { crossesLand } from "@/ocean/land";
 import { BREAK_LAYERS, type BreakLayer } from "@/ocean/layers";
 import { KM_PER_NAUTICAL_MILE, METRES_PER_FATHOM } from "@/ocean/measures";
 import type { Position } from "@/ocean/region";
@@ -37,8 +38,8 @@ export type Edge = History & {
 export type BestEdges = {
   /** What was searched. */
   grids: GridInfo[];
-  /** The open sea nearest to the origin. No land lies between it and anything listed. */
-  start: Position;
+  /** Where courses must start, if land lies between the origin and anything listed. */
+  openSea: Position | null;
   edges: Edge[];
   blueWater: BlueWater | null;
 };
@@ -186,13 +187,11 @@ export function* findBestEdges(
     });
   }
 
-  return {
-    grids,
-    start: reach.toPosition(reach.start),
-    edges: scored
-      .sort(byPoints)
-      .slice(0, MOST_ROWS)
-      .map(({ edge }) => edge),
-    blueWater: yield* nearestBlueWater(waterOf(open, "chl"), reach),
-  };
+  const edges = scored
+    .sort(byPoints)
+    .slice(0, MOST_ROWS)
+    .map(({ edge }) => edge);
+  const blueWater = yield* nearestBlueWater(waterOf(open, "chl"), reach);
+  const isSheltered = [...edges, blueWater].some((row) => row && crossesLand(origin, row.position));
+  return { grids, edges, blueWater, openSea: isSheltered ? reach.toPosition(reach.start) : null };
 }

@@ -26,14 +26,15 @@ export type Reach = {
 
 const ORIGIN = { x: 0, y: 0 };
 
-/** Open sea has no land for this far in so many of sixteen directions. */
+/** Open sea has no land within its offing, and none for this far in so many of sixteen directions. */
+const OFFING_KM = 3;
 const OPEN_KM = 60;
 const OPEN_DIRECTIONS = 5;
 const TRIED_EVERY_KM = 2;
 const RAYS = 720;
 
 /** Land in cells of 1 km, with the origin at the middle one's centre. */
-type Chart = { land: Uint8Array; radius: number; side: number };
+type Chart = Pick<Reach, "toPosition"> & { land: Uint8Array; radius: number; side: number };
 
 function kmToLand({ land, radius, side }: Chart, from: XY, angle: number, most: number): number {
   const east = Math.cos(angle);
@@ -49,11 +50,20 @@ function kmToLand({ land, radius, side }: Chart, from: XY, angle: number, most: 
 }
 
 function isOpenSea(chart: Chart, place: XY): boolean {
-  let open = 0;
+  const open = [];
   for (let turn = 0; turn < 16; turn++) {
-    if (kmToLand(chart, place, (turn * Math.PI) / 8, OPEN_KM) > OPEN_KM) open++;
+    const angle = (turn * Math.PI) / 8;
+    const km = kmToLand(chart, place, angle, OPEN_KM);
+    if (km < OFFING_KM) return false;
+    if (km > OPEN_KM) open.push(angle);
   }
-  return open >= OPEN_DIRECTIONS;
+  if (open.length < OPEN_DIRECTIONS) return false;
+  // The cells miss islets, and the sand bar that closes a lagoon.
+  const clear = open.filter((angle) => {
+    const end = { x: place.x + OPEN_KM * Math.cos(angle), y: place.y + OPEN_KM * Math.sin(angle) };
+    return !crossesLand(chart.toPosition(place), chart.toPosition(end));
+  });
+  return clear.length >= OPEN_DIRECTIONS;
 }
 
 function* nearestOpenSea(chart: Chart): Work<XY> {
@@ -85,7 +95,7 @@ export function* reachFrom(origin: Position, reachKm: number): Work<Reach> {
   const side = 2 * radius + 1;
   const cell = { cellWidth: 1 / kmPerLon, cellHeight: 1 / KM_PER_DEGREE };
   const land = landMask({ ...boundsAround(ORIGIN, side / 2), ...cell, width: side, height: side });
-  const chart = { land, radius, side };
+  const chart = { land, radius, side, toPosition };
   const start = yield* nearestOpenSea(chart);
 
   const startKm = Math.hypot(start.x, start.y);

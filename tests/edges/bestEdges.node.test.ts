@@ -1,6 +1,9 @@
 import { getDistance } from "geolib";
 import { describe, expect, test } from "vitest";
+import { PORTS } from "@/boat/ports";
+import { reachFrom } from "@/edges/reach";
 import { crossesLand } from "@/ocean/land";
+import { finish } from "@/ocean/work";
 import { closestPoint } from "@/water/lines";
 import { readField } from "@server/ingest/readFields";
 import { cellsOver, planeOf, randomFrom } from "@tests/ocean/grids";
@@ -154,9 +157,21 @@ test("each of Panama's coasts gets only its own ocean", () => {
 test("from a port deep in a gulf, courses start at its mouth and cross no land", () => {
   const golfito = { lat: 8.6389, lon: -83.166 };
   const open = planted("sst", 1, ({ x }) => 26 + 1.5 * ramp(x + 75, 4), golfito, 1);
-  const { start, edges } = edgesIn(open, golfito, 60);
-  expect(getDistance(start, { lat: 8.37, lon: -83.22 })).toBeLessThan(12_000);
-  expect(edges.map(({ position }) => crossesLand(start, position))).toEqual([false]);
+  const { openSea, edges } = edgesIn(open, golfito, 60);
+  expect(getDistance(openSea, { lat: 8.37, lon: -83.22 })).toBeLessThan(12_000);
+  expect(edges.map(({ position }) => crossesLand(openSea, position))).toEqual([false]);
+});
+
+test("no port is shut in by its own islets or sand bar", () => {
+  const shutIn = PORTS.slice(0, 60).filter((port) => {
+    const { start, isClear } = finish(reachFrom(port, 100));
+    const around = Array.from({ length: 36 }, (_, step) => ({
+      x: start.x + 50 * Math.sin((step * Math.PI) / 18),
+      y: start.y + 50 * Math.cos((step * Math.PI) / 18),
+    }));
+    return around.filter(isClear).length < 6;
+  });
+  expect(shutIn).toEqual([]);
 });
 
 test.skipIf(!hasReferenceData)(

@@ -1,12 +1,12 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
-import { AppState, Text, View } from "react-native";
+import { AppState, Text } from "react-native";
 import { askForFix } from "@/boat/ask";
 import { setHomePort } from "@/boat/homePort";
 import { useCourseFromOrigin } from "@/boat/origin";
 import { liveFix } from "@/boat/position";
 import { isFollowing, setFollowing, steerTo, stopSteering } from "@/boat/steering";
-import { useShapes } from "@/map/shapes";
+import { shownShapes } from "@/map/shapes";
 import { createMemoryRepository } from "@/platform/repository/memory";
 import { setRepository } from "@/platform/repository/tables";
 import { startTranslations } from "@/preferences/language";
@@ -39,7 +39,6 @@ function Trip() {
   return (
     <>
       <Text testID="from">{useCourseFromOrigin()(BANK)}</Text>
-      <View testID="map" shapes={useShapes()} />
       <UnderWayStrip />
       <LocateButton />
       <TripMarks />
@@ -51,7 +50,7 @@ function Trip() {
 const appStateListeners = new Set<(state) => void>();
 const wait = (seconds = 0) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const strip = () => screen.getByTestId("under-way");
-const shapes = (kind) => screen.getByTestId("map").props.shapes[kind].features;
+const shapes = (kind) => shownShapes(kind).features;
 const kinds = (kind) => shapes(kind).map(({ geometry }) => geometry.type);
 
 async function after(action) {

@@ -6,7 +6,7 @@ import type { Origin } from "@/boat/origin";
 import type { Target } from "@/boat/steering";
 import { useGridWords } from "@/layers/hooks/useGridWords";
 import type { LonLat } from "@/ocean/grid/types";
-import { LAYERS, type BreakLayer } from "@/ocean/layers";
+import type { BreakLayer } from "@/ocean/layers";
 import { useFormat } from "@/preferences/format";
 import { Badge } from "@/ui/Badge";
 import { Icon } from "@/ui/Icon";
@@ -80,11 +80,7 @@ export function EdgeRow({
 }: Choosing & { edge: Edge; rank: number }): ReactNode {
   const { t } = useTranslation();
   const { variable, position, line, paths, reading, shared, dropOff } = edge;
-  const format = useFormat();
-  const step = LAYERS[variable].log
-    ? t("probe.timesGreener", { ratio: format.number(10 ** line.step, 1) })
-    : format.measure("temperatureStep", line.step).text;
-  const size = t("probe.across", { step, width: format.measure("span", line.widthKm).text });
+  const size = useGridWords().breakSize(variable, line);
   const name = t(`probe.breakOf.${variable}`);
   const choice = { target: { ...position, name }, variable, paths };
   return (

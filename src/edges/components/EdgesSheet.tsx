@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { getDistance } from "geolib";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -37,8 +36,6 @@ const REACHES_NMI = [10, 25, 60, 120, 250];
 const USUAL_REACH_NMI = 60;
 /** The list holds still until the boat has gone this far. Its courses are always live. */
 const SEARCH_AGAIN_M = 2000;
-/** Open sea nearer than this is the port's own approach. */
-const APPROACH_M = 6000;
 const MARGIN_DEG = 0.08;
 
 function useBestEdges(origin: Position, reachNmi: number): BestEdges | null {
@@ -70,11 +67,10 @@ function EdgeList({ origin, reachNmi, reach, ...rest }: ListProps): ReactNode {
   const hidesMap = useSheetLayout().size === "full";
   if (!found) return <Pending />;
 
-  const { start, edges, blueWater, grids } = found;
+  const { openSea, edges, blueWater, grids } = found;
   const download = { label: t("downloads.title"), onPress: () => router.push("/downloads") };
   if (grids.length === 0) return <Notice text={t("edges.noWater")} action={download} />;
-  const isSheltered = getDistance(origin, start) > APPROACH_M;
-  const choosing = { ...rest, from: isSheltered ? { ...origin, ...start } : origin };
+  const choosing = { ...rest, from: { ...origin, ...openSea } };
   const hasHigh = grids.some(({ variant }) => variant === "high");
   const hasColour = grids.some(({ layerId }) => LAYERS[layerId].hues);
   return (
@@ -82,8 +78,8 @@ function EdgeList({ origin, reachNmi, reach, ...rest }: ListProps): ReactNode {
       {hidesMap && grids.some(({ simulated }) => simulated) && (
         <Badge tone="warning" label={t("common.simulated")} />
       )}
-      {isSheltered && (
-        <Text variant="detail">{t("edges.fromOpenSea", { course: course(origin, start) })}</Text>
+      {openSea && (
+        <Text variant="detail">{t("edges.fromOpenSea", { course: course(origin, openSea) })}</Text>
       )}
       {edges.length === 0 && (
         <Notice
