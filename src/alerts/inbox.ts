@@ -95,12 +95,13 @@ export function storePushed(pushed: Map<string, Alert | null>): Promise<News> {
 
 /** One that has yet to start turns unread again when it does. */
 export function markRead(ids: string[]): Promise<void> {
+  const readAt = Date.now();
   return withLock(async () => {
     const state = await readInboxState();
     const startedIds: string[] = [];
     for (const id of state.earlyIds ?? []) {
       const alert = ids.includes(id) && (await alertsTable.get(id));
-      if (alert && alertPhase(alert, Date.now()) !== "upcoming") startedIds.push(id);
+      if (alert && alertPhase(alert, readAt) !== "upcoming") startedIds.push(id);
     }
     const unreadIds = without(state.unreadIds, ids);
     const earlyIds = without(state.earlyIds ?? [], startedIds);

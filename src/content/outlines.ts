@@ -5,13 +5,16 @@ import { contains, type Bounds, type Position } from "@/ocean/region";
 
 // The loops index their arrays: without a JIT, destructuring each corner costs several times more.
 
-export type Outline = { geometry: Area; polygons: Corner[][][]; bounds: Bounds };
+export type Outline = { geometry: Area; bounds: Bounds };
+
+function polygonsOf(area: Area): Corner[][][] {
+  return area.type === "Polygon" ? [area.coordinates] : area.coordinates;
+}
 
 export function openOutline(areaGeoJson: string): Outline {
   const geometry: Area = JSON.parse(areaGeoJson);
-  const polygons = geometry.type === "Polygon" ? [geometry.coordinates] : geometry.coordinates;
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [ring] of polygons) {
+  for (const [ring] of polygonsOf(geometry)) {
     for (let i = 0; i < ring.length; i++) {
       const lon = ring[i][0];
       const lat = ring[i][1];
@@ -21,7 +24,7 @@ export function openOutline(areaGeoJson: string): Outline {
       if (lat > north) north = lat;
     }
   }
-  return { geometry, polygons, bounds: { west, south, east, north } };
+  return { geometry, bounds: { west, south, east, north } };
 }
 
 /** By the even-odd rule, so a hole is outside. */
@@ -40,20 +43,24 @@ function polygonHolds(rings: Corner[][], { lat, lon }: Position): boolean {
   return inside;
 }
 
-export function isInside({ polygons, bounds }: Outline, position: Position): boolean {
-  return contains(bounds, position) && polygons.some((rings) => polygonHolds(rings, position));
+export function areaHolds(area: Area, position: Position): boolean {
+  return polygonsOf(area).some((rings) => polygonHolds(rings, position));
+}
+
+export function isInside({ geometry, bounds }: Outline, position: Position): boolean {
+  return contains(bounds, position) && areaHolds(geometry, position);
 }
 
 /** Tries the edges that may reach into the box. */
 function someEdge(
-  { polygons, bounds }: Outline,
+  { geometry, bounds }: Outline,
   { west, south, east, north }: Bounds,
   test: (a: Corner, b: Corner) => boolean,
 ): boolean {
   if (bounds.west > east || bounds.east < west || bounds.south > north || bounds.north < south) {
     return false;
   }
-  for (const ring of polygons.flat()) {
+  for (const ring of polygonsOf(geometry).flat()) {
     for (let i = 1; i < ring.length; i++) {
       const a = ring[i - 1];
       const b = ring[i];

@@ -2,7 +2,7 @@ import { decode } from "fast-png";
 import { HOUR_MS } from "@/ocean/calendar";
 import { NICOYA_AREA } from "@tests/support/drafts";
 import { draftAlert, scriptFor, signInAsEditor } from "./support/editor";
-import { expect, goOffline, goOnline, sheet, test, toggle } from "./support/test";
+import { expect, goOffline, goOnline, remember, sheet, test, toggle } from "./support/test";
 
 const button = (page, name) => page.getByRole("button", { name }).filter({ visible: true });
 const notified = (page) => page.evaluate(() => Notification.titles);
@@ -47,6 +47,7 @@ test("acceptance check 10: a red tide is pushed, listed and drawn", async ({
   server,
 }) => {
   await recordNotifications(page, "granted");
+  await remember(page, "home-port", { port: null, dismissed: true });
   const registered = new Promise((heard) =>
     page.on("websocket", (socket) => socket.on("framereceived", heard)),
   );
@@ -116,12 +117,19 @@ test("a ban that starts in May says so in January, and is raised again with no s
   await expect(button(page, "Gulf ban")).toContainText("Starts May 1");
   await goOffline(page, server);
   await button(page, "Gulf ban").click();
+  await expect(sheet(page)).toContainText("Further notice");
+  await button(page, "Back").click();
+  await expect(button(page, "Gulf ban")).not.toContainText("New");
+  await button(page, "Gulf ban").click();
   await button(page, "Show on map").click();
   await expect(page.getByText("Gulf ban (not in force today)")).toBeVisible();
   await expect(button(page, /^Alerts$/)).toBeVisible();
 
   await page.clock.setSystemTime("2090-05-01T00:00-06:00");
-  await page.clock.fastForward("01:00");
+  await expect(async () => {
+    await page.clock.fastForward("01:00");
+    await expect(button(page, "Alerts, 1 unread")).toBeVisible({ timeout: 3000 });
+  }).toPass();
   await expect(page.getByText("Gulf ban", { exact: true })).toBeVisible();
   await button(page, "Alerts, 1 unread").click();
   await expect(button(page, "Gulf ban")).toContainText(/New.*In force/);
