@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import { createHash } from "node:crypto";
 import { decodeField, stepOf } from "@/ocean/grid/reader";
 import type { Field, GridInfo } from "@/ocean/grid/types";
@@ -10,6 +11,9 @@ import { ageOn, drawsOn, type ObservedDay, type SeriesDay } from "./days";
 import { openStored, storeFile } from "./files";
 import { resolutionOf, type BuiltGrid } from "./published";
 import { seaShareOf } from "./seaShare";
+
+/** Each day fills the clouds of several others. This holds a week of them at 1 km. */
+const DECODED_BYTES = 128 * 1024 * 1024;
 
 /** What a grid says of its source. It can change while the values stay. */
 export type Labels = Pick<GridInfo, "source" | "updateHours" | "estimated">;
@@ -31,6 +35,22 @@ export function buildGrids(
   before: BuiltGrid[],
   changed: SeriesDay[],
 ): BuiltGrid[] {
+  const decoded = new LRUCache<ObservedDay, Field>({
+    maxSize: DECODED_BYTES,
+    sizeCalculation: ({ bands }) => bands[0].byteLength,
+    memoMethod: (day) => decodeField(openStored(data, day)),
+  });
+  const filled = (day: ObservedDay): Field[] => {
+    const fields = decoded.has(day) ? [decoded.memo(day)] : readFields(data, day);
+    // It is about to be filled, and the grids still to come are of earlier days.
+    decoded.delete(day);
+    for (const other of days) {
+      if (other !== day && drawsOn(day, other))
+        fillGaps(fields[0], decoded.memo(other), ageOn(day, other));
+    }
+    return fields;
+  };
+
   return days
     .filter(({ layerId }, index) => index < (LAYERS[layerId].history ? HISTORY_DAYS : 1))
     .map((day) => {
@@ -38,22 +58,19 @@ export function buildGrids(
         (grid) => grid.dataDate === day.dataDate && hasLabels(grid, day),
       );
       const isAffected = changed.some((other) => drawsOn(day, other));
-      return previous?.fingerprint && !isAffected ? previous : buildGrid(data, day, days, previous);
+      return previous?.fingerprint && !isAffected
+        ? previous
+        : buildGrid(data, day, filled(day), previous);
     });
 }
 
 function buildGrid(
   data: DataFolder,
   day: ObservedDay,
-  days: ObservedDay[],
+  fields: Field[],
   previous?: BuiltGrid,
 ): BuiltGrid {
-  const fields = readFields(data, day);
   const [field] = fields;
-  for (const other of days) {
-    if (other !== day && drawsOn(day, other))
-      fillGaps(field, decodeField(openStored(data, other)), ageOn(day, other));
-  }
   const fingerprint = fingerprintOf(day, field);
   if (previous?.fingerprint === fingerprint) return previous;
 

@@ -41,12 +41,17 @@ const checksums = new LRUCache<string, string>({ max: 4096, ttl: 60 * 60_000 });
 
 /** Whether the file is there with these very bytes. It is read again only once it has changed. */
 export function isSound(path: string, checksum: string): boolean {
-  const stats = statSync(path, { throwIfNoEntry: false });
-  if (!stats?.isFile()) return false;
-  const key = [path, stats.ino, stats.size, stats.ctimeMs].join();
-  const found = checksums.get(key) ?? checksumOf(readFileSync(path));
-  checksums.set(key, found, { noUpdateTTL: true });
-  return found === checksum;
+  try {
+    const { ino, size, ctimeMs } = statSync(path);
+    const key = [path, ino, size, ctimeMs].join();
+    const found = checksums.get(key) ?? checksumOf(readFileSync(path));
+    checksums.set(key, found, { noUpdateTTL: true });
+    return found === checksum;
+  } catch (error) {
+    // Any other fault, such as too many open files, is no reason to give up a day.
+    if (["ENOENT", "EIO"].includes((error as NodeJS.ErrnoException).code!)) return false;
+    throw error;
+  }
 }
 
 /** Stores a file under its checksum, which it returns. The name appears only once all is on disk. */

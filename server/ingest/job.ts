@@ -4,7 +4,7 @@ import { JobTimeout, runJob, type Job } from "@server/jobs/run";
 import type { IngestOptions } from "./ingestFile";
 
 /** To open a file, or to read one plane of it. The largest that is accepted takes a few seconds. */
-const READ_SECONDS = 40;
+const READ_SECONDS = 30;
 const PUBLISH_SECONDS = 20 * 60;
 
 export const INGEST_JOB: Job<{ path: string; options: IngestOptions }, Publication> = {

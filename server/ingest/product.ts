@@ -10,6 +10,7 @@ export function creditOf(dataset: Dataset): string {
   return credit.length > LONGEST_CREDIT ? `${credit.slice(0, LONGEST_CREDIT - 1)}…` : credit;
 }
 
+const GHRSST_LEVEL_4_NAME = "analysed_sst";
 const GAP_FILLED =
   /\b(l4|level ?4|mur|oisst|ostia|coraltemp)\b|dineof|gap ?(filled|free)|optim(al|ally|um) interpol/;
 
@@ -22,7 +23,7 @@ export function isEstimated(dataset: Dataset, variable: Variable): boolean {
     .replace(/[-_]/g, " ");
   // Only a model knows the water below the surface.
   const isModelled = /^sea_water_.*temperature$/.test(textOf(variable, "standard_name"));
-  return isModelled || GAP_FILLED.test(description);
+  return isModelled || shortName(variable) === GHRSST_LEVEL_4_NAME || GAP_FILLED.test(description);
 }
 
 /** A variable that grades another's cells, and which of its grades cannot be trusted. */

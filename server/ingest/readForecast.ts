@@ -16,6 +16,7 @@ import { keepPossible, skipEmpty } from "./possible";
 const PAST_KEPT_MS = 6 * HOUR_MS;
 const SHORTEST_STEP_MS = 3 * HOUR_MS;
 const LONGEST_RUN_MS = 7 * DAY_MS;
+const MAX_CELLS_IN_RUN = 20_000_000;
 const WIND_HEIGHT_M = 10;
 const HIGHEST_LEVEL_M = 15;
 
@@ -71,7 +72,14 @@ export function readForecast(
   // A series of best estimates takes its first steps from earlier runs.
   const stated = runTimes(dataset, axes).reduce<number>((a, b) => Math.max(a, b || 0), 0);
   const runAt = Math.min(stated || times[0], now - (now % HOUR_MS));
-  const steps = skipEmpty(chooseSteps(times, now), (time) => {
+  const chosen = chooseSteps(times, now);
+  const { width, height } = cut.geometry;
+  if (chosen.length * width * height > MAX_CELLS_IN_RUN) {
+    throw new Error(
+      `the forecast is too large: ${chosen.length} steps of ${width} × ${height} cells, and the limit is ${MAX_CELLS_IN_RUN / 1e6} million in all`,
+    );
+  }
+  const steps = skipEmpty(chosen, (time) => {
     const bands = toBands(parts.map((part) => part?.planeAt(time)) as Planes);
     const field = { geometry: cut.geometry, bands };
     keepPossible(field, layerId, names);

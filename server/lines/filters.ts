@@ -1,4 +1,6 @@
-const { min, max } = Math;
+// Quicker than Math's, which must look out for NaN and for the sign of zero.
+const min = (a: number, b: number): number => (a < b ? a : b);
+const max = (a: number, b: number): number => (a < b ? b : a);
 
 /**
  * A 3 × 3 median. A cell beside a gap, the grid's rim or another day's cell becomes a gap itself,
@@ -14,18 +16,19 @@ export function despike(values: Float32Array, width: number, ages?: Uint8Array):
     for (let x = 0, cell = row; x < width; x++, cell++) {
       const seam = ages && (ages[cell - width] !== ages[cell] || ages[cell + width] !== ages[cell]);
       const above = values[cell - width];
-      const here = seam ? NaN : values[cell];
+      const here = values[cell];
       const below = values[cell + width];
-      low[x] = min(above, here, below);
-      middle[x] = median(above, here, below);
-      high[x] = max(above, here, below);
+      low[x] = min(above, min(here, below));
+      middle[x] = seam || Number.isNaN(above + here + below) ? NaN : median(above, here, below);
+      high[x] = max(above, max(here, below));
     }
     for (let x = 1, cell = row + 1; x < width - 1; x++, cell++) {
       if (ages && (ages[cell - 1] !== ages[cell] || ages[cell + 1] !== ages[cell])) continue;
+      if (Number.isNaN(middle[x - 1] + middle[x] + middle[x + 1])) continue;
       despiked[cell] = median(
-        max(low[x - 1], low[x], low[x + 1]),
+        max(low[x - 1], max(low[x], low[x + 1])),
         median(middle[x - 1], middle[x], middle[x + 1]),
-        min(high[x - 1], high[x], high[x + 1]),
+        min(high[x - 1], min(high[x], high[x + 1])),
       );
     }
   }
@@ -60,7 +63,7 @@ function smoothLine(
     while (end < line.length && !Number.isNaN(line[end])) end++;
     for (let i = start; i < end; i++) {
       // A lopsided window would flatten a slope near a gap and leave a false crest behind it.
-      const reach = min(weights.length - 1, i - start, end - 1 - i);
+      const reach = min(weights.length - 1, min(i - start, end - 1 - i));
       let sum = line[i];
       let weight = 1;
       for (let distance = 1; distance <= reach; distance++) {

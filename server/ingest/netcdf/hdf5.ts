@@ -8,10 +8,14 @@ const LAST_BUILT_IN_FILTER = 6;
 
 const BARE_DIMENSION = "This is a netCDF dimension but not a netCDF variable";
 
-/** Opens a NetCDF-4 file. A variable inside a group is named by its path. */
-export async function openHdf5(path: string): Promise<Dataset> {
+/**
+ * Opens a NetCDF-4 file. A variable inside a group is named by its path. `onOpen` is called before
+ * the contents are listed, which in a damaged file may never end.
+ */
+export async function openHdf5(path: string, onOpen?: () => void): Promise<Dataset> {
   (await hdf5.ready).activate_throwing_error_handler();
   const file = orDamaged(() => new hdf5.File(path, "r"));
+  onOpen?.();
   try {
     return orDamaged(() => ({
       attributes: toAttributes(file.attrs),

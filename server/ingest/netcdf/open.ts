@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { createReadStream, createWriteStream, statSync } from "node:fs";
-import { rm } from "node:fs/promises";
+import { createReadStream, createWriteStream, rmSync, statSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
@@ -47,21 +46,22 @@ export async function withDataset<T>(
 /** The gunzipped copy is removed as soon as it is open, so that a later kill leaves nothing. */
 async function openGzippedFile(path: string): Promise<Dataset> {
   const copy = join(tmpdir(), `ocean-${randomUUID()}.nc`);
+  const removeCopy = (): void => rmSync(copy, { force: true });
   try {
     await gunzip(path, copy);
-    return await openPlainFile(copy);
+    return await openPlainFile(copy, removeCopy);
   } finally {
-    await rm(copy, { force: true });
+    removeCopy();
   }
 }
 
-async function openPlainFile(path: string): Promise<Dataset> {
+async function openPlainFile(path: string, onOpen?: () => void): Promise<Dataset> {
   const start = await firstBytes(path);
   if (start.startsWith("CDF\x05")) {
     throw new Error("the CDF-5 kind of NetCDF is not supported: convert it with `nccopy -k nc4`");
   }
   if (start.startsWith("CDF")) return openClassic(path);
-  if (start.startsWith("\x89HDF")) return (await import("./hdf5")).openHdf5(path);
+  if (start.startsWith("\x89HDF")) return (await import("./hdf5")).openHdf5(path, onOpen);
   if (start === "") throw new Error("the file is empty");
   if (/^\s*</.test(start)) throw new Error("this is a web page (HTML), not a NetCDF file");
   throw new Error("this is not a NetCDF file");

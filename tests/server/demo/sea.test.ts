@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, test } from "vitest";
 import { columnAt, rowAt } from "@/ocean/grid/geometry";
-import { LAYERS } from "@/ocean/layers";
+import { isForecast, LAYERS } from "@/ocean/layers";
 import { loadClimate } from "@server/demo/climate";
 import { simulateDay } from "@server/demo/fields";
 import { WHOLE_DEMO } from "@server/demo/plan";
@@ -29,6 +29,7 @@ describe.each(["2027-01-20", "2031-07-25"])("the sea of %s", (date) => {
   beforeAll(() => {
     const observe = simulateDay(climate, date);
     for (const { layerId, variant } of WHOLE_DEMO) {
+      if (isForecast(layerId)) continue;
       fields[variant === "high" ? `${layerId}High` : layerId] = {
         layerId,
         ...observe(layerId, variant),
@@ -97,4 +98,19 @@ test("a date always gives the same sea, and the next day's follows on from it", 
   expect(meanChange("2027-03-02")).toSatisfy(
     (change) => change > 0 && change < meanChange("2027-04-01") / 2,
   );
+});
+
+test("a week's fronts drift: most are near yesterday's, and fewer near those of six days before", () => {
+  const frontsOn = (date) =>
+    findLines("sst", simulateDay(climate, date)("sst", "standard"))
+      .breaks.filter(({ strength }) => strength > 1)
+      .flatMap(({ points }) => points);
+  const today = frontsOn("2027-03-07");
+  const shareNear = (others) =>
+    today.filter(([x, y]) =>
+      others.some(([lon, lat]) => Math.abs(lon - x) + Math.abs(lat - y) < 0.15),
+    ).length / today.length;
+  const [day, week] = ["2027-03-06", "2027-03-01"].map((date) => shareNear(frontsOn(date)));
+  expect(day).toBeGreaterThan(0.5);
+  expect(week).toBeLessThan(0.8 * day);
 });

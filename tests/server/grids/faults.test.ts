@@ -11,7 +11,7 @@ import { join } from "node:path";
 import { describe, expect, test } from "vitest";
 import { openDataFolder } from "@server/dataFolder";
 import { storedDays, withdrawnDays } from "@server/grids/days";
-import { gridPath } from "@server/grids/files";
+import { gridPath, openStored } from "@server/grids/files";
 import { damagedGrids, gridsToMend } from "@server/grids/mend";
 import { mendGrids, withdrawDay } from "@server/grids/publish";
 import { currentGrids } from "@server/grids/published";
@@ -139,6 +139,18 @@ describe("a feed", () => {
         "published",
       );
     }
+  });
+
+  test("whose labels were edited has all of its grids follow, when a day comes again", () => {
+    const data = emptyFolder();
+    for (const number of [9, 10]) publishDay(data, number, [28], {}, FED);
+    const labels = { source: "Renamed", updateHours: 72, estimated: true };
+    expect(publishDay(data, 10, [28], labels, FED).outcome).toBe("published");
+    expect(currentGrids(data).map((grid) => openStored(data, grid).info)).toMatchObject([
+      labels,
+      labels,
+    ]);
+    expect(publishDay(data, 10, [28], labels, FED).outcome).toBe("unchanged");
   });
 
   test("that asks for a missing day does not replace a held one with the nearest", () => {

@@ -5,6 +5,7 @@ import { openStored } from "@server/grids/files";
 import { withdrawDay } from "@server/grids/publish";
 import { currentGrids } from "@server/grids/published";
 import { ingestFile, type IngestOptions } from "@server/ingest/ingestFile";
+import { readForecast } from "@server/ingest/readForecast";
 import { saveFile, type Attributes, type MadeFile } from "@tests/support/netcdf";
 import { emptyFolder, listed } from "../grids/folder";
 import { axis, gridded, ingestAlone, steps } from "./madeUp";
@@ -183,6 +184,24 @@ test.each([
   const { hours, at } = await ingest(wind(5, 0, on(given)));
   expect(hours).toEqual(published);
   expect(at(published.at(-1) + 0.01)).toBeNull();
+});
+
+test("a forecast past the limit is refused from its axes alone", () => {
+  const line = (name: string, values: number[], units: string, dimensions = [name]) => ({
+    name,
+    dimensions,
+    shape: dimensions.map(() => values.length),
+    attributes: new Map([["units", units]]),
+    read: () => Float64Array.from(values),
+  });
+  const variables = [
+    line("time", steps(0, 3, 40), SINCE_NOW),
+    line("lat", steps(0, 0.01, 1000), "degrees_north"),
+    line("lon", steps(-95, 0.01, 1000), "degrees_east"),
+    line("hs", [], "m", ["time", "lat", "lon"]),
+  ];
+  const dataset = { variables, attributes: new Map(), close() {} };
+  expect(() => readForecast(dataset, "waves")).toThrow(/too large.*20 million/);
 });
 
 describe("runs", () => {
