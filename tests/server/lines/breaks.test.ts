@@ -109,7 +109,10 @@ test("an edge in a lake is no break", () => {
 
 test.each([1, 2, 5])("a grid %i cells wide has no line and no fault", (width) => {
   const geometry = { ...water(1, () => 0).geometry, width, height: width };
-  const field = { geometry, bands: [Float32Array.from({ length: width * width }, (_, i) => i)] };
+  const field = {
+    geometry,
+    bands: [Float32Array.from({ length: width * width }, (_, i) => i / 2)],
+  };
   expect(findLines("sst", field)).toEqual({ breaks: [] });
   expect(findLines("bathy", field)).toEqual({ depthLines: [] });
 });
