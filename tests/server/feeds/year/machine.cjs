@@ -1,4 +1,6 @@
 // Preloaded into the server and its jobs: a clock and a disk that the simulation controls.
+const childProcess = require("node:child_process");
+const { EventEmitter } = require("node:events");
 const fs = require("node:fs");
 const { syncBuiltinESMExports } = require("node:module");
 const timers = require("node:timers/promises");
@@ -26,7 +28,8 @@ function failIfFull(path) {
 fs.writeFileSync = (path, ...rest) => failIfFull(path) ?? writeFileSync(path, ...rest);
 fs.promises.writeFile = async (path, ...rest) => failIfFull(path) ?? writeFile(path, ...rest);
 
-if (process.argv.includes("serve")) {
+const isServer = process.argv.includes("serve");
+if (isServer) {
   const LONG_PAUSE_MS = 30_000;
   const { setTimeout: sleep } = timers;
   let wake;
@@ -48,5 +51,26 @@ if (process.argv.includes("serve")) {
     wake();
   });
   process.on("disconnect", () => process.exit());
+}
+
+// On grids this small, starting a process is nine tenths of a job. So a long run keeps one for all.
+if (machine.reusesJobs && isServer) {
+  const { fork } = childProcess;
+  let worker;
+  childProcess.fork = (...given) => {
+    worker ??= fork(...given);
+    const job = new EventEmitter();
+    job.send = (request) => worker.send({ ...request, machine });
+    worker.removeAllListeners("message");
+    worker.on("message", (news) => job.emit(news === "ended" ? "close" : "message", news));
+    return job;
+  };
+} else if (machine.reusesJobs) {
+  process.exit = () => process.send("ended");
+  process.once = (event, listener) =>
+    process.on(event, (request) => {
+      machine = request.machine;
+      listener(request);
+    });
 }
 syncBuiltinESMExports();

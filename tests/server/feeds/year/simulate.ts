@@ -31,6 +31,8 @@ type Plan = {
   seed: number;
   days: number;
   faultCount: number;
+  /** One process runs all the jobs of a server, which is much quicker. */
+  reusesJobs?: boolean;
   /** To run a part of the days, on the folder that the part before left. */
   part?: { from: number; to: number; folder: string };
   onDay?: (report: DayReport) => void;
@@ -57,7 +59,7 @@ function simulatedServer(folder: string, list: string) {
       return message;
     },
     /** Resolves once the server has done all that was due. It is started again only after a kill. */
-    async runOn(machine: { now: number; fullFor: string | null }) {
+    async runOn(machine: { now: number; fullFor: string | null; reusesJobs?: boolean }) {
       let address: Promise<string> | undefined;
       if (child?.connected) server.order(machine);
       else {
@@ -104,7 +106,7 @@ function damageFile(grids: string, luck: number) {
 }
 
 /** Runs the server through seeded faults, and throws at the first thing that it gets wrong. */
-export async function simulate({ seed, days, faultCount, part, onDay }: Plan) {
+export async function simulate({ seed, days, faultCount, reusesJobs, part, onDay }: Plan) {
   const { from, to, folder } = part ?? { from: 0, to: days, folder: temporaryFolder() };
   const grids = join(folder, "grids");
   const faults = planFaults(seed, days * STEPS_A_DAY, faultCount);
@@ -149,6 +151,7 @@ export async function simulate({ seed, days, faultCount, part, onDay }: Plan) {
     for (const fault of faults) if (fault.from === step) await strike(fault);
     const fills = world.active("disk fills").length > 0 ? grids : null;
     await server.runOn({
+      reusesJobs,
       now: timeOf(step),
       fullFor: world.active("full disk").length > 0 ? folder : fills,
     });
