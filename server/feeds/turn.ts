@@ -57,6 +57,8 @@ export class Turn {
         break;
       } catch (error) {
         this.reportError(source, error);
+        // The fallback's file would not fit either.
+        if (kindOf(error) === "disk") break;
       }
     }
     this.isEmpty = storedDays(this.data, this.feed).length === 0;

@@ -45,13 +45,13 @@ export async function downloadAll(url: string) {
     const isRight = (value: number, cell: number) =>
       Number.isNaN(value) || rightByAge[ages?.[cell] ?? 0].some((right) => isNear(right, value));
     assert(values.every(isRight), `a wrong cell on ${dataDate}`);
-    const seen = values.filter((value, cell) => !Number.isNaN(value) && !ages?.[cell]);
+    const seen = values.find((value, cell) => !Number.isNaN(value) && !ages?.[cell]);
     return {
       ...grid.info,
       dataDate,
       url: listing.url,
-      value: seen[0],
-      cover: seen.length / values.length,
+      value: seen ?? NaN,
+      cover: values.filter(Number.isFinite).length / values.length,
     };
   }
   const [sst, wind] = await Promise.all(
