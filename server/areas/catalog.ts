@@ -34,10 +34,11 @@ export async function listArea(
   const catalog = listLayers(data, layerIds, { highHistory: true });
   if (encloses(readArea(area), REGION)) return catalog;
 
-  const files = catalog
+  const large = catalog
     .flatMap(({ id, grids }) => grids.filter(({ variant }) => comesCut(id, variant)))
-    .filter(({ checksum }) => checksum !== bundledRelief().checksum)
-    .flatMap((grid) => [grid, ...(grid.history ?? [])]);
+    .filter(({ checksum }) => checksum !== bundledRelief().checksum);
+  for (const grid of large) grid.wholeBytes = grid.bytes;
+  const files = large.flatMap((grid) => [grid, ...(grid.history ?? [])]);
   const cuts = await cut(files.map(({ checksum }) => checksum));
   cuts.forEach(({ source, checksum, bytes }, at) => {
     // The address says how to make the cut again, so it outlives the copy on disk.

@@ -31,10 +31,13 @@ export function isForecast(key: GridKey): boolean {
   return LAYERS[layerOf(key)].forecast === true;
 }
 
-/** What choosing a home port brings: the grids that come cut to its area, and the essential ones. */
-export const HOME_KEYS = GRID_KEYS.filter(
-  (key) => isEssential(key) || comesCut(layerOf(key), variantOf(key)),
-);
+/** With a home port, it comes cut to that area. */
+export function followsHome(key: GridKey): boolean {
+  return comesCut(layerOf(key), variantOf(key));
+}
+
+/** What choosing a home port brings. */
+export const HOME_KEYS = GRID_KEYS.filter((key) => isEssential(key) || followsHome(key));
 
 export function keyOfGrid({ info }: Grid): GridKey {
   return gridKey(info.layerId, info.variant);

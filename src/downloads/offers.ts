@@ -1,6 +1,14 @@
 import type { Catalog, PublishedGrid } from "@/ocean/api/layers";
 import { LAYERS } from "@/ocean/layers";
-import { GRID_KEYS, isEssential, isForecast, layerOf, variantOf, type GridKey } from "./keys";
+import {
+  followsHome,
+  GRID_KEYS,
+  isEssential,
+  isForecast,
+  layerOf,
+  variantOf,
+  type GridKey,
+} from "./keys";
 import { dayOf, EARLIER_DAYS, filesOf, type StoredGrid } from "./records";
 import type { DownloadSnapshot } from "./snapshot";
 
@@ -26,8 +34,9 @@ function listing({ catalog }: DownloadSnapshot, key: GridKey): Catalog[number] |
   return catalog?.find(({ id }) => id === layerOf(key));
 }
 
-/** Whether a server has said what it has of this grid, which may be nothing. */
+/** Whether a server has said what it has of this grid for the present area, which may be nothing. */
 export function holdsListOf(snapshot: DownloadSnapshot, key: GridKey): boolean {
+  if (snapshot.area !== snapshot.catalogArea && followsHome(key)) return false;
   const listFailed = isForecast(key) && snapshot.forecastFailure !== null;
   return listFailed ? listing(snapshot, key) !== undefined : snapshot.catalog !== null;
 }
@@ -73,7 +82,7 @@ function offeredHistory(
 /** What it takes to bring one grid up to date: its latest file first, then its history. */
 export function missingFiles(snapshot: DownloadSnapshot, key: GridKey): MissingFile[] {
   const offered = offeredGrid(snapshot, key);
-  if (!offered || isStepBack(snapshot, key, offered)) return [];
+  if (!offered || !holdsListOf(snapshot, key) || isStepBack(snapshot, key, offered)) return [];
   const latest = { ...offered, key, isLatest: true };
   const record = snapshot.records[key];
   return [latest, ...offeredHistory(snapshot, key, latest)].filter(({ checksum, isLatest }) =>
@@ -83,7 +92,7 @@ export function missingFiles(snapshot: DownloadSnapshot, key: GridKey): MissingF
 
 /** Held files to drop: the demo's once it is over, withdrawn days, and an old area's once the new has come. */
 export function obsoleteFiles(snapshot: DownloadSnapshot, key: GridKey): StoredGrid[] {
-  if (!snapshot.catalog) return [];
+  if (!snapshot.catalog || !holdsListOf(snapshot, key)) return [];
   const demoIsOver = !isDemo(snapshot.catalog);
   const offered = offeredGrid(snapshot, key);
   const hasArrived = offered !== null && missingFiles(snapshot, key).length === 0;

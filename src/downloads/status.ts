@@ -1,9 +1,9 @@
 import type { PublishedGrid } from "@/ocean/api/layers";
 import { isStale, type CalendarDate } from "@/ocean/calendar";
-import { comesCut, readArea } from "@/ocean/cuts";
+import { readArea } from "@/ocean/cuts";
 import { LAYERS } from "@/ocean/layers";
 import { encloses } from "@/ocean/region";
-import { isEssential, isForecast, layerOf, variantOf, type GridKey } from "./keys";
+import { followsHome, isEssential, isForecast, layerOf, variantOf, type GridKey } from "./keys";
 import {
   bytesToFetch,
   connectionAllows,
@@ -84,7 +84,7 @@ export function describeDownload(snapshot: DownloadSnapshot, key: GridKey, now: 
 
   function lacksArea(): boolean {
     const { area, catalogArea } = snapshot;
-    if (!area || !comesCut(layerOf(key), variantOf(key))) return false;
+    if (!area || !followsHome(key)) return false;
     const { latest, wanted } = record;
     if (!latest || unavailable) return area !== catalogArea;
     return wanted && !!latest.area && !encloses(readArea(latest.area), readArea(area));

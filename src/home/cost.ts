@@ -1,15 +1,15 @@
 import {
+  followsHome,
   GRID_KEYS,
   HOME_KEYS,
   isForecast,
   layerOf,
-  variantOf,
   type GridKey,
 } from "@/downloads/keys";
 import { missingFiles, offeredGrid } from "@/downloads/offers";
 import { totalBytes } from "@/downloads/records";
 import type { DownloadSnapshot } from "@/downloads/snapshot";
-import { comesCut, readArea } from "@/ocean/cuts";
+import { writeArea } from "@/ocean/cuts";
 import { waterRuns } from "@/ocean/land";
 import { HISTORY_DAYS, LAYERS } from "@/ocean/layers";
 import { intersect, REGION, type Bounds } from "@/ocean/region";
@@ -20,11 +20,12 @@ export type Cost = { first: number; monthly: number };
 const DAYS_A_MONTH = 30;
 const SAMPLE_DEG = 0.25;
 
+let seaOfRegion: number | undefined;
+
 function seaSamples(area: Bounds): number {
   const { west, south, east, north } = intersect(area, REGION) ?? REGION;
   const columns = { west, cellWidth: SAMPLE_DEG, width: (east - west) / SAMPLE_DEG };
-  // Even an area that is all land has files.
-  let count = 1;
+  let count = 0;
   for (let lat = south + SAMPLE_DEG / 2; lat < north; lat += SAMPLE_DEG) {
     for (const { start, end } of waterRuns(columns, lat)) count += end - start;
   }
@@ -37,8 +38,7 @@ function seaSamples(area: Bounds): number {
  */
 export function estimateCost(snapshot: DownloadSnapshot, area: Bounds): Cost | null {
   if (!snapshot.catalog) return null;
-  const sea = seaSamples(area);
-  const seaOfRegion = seaSamples(REGION);
+  const seaShare = seaSamples(area) / (seaOfRegion ??= seaSamples(REGION));
 
   function costOf(key: GridKey): Cost {
     const offered = offeredGrid(snapshot, key);
@@ -49,15 +49,13 @@ export function estimateCost(snapshot: DownloadSnapshot, area: Bounds): Cost | n
     const filesADay = isForecast(key)
       ? Math.max(1, 24 / (offered.updateHours || 24))
       : Number(dated);
-    const monthly = offered.bytes * filesADay * DAYS_A_MONTH;
-    if (!comesCut(layerOf(key), variantOf(key)))
-      return { first: totalBytes(missingFiles(snapshot, key)), monthly };
-
-    const share = sea / (offered.area ? seaSamples(readArea(offered.area)) : seaOfRegion);
-    return {
-      first: share * offered.bytes * (history ? HISTORY_DAYS : 1),
-      monthly: share * monthly,
-    };
+    const filesAMonth = filesADay * DAYS_A_MONTH;
+    const isListed = !followsHome(key) || writeArea(area) === snapshot.catalogArea;
+    const bytes = isListed ? offered.bytes : seaShare * (offered.wholeBytes ?? offered.bytes);
+    const first = isListed
+      ? totalBytes(missingFiles(snapshot, key))
+      : bytes * (history ? HISTORY_DAYS : 1);
+    return { first, monthly: bytes * filesAMonth };
   }
 
   return GRID_KEYS.filter((key) => HOME_KEYS.includes(key) || snapshot.records[key].wanted)

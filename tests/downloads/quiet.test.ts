@@ -1,10 +1,11 @@
 import "./support/app";
-import "@tests/support/notifications";
 import { onConnectionChange } from "@/platform/network";
 import { refreshChanged } from "@/startup/refreshChanged";
 import { network, settle } from "@tests/support/faultyNetwork";
 import { connectTo, newDevice } from "./support/device";
 import { makeGrid, publishFor } from "./support/server";
+
+jest.mock("expo-notifications", () => jest.requireActual("@tests/support/notifications"));
 
 beforeEach(() => newDevice());
 

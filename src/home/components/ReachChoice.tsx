@@ -64,6 +64,7 @@ export function ReachChoice({ place }: { place: Position & { name?: string } }):
     if (!agreed) return;
     closeSheets();
     setHomePort(null);
+    await downloader.refresh();
   }
 
   const unchanged = isPresent && reachNmi === present.reachNmi;

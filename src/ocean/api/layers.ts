@@ -33,6 +33,8 @@ const publishedGridSchema = gridFileSchema.extend({
   simulated: z.boolean(),
   /** When a forecast's model was run. Its `dataDate` is that day. */
   runAt: z.iso.datetime().optional(),
+  /** Of a cut, the size of the whole grid. */
+  wholeBytes: z.int().positive().optional(),
   /** A high grid's earlier days, newest first. They are listed only for an area. */
   history: z.array(earlierGridSchema).optional(),
 });

@@ -20,7 +20,7 @@ export const home = defineStrings(
     miles: "{{miles}} nautical miles",
     wholeRegion: "The whole region",
     cost: "{{first}} now · {{monthly}} a month",
-    costOnWifi: "{{first}} now · {{monthly}} a month, HD on Wi-Fi",
+    costOnWifi: "{{first}} now · {{monthly}} a month\nHD updates wait for Wi-Fi",
     costUnknown: "Size unknown until you have signal",
     explanation:
       "Sizes are estimates. You get a week of HD temperature and chlorophyll, fine depths, wind, waves and tides. The server learns the area and its tide station, never your position.",
@@ -50,7 +50,7 @@ export const home = defineStrings(
     miles: "{{miles}} millas náuticas",
     wholeRegion: "Toda la región",
     cost: "{{first}} ahora · {{monthly}} al mes",
-    costOnWifi: "{{first}} ahora · {{monthly}} al mes, HD con Wi-Fi",
+    costOnWifi: "{{first}} ahora · {{monthly}} al mes\nEl HD se actualiza con Wi-Fi",
     costUnknown: "Sin señal no se sabe cuánto pesa",
     explanation:
       "Los tamaños son aproximados. Recibe una semana de temperatura y clorofila HD, profundidad detallada, viento, olas y mareas. El servidor conoce la zona y su estación de mareas, nunca su posición.",
