@@ -3,9 +3,18 @@ import { join } from "node:path";
 import { readArea } from "@/ocean/cuts";
 import { areaOf, clip, columnAt, overlap, rowAt, type Box } from "@/ocean/grid/geometry";
 import type { CellRect } from "@/ocean/grid/levels";
-import { boxInUnits, BREAKS, fromUnits, groupsOf, readTraces, traceOf } from "@/ocean/grid/lines";
+import {
+  boxInUnits,
+  BREAKS,
+  DEPTH_LINES,
+  fromUnits,
+  groupsOf,
+  readTraces,
+  traceOf,
+  type LineKind,
+} from "@/ocean/grid/lines";
 import { openGrid, peekTile, readCells, stepOf, type Grid } from "@/ocean/grid/reader";
-import type { BreakLine, Geometry, LonLat } from "@/ocean/grid/types";
+import type { Geometry, LonLat } from "@/ocean/grid/types";
 import { encodeCells } from "@/ocean/grid/writer";
 import type { Bounds } from "@/ocean/region";
 import { finish } from "@/ocean/work";
@@ -41,10 +50,7 @@ export const CUT_JOB: Job<{ sources: string[]; area: string }, Cut[]> = {
   },
 };
 
-/**
- * A grid file of the area alone. Cells and breaks are copied, never worked out again, so they are
- * those of the whole grid. Depth lines are left out: phones trace them from the cells.
- */
+/** A grid file of the area alone. Cells and lines are copied, so they are those of the whole grid. */
 export function cutGrid(grid: Grid, area: Bounds): Uint8Array {
   const rect = cellsUnder(grid.geometry, area);
   const { west, north, cellWidth, cellHeight } = grid.geometry;
@@ -62,8 +68,11 @@ export function cutGrid(grid: Grid, area: Bounds): Uint8Array {
     left: 0,
     top: 0,
   }));
-  const breaks = breaksTouching(grid, boxInUnits(grid.geometry, area));
-  return encodeCells({ ...grid, geometry }, cells, { breaks });
+  const box = boxInUnits(grid.geometry, area);
+  return encodeCells({ ...grid, geometry }, cells, {
+    breaks: linesTouching(grid, BREAKS, box),
+    depthLines: linesTouching(grid, DEPTH_LINES, box),
+  });
 }
 
 /** A probe on the area's edge blends the cells whose centres lie on either side of it. */
@@ -88,10 +97,10 @@ function cellsUnder(geometry: Geometry, { west, south, east, north }: Bounds): C
 }
 
 /** Each run of segments that touch the box. */
-function breaksTouching(grid: Grid, box: Box): BreakLine[] {
-  return groupsOf(grid, BREAKS)
+function linesTouching<Line>(grid: Grid, kind: LineKind<Line>, box: Box): Line[] {
+  return groupsOf(grid, kind)
     .filter((group) => overlap(group.box, box))
-    .flatMap((group) => readTraces(BREAKS, group))
+    .flatMap((group) => readTraces(kind, group))
     .filter((trace) => overlap(trace.box, box))
     .flatMap(({ facts, path }) => {
       const pointAt = (at: number): LonLat => fromUnits(grid.geometry, path[at], path[at + 1]);
@@ -102,6 +111,6 @@ function breaksTouching(grid: Grid, box: Box): BreakLine[] {
         runEnd = at + 2;
         runs[runs.length - 1].push(pointAt(runEnd));
       }
-      return runs.map((points) => BREAKS.toLine(facts, points));
+      return runs.map((points) => kind.toLine(facts, points));
     });
 }

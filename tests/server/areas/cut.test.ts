@@ -2,12 +2,17 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { windAt, windBands } from "@/ocean/forecast";
 import { boundsOf } from "@/ocean/grid/geometry";
+import { DEPTH_LEVELS_M } from "@/ocean/grid/lines";
 import { openGrid } from "@/ocean/grid/reader";
 import { encodeGrid } from "@/ocean/grid/writer";
 import { contains } from "@/ocean/region";
 import { sampleGrid } from "@/ocean/sample";
-import { nearestBreak } from "@/water/lines";
+import { finish } from "@/ocean/work";
+import { depthLinesIn, nearestBreak } from "@/water/lines";
 import { cutGrid } from "@server/areas/cut";
+import { ingestFile } from "@server/ingest/ingestFile";
+import { hasReferenceData, referencePath } from "@tests/support/reference";
+import { emptyFolder, latestGrid } from "../grids/folder";
 
 const INFO = {
   layerId: "sst",
@@ -121,3 +126,24 @@ test("a forecast's cut keeps every step", () => {
     for (const place of placesIn(area))
       expect(windAt(cut, place, time).speed).toBeCloseTo(windAt(whole, place, time).speed, 6);
 });
+
+test.runIf(hasReferenceData)(
+  "a real relief's cut has lines at round depths, where the bottom is that deep",
+  async () => {
+    const [data, series] = [emptyFolder(), { layerId: "bathy", variant: "standard" } as const];
+    await ingestFile(data, referencePath("data/relief/srtm30plus-30s.nc"), series);
+    const area = { west: -87, south: 7, east: -82, north: 11 };
+    const cut = openGrid(cutGrid(latestGrid(data, series), area));
+    const water = { ...series, grids: [cut], leftOut: [], latestOnly: false };
+    for (const depthM of Object.values(DEPTH_LEVELS_M).flat()) {
+      const misses = finish(depthLinesIn(water, area, [depthM]))
+        .flatMap(({ points }) =>
+          points.flatMap(([lon, lat]) => sampleGrid(cut, { lat, lon }) ?? []),
+        )
+        .map(({ value }) => Math.abs(value / depthM - 1))
+        .sort((a, b) => a - b);
+      expect(misses.length).toBeGreaterThan(100);
+      expect(misses[misses.length >> 1]).toBeLessThan(0.05);
+    }
+  },
+);
