@@ -1,6 +1,6 @@
 import { columnAt, rowAt } from "@/ocean/grid/geometry";
 import type { Grid } from "@/ocean/grid/reader";
-import { isLand, landMask } from "@/ocean/land";
+import { isLand, landMask, seaCellsOutward } from "@/ocean/land";
 import { contains, REGION, type Position } from "@/ocean/region";
 import { sampleGrid } from "@/ocean/sample";
 import type { Work } from "@/ocean/work";
@@ -9,8 +9,6 @@ const CELL_DEG = 0.02;
 /** Cells from the place to each side of the search: about 160 km. */
 const REACH = 75;
 const SIDE = 2 * REACH + 1;
-/** A step over land counts as this many at sea, so a sand bar is crossed and an isthmus is not. */
-const LAND_COST = 8;
 /** Open water has no land this many cells away, about 5 nmi, in any of eight directions. */
 const OFFING = 4;
 
@@ -24,9 +22,8 @@ function valueTest(grid: Grid): (position: Position) => boolean {
 }
 
 /**
- * The nearest sea, by way of the water, where all of these forecasts have a value: a shortest-path
- * search with a bucket for each cost (Dial, 1969). With `offshore` it must also be clear of the coast,
- * whose shelter a model's cells blend in.
+ * The nearest sea, by way of the water, where all of these forecasts have a value. With `offshore`
+ * it must also be clear of the coast, whose shelter a model's cells blend in.
  */
 export function* nearestForecastWater(
   grids: Grid[],
@@ -45,30 +42,18 @@ export function* nearestForecastWater(
     width: SIDE,
     height: SIDE,
   });
-  const beside = [-1, 1, -SIDE, SIDE];
-  const around = [...beside, -SIDE - 1, -SIDE + 1, SIDE - 1, SIDE + 1];
-  const reached = new Uint8Array(land.length);
-  const buckets = [[REACH * SIDE + REACH]];
+  const around = [-1, 1, -SIDE, SIDE, -SIDE - 1, -SIDE + 1, SIDE - 1, SIDE + 1];
 
-  for (let cost = 0, limit = Infinity; cost < Math.min(limit, buckets.length); cost++) {
-    for (const cell of buckets[cost] ?? []) {
+  let costAtSea = 0;
+  for (const cells of seaCellsOutward(land)) {
+    if ((costAtSea > 0 || cells.length > 0) && ++costAtSea > REACH) break;
+    for (const cell of cells) {
       const [x, y] = [cell % SIDE, Math.floor(cell / SIDE)];
       if (Math.max(Math.abs(x - REACH), Math.abs(y - REACH)) > REACH - OFFING) continue;
-      if (!land[cell]) {
-        limit = Math.min(limit, cost + REACH);
-        const position = { lat: north - (y + 0.5) * CELL_DEG, lon: west + (x + 0.5) * CELL_DEG };
-        const sheltered = offshore && around.some((step) => land[cell + OFFING * step]);
-        if (
-          !sheltered &&
-          contains(REGION, position) &&
-          tests.every((hasValue) => hasValue(position))
-        )
-          return position;
-      }
-      for (const next of beside.map((step) => cell + step).filter((each) => !reached[each])) {
-        reached[next] = 1;
-        (buckets[cost + (land[next] ? LAND_COST : 1)] ??= []).push(next);
-      }
+      if (offshore && around.some((step) => land[cell + OFFING * step])) continue;
+      const position = { lat: north - (y + 0.5) * CELL_DEG, lon: west + (x + 0.5) * CELL_DEG };
+      if (contains(REGION, position) && tests.every((hasValue) => hasValue(position)))
+        return position;
     }
     yield;
   }
