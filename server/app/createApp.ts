@@ -9,7 +9,7 @@ import {
   validatorCompiler,
 } from "fastify-type-provider-zod";
 import { gridRoutes } from "@server/areas/routes";
-import { healthRoutes } from "@server/feeds/routes";
+import { healthRoutes } from "@server/health/routes";
 import { sendError } from "@server/http/errors";
 import type { ServerOptions } from "@server/http/routes";
 import { licenseRoutes } from "@server/licenses/routes";
