@@ -184,7 +184,8 @@ function* linesIn<Line>(
   let pointsLeft = MAX_POINTS_IN_VIEW;
   let ofThisClass: Trace[] = [];
   for (const [index, group] of groups.entries()) {
-    ofThisClass = ofThisClass.concat(readTraces(kind, group).filter(shows).flatMap(partsOf));
+    const parts = readTraces(kind, group).filter(shows).flatMap(partsOf);
+    ofThisClass = ofThisClass.concat(parts.filter(({ box }) => overlap(box, view)));
     yield;
     if (groups[index + 1]?.sizeClass === group.sizeClass) continue;
 

@@ -75,10 +75,10 @@ function touch({ x, y }, lifted = {}, touches = [{}]) {
 }
 
 function pressMapLibre({ lat, lon }, milliseconds) {
-  const event = { lngLat: { lat, lng: lon } };
-  MapLibre.latest.emit("mousedown", event);
+  const event = () => ({ lngLat: { lat, lng: lon }, originalEvent: { timeStamp: Date.now() } });
+  MapLibre.latest.emit("mousedown", event());
   jest.advanceTimersByTime(milliseconds);
-  for (const name of ["mouseup", "click"]) MapLibre.latest.emit(name, event);
+  for (const name of ["mouseup", "click"]) MapLibre.latest.emit(name, event());
 }
 
 const BROWSER = {

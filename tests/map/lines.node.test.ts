@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 import { placeLabels } from "@/map/labels";
 import { depthLevelsAt, earlierBreaksIn } from "@/map/lines";
 import { visibleBounds } from "@/map/projection";
-import { openGrid } from "@/ocean/grid/reader";
+import { decodeField, openGrid } from "@/ocean/grid/reader";
 import { encodeGrid } from "@/ocean/grid/writer";
 import { contains } from "@/ocean/region";
 import { finish } from "@/ocean/work";
@@ -27,13 +27,11 @@ it.skipIf(!hasReferenceData)(
     const field = await readField(referencePath("data/relief/srtm30plus-30s.nc"), {
       layerId: "bathy",
     });
-    const fine = encodeGrid(
-      { ...INFO, layerId: "bathy", dataDate: null },
-      field,
-      findLines("bathy", field),
-    );
+    const info = { ...INFO, layerId: "bathy", dataDate: null };
     const area = { west: -87, south: 7, east: -82, north: 11 };
-    const bathy = [cutGrid(openGrid(fine), area), readFileSync("assets/relief.grid")].map(openGrid);
+    const cut = decodeField(openGrid(cutGrid(openGrid(encodeGrid(info, field)), area)));
+    const fine = encodeGrid(info, cut, findLines("bathy", cut));
+    const bathy = [fine, readFileSync("assets/relief.grid")].map(openGrid);
     const water = waterOf({ bathy }, "bathy");
     const offQuepos = { west: -84.9, south: 8.5, east: -83.9, north: 9.5 };
     const linesAt = (zoom, unit, bounds = offQuepos) =>

@@ -150,7 +150,11 @@ export function Legend(): ReactNode {
             onPress={() => openSheet("/colours")}
             style={styles.title}
           >
-            <Title water={first?.water ?? top} days={first?.summary.days} withCell={!second} />
+            {first || blank ? (
+              <Title water={first?.water ?? top} days={first?.summary.days} withCell={!second} />
+            ) : (
+              <Text variant="detail">{t("common.loading")}</Text>
+            )}
           </Touchable>
           <TimeSteps />
         </View>

@@ -7,6 +7,7 @@ const LONG_PRESS_MS = 550;
 export function reportPresses(map: MapLibre, events: MapEvents): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let wasLong = false;
+  let downAt = 0;
 
   const pressLong = ({ lat, lng }: LngLat): void => {
     if (!wasLong) events.longPress.tell({ lat, lon: lng });
@@ -19,7 +20,10 @@ export function reportPresses(map: MapLibre, events: MapEvents): void {
     if (fingers === 1) timer = setTimeout(() => pressLong(lngLat), LONG_PRESS_MS);
   };
 
-  map.on("mousedown", ({ lngLat }) => hold(lngLat));
+  map.on("mousedown", ({ lngLat, originalEvent }) => {
+    downAt = originalEvent.timeStamp;
+    hold(lngLat);
+  });
   map.on("touchstart", ({ lngLat, points }) => hold(lngLat, points.length));
   map.on("touchend", ({ originalEvent }) => {
     // Or the lifted finger would click on the sheet that has opened beneath it.
@@ -28,5 +32,9 @@ export function reportPresses(map: MapLibre, events: MapEvents): void {
   for (const end of ["mouseup", "touchend", "touchcancel", "movestart", "remove"] as const)
     map.on(end, release);
   map.on("contextmenu", ({ lngLat }) => pressLong(lngLat));
-  map.on("click", ({ lngLat }) => wasLong || events.tap.tell({ lat: lngLat.lat, lon: lngLat.lng }));
+  map.on("click", ({ lngLat, originalEvent }) => {
+    // A busy page hears the press and the release together, before the timer has run.
+    if (originalEvent.timeStamp - downAt >= LONG_PRESS_MS) pressLong(lngLat);
+    if (!wasLong) events.tap.tell({ lat: lngLat.lat, lon: lngLat.lng });
+  });
 }

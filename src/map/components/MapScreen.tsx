@@ -34,7 +34,7 @@ type Slots = {
   bell: ReactNode;
   locate: ReactNode;
   mark: ReactNode;
-  /** Above the bar. */
+  /** Above the bar, but not under way. */
   card: ReactNode;
 };
 
@@ -113,6 +113,7 @@ export function MapScreen({ onLongPress, ...slots }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { covers, size, beside } = useSheetLayout();
   const { screen } = useStore(mapLayout);
+  const underWay = useUnderWay();
   useCoverTracking();
   usePresentKeeping();
 
@@ -135,7 +136,9 @@ export function MapScreen({ onLongPress, ...slots }: Props): ReactNode {
             </Control>
           </View>
           <Corners map={map} slots={slots} />
-          {uncovered && <Control style={[styles.middle, styles.card]}>{slots.card}</Control>}
+          {uncovered && !underWay && (
+            <Control style={[styles.middle, styles.card]}>{slots.card}</Control>
+          )}
           <Control style={styles.logoRow}>{map && <ScaleBar />}</Control>
           {uncovered && (
             <Control style={styles.middle}>
