@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: "tests/e2e",
   globalSetup: "./tests/e2e/support/demoFolder.ts",
   fullyParallel: true,
-  workers: 2,
+  workers: "75%",
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: "list",
