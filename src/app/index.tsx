@@ -9,14 +9,14 @@ type Params = { at?: string };
 /** The map is in the layout, behind every route. This route is the map with no sheet open. */
 export default function MapRoute(): null {
   const { at } = useLocalSearchParams<Params>();
-  const navigation = useNavigation<{ setParams(params: Params): void }>();
+  const navigation = useNavigation<{ replaceParams(params: Params): void }>();
   useFocusEffect(useCallback(() => resizeSheet("closed"), []));
   useEffect(() => {
     if (!at) return;
     // The navigator drops a change made while it mounts. The link is then cleared in a step of its
     // own, so that Back leads to the plain map and the same link can be opened again.
     const mounted = setTimeout(() => {
-      navigation.setParams({ at: undefined });
+      navigation.replaceParams({});
       setTimeout(() => openSheet(hrefOf({ kind: "water", id: String(at) })));
     });
     return () => clearTimeout(mounted);

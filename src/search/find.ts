@@ -6,7 +6,8 @@ import { foldName, matcherFor, sortByName } from "@/preferences/names";
 
 export type NamedPlace = Position & { name: string };
 
-export type Found = NamedPlace & ({ kind: "point"; id: string } | { kind: "port" | "town" });
+export type Found = NamedPlace &
+  ({ kind: "point"; id: string } | { kind: "port"; country: string } | { kind: "town" });
 
 type Entry = { folded: string; place: Found };
 
@@ -17,7 +18,7 @@ const toEntry = (place: Found): Entry => ({ folded: foldName(place.name), place 
 
 /** In the order of results that match equally well: the user's points, then ports and towns by size. */
 export function indexPlaces(points: (NamedPlace & { id: string })[]): Entry[] {
-  const ports = PORTS.map(({ name, lat, lon }) => toEntry({ kind: "port", name, lat, lon }));
+  const ports = PORTS.map((port) => toEntry({ kind: "port", ...port }));
   const isPort = (town: Entry): boolean =>
     ports.some(
       ({ folded, place }) =>

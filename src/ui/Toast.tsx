@@ -55,15 +55,17 @@ export function Toast(): ReactNode {
   return (
     <View style={[styles.line, place]}>
       <View testID="toast" role="status" style={styles.box}>
-        <Text variant="label" colour="sheet" style={styles.text}>
+        <Text variant="heading" style={styles.text}>
           {text}
         </Text>
         {action && (
           <Touchable onPress={act} style={styles.action}>
-            <Text variant="heading">{action.label}</Text>
+            <Text variant="label" colour="onAccent">
+              {action.label}
+            </Text>
           </Touchable>
         )}
-        <IconButton icon="close" colour="sheet" label={t("points.dismiss")} onPress={hideToast} />
+        <IconButton icon="close" label={t("points.dismiss")} onPress={hideToast} />
       </View>
     </View>
   );
@@ -85,7 +87,9 @@ const useThemedStyles = themedStyles((theme) => ({
     paddingLeft: GUTTER,
     paddingVertical: 6,
     borderRadius: RADIUS,
-    backgroundColor: theme.text,
+    borderWidth: 2,
+    borderColor: theme.accent,
+    backgroundColor: theme.card,
     boxShadow: "0 2px 10px rgba(0, 0, 0, 0.35)",
   },
   text: { flex: 1, marginRight: 8 },
@@ -93,6 +97,6 @@ const useThemedStyles = themedStyles((theme) => ({
     justifyContent: "center",
     paddingHorizontal: 14,
     borderRadius: 22,
-    backgroundColor: theme.sheet,
+    backgroundColor: theme.accent,
   },
 }));

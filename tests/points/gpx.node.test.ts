@@ -116,6 +116,7 @@ it.each([
   ["deep nesting", gpx("<a>".repeat(1e5)), "damaged", 3],
   ["a missing longitude", gpx(`${wpt()}\n${wpt("", 'lat="9" lon=""')}`), "position", 4],
   ["a latitude of 95", gpx(wpt("", 'lat="95" lon="-85"')), "position", 3],
+  ["a book for a note", gpx(wpt(`<desc>${"x".repeat(20_001)}</desc>`)), "longText", 20_000],
   ["no points", gpx(""), "empty"],
   ["only a track", gpx('<trk><trkseg><trkpt lat="9" lon="-85"/></trkseg></trk>'), "onlyTracks"],
 ])("refuses %s, and saves nothing", async (_, file, problem, detail = undefined) => {
@@ -133,7 +134,8 @@ it("says that a file is cut short, wherever the cut falls", async () => {
 it("refuses to pass the limit on points", async () => {
   const many = Array.from({ length: MAX_POINTS }, (_, n) => ({
     id: `${n}`,
-    name: "",
+    name: `${n}`,
+    note: "",
     lat: 1,
     lon: -90,
   }));

@@ -229,7 +229,7 @@ describe("Search", () => {
 
   test.each([
     ["a bank", /Bank AYour point/],
-    [" QUEPOS ", /QueposPort/],
+    [" QUEPOS ", /QueposPort, Costa Rica/],
     ["coatzacoalcos", /Coatzacoalcos/],
     ["09°30'045 085°15'050", /9°30\.045′N 85°15\.050′WRead as degrees and minutes/],
     ["22, -85", /Outside coverage area/],

@@ -8,6 +8,7 @@ import { useChoices } from "@/layers/choices";
 import { queryFor } from "@/layers/shown";
 import { LAYER_IDS } from "@/ocean/api/layers";
 import { Icon } from "@/ui/Icon";
+import { useSheetLayout } from "@/ui/sheet/layout";
 import { themedStyles } from "@/ui/styles";
 import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
@@ -24,6 +25,9 @@ export function MarkButton(): ReactNode {
   const whereabouts = useWhereabouts();
   const underWay = useUnderWay();
   const choices = useChoices();
+  const { size } = useSheetLayout();
+  // Beside an open probe it would seem to save the probed place.
+  if (size !== "closed" && !underWay) return null;
   // A boat in an estuary or close inshore can lie inside the coastline.
   if (whereabouts !== "sea" && !(whereabouts === "land" && underWay)) return null;
 

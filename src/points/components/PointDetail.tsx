@@ -3,7 +3,8 @@ import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SteerButton } from "@/boat/components/SteerButton";
-import { useCourseFromOrigin } from "@/boat/origin";
+import { useCourse } from "@/boat/course";
+import { useCourseFromOrigin, useOrigin } from "@/boat/origin";
 import { WhatApplies } from "@/content/components/WhatApplies";
 import { gridKey } from "@/downloads/keys";
 import { ReadingDetails, ReadingList } from "@/layers/components/ReadingList";
@@ -51,7 +52,9 @@ function RecordedReading({ layerId, variant, dataDate, value }: KnownReading): R
 function PointSheet({ point }: { point: SavedPoint }): ReactNode {
   const { t } = useTranslation();
   const { id, name, note } = point;
-  const courseTo = useCourseFromOrigin();
+  const [origin, course, courseTo] = [useOrigin(), useCourse(), useCourseFromOrigin()];
+  // "From you" goes unsaid: beside Back it would wrap, and push Steer off the low sheet.
+  const way = origin?.kind === "boat" ? course(origin, point) : courseTo(point);
   const { attemptDelete, failure } = useWriteAttempt();
   useSelectionMark(point);
   useEffect(() => recordLatestReadings([point]), [point]);
@@ -65,7 +68,7 @@ function PointSheet({ point }: { point: SavedPoint }): ReactNode {
     <Sheet
       size="low"
       title={name}
-      subtitle={courseTo(point) ?? writeMinutes(point, t)}
+      subtitle={way ?? writeMinutes(point, t)}
       action={<ExpandButton />}
     >
       <View style={{ gap: 8 }}>

@@ -1,4 +1,4 @@
-import { contains, REGION, type Position } from "@/ocean/region";
+import { contains, REGION } from "@/ocean/region";
 import { runInSlices, type Work } from "@/ocean/work";
 import { save } from "@/platform/repository/tables";
 import { foldName } from "@/preferences/names";
@@ -26,32 +26,28 @@ type Entry = Omit<PointDraft, "id">;
 /** Cells of two metres, which absorb a plotter's rounding to thousandths of a minute. */
 const CELLS_PER_DEGREE = 50_000;
 
-function createPointIndex(): { add(point: Entry): void; near(position: Position): Entry[] } {
-  const rows = new Map<number, Map<number, Entry[]>>();
+/** A point is known if one at its place has all its text, which a plotter may have cut or dropped. */
+function createPointIndex(): { add(point: Entry): void; knows(point: Entry): boolean } {
+  const notes = new Map<string, string[]>();
   return {
-    add(point) {
-      const y = Math.round(point.lat * CELLS_PER_DEGREE);
-      const x = Math.round(point.lon * CELLS_PER_DEGREE);
-      const row = rows.get(y) ?? new Map<number, Entry[]>();
-      const cell = row.get(x) ?? [];
-      cell.push(point);
-      rows.set(y, row.set(x, cell));
+    add({ lat, lon, name, note }) {
+      const cell = `${Math.round(lat * CELLS_PER_DEGREE)} ${Math.round(lon * CELLS_PER_DEGREE)}`;
+      const folded = foldName(note);
+      for (const spelling of [foldName(name), plotterName(name), ""]) {
+        const held = notes.get(`${cell} ${spelling}`);
+        if (held) held.push(folded);
+        else notes.set(`${cell} ${spelling}`, [folded]);
+      }
     },
-    near({ lat, lon }) {
+    knows({ lat, lon, name, note }) {
       const y = Math.floor(lat * CELLS_PER_DEGREE);
       const x = Math.floor(lon * CELLS_PER_DEGREE);
-      return [rows.get(y), rows.get(y + 1)].flatMap((row) =>
-        row ? (row.get(x) ?? []).concat(row.get(x + 1) ?? []) : [],
+      const [spelling, folded] = [foldName(name), foldName(note)];
+      return [`${y} ${x}`, `${y} ${x + 1}`, `${y + 1} ${x}`, `${y + 1} ${x + 1}`].some((cell) =>
+        notes.get(`${cell} ${spelling}`)?.some((held) => held.includes(folded)),
       );
     },
   };
-}
-
-/** Whether a point at the same place has nothing to add: a plotter cuts and capitalises text. */
-function addsNothing(entry: Entry, held: Entry): boolean {
-  const name = foldName(entry.name);
-  const isSame = name === "" || name === foldName(held.name) || name === plotterName(held.name);
-  return isSame && foldName(held.note).includes(foldName(entry.note));
 }
 
 const joinLines = (...lines: string[]): string => lines.filter(Boolean).join("\n");
@@ -78,7 +74,7 @@ function* findNew(bytes: Uint8Array, saved: SavedPoint[], newId: () => string): 
   const inside = all.filter((waypoint) => contains(REGION, waypoint));
 
   const index = createPointIndex();
-  saved.forEach(index.add);
+  for (const point of saved) yield index.add(point);
   const names = automaticNames("GPX", [...saved, ...inside]);
   const now = new Date().toISOString();
   const added: SavedPoint[] = [];
@@ -86,7 +82,7 @@ function* findNew(bytes: Uint8Array, saved: SavedPoint[], newId: () => string): 
   for (const waypoint of inside) {
     yield;
     const entry = toEntry(waypoint);
-    if (index.near(entry).some((held) => addsNothing(entry, held))) continue;
+    if (index.knows(entry)) continue;
     if (saved.length + added.length >= MAX_POINTS) throw new GpxError("tooMany", MAX_POINTS);
 
     // A route's first point takes all of its text, and the rest its name, to be found together.

@@ -22,6 +22,7 @@ export type Gpx = { waypoints: Waypoint[]; routePoints: Waypoint[]; trackPoints:
 /** The text of a point's or route's children, by their names. */
 type Fields = Partial<Record<string, string>>;
 
+const MAX_FIELD_LENGTH = 20_000;
 const FIELD_NAMES = new Set(["name", "cmt", "desc", "url", "sym", "time"]);
 
 function readDegrees(written = ""): number {
@@ -103,6 +104,7 @@ export function* readGpx(bytes: Uint8Array): Work<Gpx> {
   function close(path: string[]): void {
     const depth = path.length;
     if (depth === field?.depth) {
+      if (field.text.length > MAX_FIELD_LENGTH) throw new GpxError("longText", MAX_FIELD_LENGTH);
       field.of[path[depth - 1]] = field.text.replace(/\r\n?/g, "\n").trim().normalize();
       field = null;
     } else if (depth === point?.depth) {

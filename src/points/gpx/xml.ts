@@ -9,6 +9,7 @@ export type GpxProblem =
   | "cutShort"
   | "damaged"
   | "position"
+  | "longText"
   | "empty"
   | "onlyTracks"
   | "tooMany";

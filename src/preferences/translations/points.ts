@@ -63,6 +63,7 @@ export const points = defineStrings(
         cutShort: "The file is cut short. Copy or export it again.",
         damaged: "The file is damaged at line {{detail}}. Export it again.",
         position: "The point at line {{detail}} has no valid latitude and longitude.",
+        longText: "A name or description in the file is over {{detail}} characters. Shorten it.",
         empty: "The file has no waypoints or routes.",
         onlyTracks: "The file has only tracks. Export your waypoints or routes.",
         tooMany: "That would make more than {{detail}} points. Delete some, or import fewer.",
@@ -136,6 +137,8 @@ export const points = defineStrings(
         cutShort: "El archivo está incompleto. Cópielo o expórtelo de nuevo.",
         damaged: "El archivo está dañado en la línea {{detail}}. Expórtelo de nuevo.",
         position: "El punto de la línea {{detail}} no tiene latitud y longitud válidas.",
+        longText:
+          "Un nombre o una descripción del archivo pasa de {{detail}} caracteres. Acorte ese texto.",
         empty: "El archivo no tiene puntos ni rutas.",
         onlyTracks: "El archivo solo tiene recorridos. Exporte sus puntos o rutas.",
         tooMany: "Serían más de {{detail}} puntos. Elimine algunos o importe menos.",

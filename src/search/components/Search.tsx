@@ -45,7 +45,10 @@ function ResultRow({ result, course }: { result: Result; course: string | null }
   const position = writeMinutes(result, t);
   const row = { testID: "result", onPress: () => open(result) };
   if ("kind" in result) {
-    const subtitle = `${t(`search.kinds.${result.kind}`)} · ${course ?? position}`;
+    const countries: Record<string, string> = t("tides.countries", { returnObjects: true });
+    const kind = t(`search.kinds.${result.kind}`);
+    const what = result.kind === "port" ? `${kind}, ${countries[result.country]}` : kind;
+    const subtitle = `${what}\n${course ?? position}`;
     return <Row {...row} icon={ICONS[result.kind]} title={result.name} subtitle={subtitle} />;
   }
   const where = contains(REGION, result) ? course : t("probe.outside");
