@@ -129,7 +129,7 @@ export const ENGLISH_FORMS = {
     pick: "Tick one or more of its areas",
     search: "Search by name",
     noMatch: "No area has that name.",
-    skipped: "Left out, as no polygon or outside the region: {}.",
+    skipped: "Features left out, as damaged, not a polygon or outside the region: {}.",
     unnamed: "Area {}",
     seaShare: "{}% sea",
     simplified: "Simplified to within {} m.",

@@ -123,7 +123,8 @@ export const SPANISH_FORMS: typeof ENGLISH_FORMS = {
     pick: "Marque una o varias de sus áreas",
     search: "Buscar por nombre",
     noMatch: "Ningún área tiene ese nombre.",
-    skipped: "Omitidos, por no ser polígonos o quedar fuera de la región: {}.",
+    skipped:
+      "Elementos omitidos, por estar dañados, no ser polígonos o quedar fuera de la región: {}.",
     unnamed: "Área {}",
     seaShare: "{} % de mar",
     simplified: "Se simplificó con un margen de {} m.",

@@ -63,7 +63,12 @@ function readShapefile(files: Unzipped, stem: string): unknown {
 function readText(bytes: Uint8Array): unknown {
   const text = decode(bytes);
   if (!text.startsWith("<")) return JSON.parse(text);
-  return kml(new DOMParser({ onError() {} }).parseFromString(text, "text/xml"));
+  const document = new DOMParser({ onError() {} }).parseFromString(text, "text/xml");
+  // People who type corners put a space after the comma, which would part longitude from latitude.
+  for (const list of Array.from(document.getElementsByTagName("coordinates"))) {
+    list.textContent = (list.textContent ?? "").replace(/,\s+/g, ",");
+  }
+  return kml(document);
 }
 
 /** As GeoJSON. A zip may hold several layers. */

@@ -39,6 +39,7 @@ describe("an area file", () => {
   it.each([
     ["GeoJSON", geoJson],
     ["KML", kml],
+    ["typed KML", strToU8(kmlOf({ [MARKUP]: NICOYA_RING }).replaceAll(",", ", "))],
     ["KMZ", zipSync({ "doc.kml": kml, "files/icon.png": new Uint8Array(9) })],
     [
       "a Mac's zip",
