@@ -94,7 +94,7 @@ test("a second editor sees the first one's change before replacing it", async ({
   await expect(page.getByText("Now published:")).toHaveCount(2);
   await expect(page.getByText("Now published: 150")).toBeVisible();
 
-  await fillIn(page, { "Typical size (cm)": "150" });
+  await fillIn(page, { "Typical size (cm)": "150", "Notes (Spanish)": "Veloz." });
   await publish(page);
   const [wahoo] = await scriptFor(server).list("species");
   expect(wahoo).toMatchObject({ typicalCm: 150, notes: "Fast." });
@@ -118,6 +118,7 @@ test("a form that outlives its session is saved after signing in again", async (
   await expect(page.getByRole("alert")).toContainText("not the editor's secret");
   await fillIn(page, { "Editor's secret": ADMIN_TOKEN });
   await press(page, "Sign in");
+  await field(page, "The Spanish is still right").check();
   await press(page, "Publish");
   await expect(page.getByRole("status")).toBeVisible();
   await follow(page, "Wahoo");
