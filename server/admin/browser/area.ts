@@ -63,13 +63,13 @@ export function editArea(): void {
     byId("tool-corners").hidden = !byId("areaGeoJson").value || !map.canMoveCorners();
   }
 
-  async function useTool(next: Tool | null): Promise<void> {
+  async function setTool(next: Tool | null): Promise<void> {
     tool = next;
     for (const name of TOOLS) byId(`tool-${name}`).ariaPressed = String(name === tool);
     tell(byId("tool-help"), tool ? WORDS[`${tool}Help`] : "");
-    (await loading)?.useTool(tool, {
+    (await loading)?.setTool(tool, {
       onOutline(areaGeoJson) {
-        if (tool === "outline") useTool(null);
+        if (tool === "outline") setTool(null);
         replaceArea({ areaGeoJson }, false);
       },
       onCentre: (centre) =>
@@ -96,20 +96,20 @@ export function editArea(): void {
     );
     if (!isNamed)
       suggestedNames = Object.fromEntries(NAMES.map((name) => [name, fields[name] ?? ""]));
-    useTool(null);
+    setTool(null);
     replaceArea({ ...fields, ...(isNamed ? typedNames : suggestedNames) }, true);
   }
 
   function undo(): void {
     const { fields, isRough } = replaced.pop()!;
     if (rough) rough.checked = isRough;
-    useTool(null);
+    setTool(null);
     setFields(fields);
     preview(true);
   }
 
   for (const name of TOOLS) {
-    byId(`tool-${name}`).addEventListener("click", () => useTool(tool === name ? null : name));
+    byId(`tool-${name}`).addEventListener("click", () => setTool(tool === name ? null : name));
   }
   byId("area-clear").addEventListener("click", () => adoptArea({}));
   byId("area-undo").addEventListener("click", undo);

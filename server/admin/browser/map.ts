@@ -19,7 +19,7 @@ type Listener = { onOutline(areaGeoJson: string): void; onCentre(position: strin
 export type AreaMap = {
   show(areaGeoJson: string | null, moveMap: boolean): void;
   canMoveCorners(): boolean;
-  useTool(tool: Tool | null, listener: Listener): void;
+  setTool(tool: Tool | null, listener: Listener): void;
 };
 
 const AREA_COLOUR = "#d6149b";
@@ -188,7 +188,7 @@ export async function openMap(container: HTMLElement): Promise<AreaMap> {
     canMoveCorners: () =>
       polygons.flat().length === 1 && polygons[0][0].length <= MOST_MOVABLE_CORNERS,
 
-    useTool(tool, listener) {
+    setTool(tool, listener) {
       active = { tool, listener };
       // While a tool is in hand, one finger must work the map and not scroll the page.
       if (tool) map.cooperativeGestures.disable();
