@@ -38,6 +38,10 @@ main .warning {
   column-gap: 1rem;
   padding-block: 0.5rem;
 }
+.troubled span {
+  width: 100%;
+  padding-top: 0.5rem;
+}
 .troubled a {
   padding-block: 0.65rem;
   color: inherit;
