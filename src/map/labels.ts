@@ -1,5 +1,6 @@
 import towns from "@assets/towns.json";
 import type { Feature, Geometry } from "geojson";
+import { areaHolds } from "@/content/outlines";
 import { overlap, type Box } from "@/ocean/grid/geometry";
 import { isLand } from "@/ocean/land";
 import { contains, intersect, REGION, type Bounds, type Position } from "@/ocean/region";
@@ -60,7 +61,7 @@ function cornersOf(geometry: Geometry): number[][] {
 }
 
 /** Some of a shape's corners, evenly spread, of those in sight. */
-function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
+function cornersIn(geometry: Geometry, visible: Bounds): Position[] {
   const corners = cornersOf(geometry);
   const anchors: Position[] = [];
   for (let at = 0; at < corners.length; at += Math.ceil(corners.length / TRIED_ALONG_LINE)) {
@@ -70,13 +71,27 @@ function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
   return anchors;
 }
 
+/** Where a name may go: nearest the middle first, and last the middle of a view that an area fills. */
+function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
+  if (geometry.type === "Point") return cornersIn(geometry, visible);
+  const middle = {
+    lat: (visible.south + visible.north) / 2,
+    lon: (visible.west + visible.east) / 2,
+  };
+  const isArea = geometry.type === "Polygon" || geometry.type === "MultiPolygon";
+  const offCentre = ({ lat, lon }: Position): number =>
+    Math.hypot(lat - middle.lat, lon - middle.lon);
+  const corners = cornersIn(geometry, visible).sort((a, b) => offCentre(a) - offCentre(b));
+  return isArea && areaHolds(geometry, middle) ? [...corners, middle] : corners;
+}
+
 /** In view, and not a standing area so small that its name would hide more water than it covers. */
 export function standsOut(
   { geometry, properties }: Feature,
   { camera, bounds }: RestingView,
 ): boolean {
   if (anchorsOf(geometry, bounds).length === 0) return false;
-  const lons = anchorsOf(geometry, REGION).map(({ lon }) => lon);
+  const lons = cornersIn(geometry, REGION).map(({ lon }) => lon);
   const across = (Math.max(...lons) - Math.min(...lons)) * pointsPerDegree(camera.zoom);
   return !properties?.faint || across >= SPECK_POINTS;
 }
@@ -93,7 +108,7 @@ export function* placeLabels(
   const placed: { label: Label; box: Box }[] = [];
   const marks = features.marks
     .filter(({ geometry }) => geometry.type !== "LineString")
-    .flatMap(({ geometry }) => anchorsOf(geometry, visible))
+    .flatMap(({ geometry }) => cornersIn(geometry, visible))
     .map((position) => boxAround(project(view, position), MARK_RADIUS));
   const taken = [...controls, ...marks];
   const isFull = (kind: Label["kind"]): boolean =>
@@ -123,9 +138,6 @@ export function* placeLabels(
     return sides.slice(0, label.kind === "town" ? 1 : 2).some((side) => place({ ...label, side }));
   }
 
-  const offCentre = ({ lat, lon }: Position): number =>
-    Math.hypot(lat - view.camera.lat, lon - view.camera.lon);
-
   function* name(
     kind: Label["kind"],
     all: Feature[],
@@ -141,11 +153,7 @@ export function* placeLabels(
       tried++;
       const label = { kind, text: wrapped(text), icon: properties?.icon };
       if (geometry.type === "Point") placeBeside({ ...label, position: anchors[0] });
-      else {
-        // Nearest the middle first, where the eye is.
-        anchors.sort((a, b) => offCentre(a) - offCentre(b));
-        anchors.some((position) => place({ ...label, position, side: "centre" }));
-      }
+      else anchors.some((position) => place({ ...label, position, side: "centre" }));
       yield;
     }
   }

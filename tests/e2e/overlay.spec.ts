@@ -2,7 +2,6 @@ import { boundsOf } from "@/ocean/grid/geometry";
 import { sampleGrid } from "@/ocean/sample";
 import { finish } from "@/ocean/work";
 import { depthLinesIn, nearestBreak } from "@/water/lines";
-import { waterFrom } from "@tests/support/madeGrid";
 import { hasReferenceData, referencePath } from "@tests/support/reference";
 import {
   apart,
@@ -29,6 +28,7 @@ const OPEN_PACIFIC = { west: -95, south: 2, east: -88, north: 9 };
 const ABOVE_SHEET = { x: CENTRE.x, y: 260 };
 const BLANK_SEA = [0xb4, 0xbb, 0xc2];
 const SETTLING = { timeout: 30_000 };
+const waterFrom = (grid) => ({ grids: [grid] });
 const high = (layer) => ["--layer", layer, "--variant", "high"];
 
 const SEAS = {
