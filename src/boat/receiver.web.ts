@@ -1,7 +1,11 @@
 import type { Access, Receiver } from "./fix";
 
+/** So that a watch opens with the position that asking for access has just found. */
+const CACHED_MS = 10_000;
+
 /** After a "yes" for this visit only, a browser may still report "prompt". */
 let agreed = false;
+let answeredId: number | undefined;
 
 // expo-location's web watch drops errors, never asks for satellites, and loses every report once
 // the browser's watch ids differ from its own.
@@ -25,7 +29,17 @@ export const receiver: Receiver = {
   },
 
   async watch(onReport, onEnd) {
-    const id = navigator.geolocation.watchPosition(onReport, onEnd, { enableHighAccuracy: true });
-    return () => navigator.geolocation.clearWatch(id);
+    const { geolocation } = navigator;
+    // Chrome tells a still position again only once every watch that has heard it is gone.
+    if (answeredId !== undefined) geolocation.clearWatch(answeredId);
+    const id = geolocation.watchPosition(
+      (report) => {
+        answeredId = id;
+        onReport(report);
+      },
+      onEnd,
+      { enableHighAccuracy: true, maximumAge: CACHED_MS },
+    );
+    return () => geolocation.clearWatch(id);
   },
 };
