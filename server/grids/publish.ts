@@ -129,7 +129,8 @@ function objectionTo(
   { fromFeed, onlyMissing }: PublishOptions,
 ): Outcome | null {
   const held = stored.find(({ dataDate }) => dataDate === day.dataDate);
-  if (held && (onlyMissing || held.checksum === day.checksum)) return "unchanged";
+  const isKnown = held?.checksum === day.checksum && (held.estimated || !day.estimated);
+  if (isKnown || (held && onlyMissing)) return "unchanged";
   if (!fromFeed) return null;
   if (isWithdrawn(data, day)) return "withdrawn";
   return held && day.seaShare < SLIVER_SHARE * coverOf(data, held) ? "sparse" : null;

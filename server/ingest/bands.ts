@@ -1,11 +1,10 @@
 import type { SeaLayerId } from "@/ocean/api/layers";
 import { shortName } from "./cf/axes";
 import { conversionFrom, type Quantity } from "./cf/units";
-import { levelsOf, surfaceLevel } from "./levels";
+import { isothermDepth, levelsOf, surfaceLevel } from "./levels";
 import { textOf, type Variable } from "./netcdf/dataset";
 import { conversionOf, readPlane, unitsOf, type Selection } from "./planes";
 import { blankImpossible, keepPossible } from "./possible";
-import { isothermDepth } from "./thermocline";
 
 type BandReader = (variable: Variable, selection: Selection) => Float32Array;
 

@@ -5,8 +5,9 @@ import { numbersOf, textOf, type Dataset, type Variable } from "./netcdf/dataset
 const LONGEST_CREDIT = 200;
 
 export function creditOf(dataset: Dataset): string {
-  const parts = ["institution", "title"].map((name) => textOf(dataset, name)).filter(Boolean);
-  const credit = parts.join(": ") || "NetCDF";
+  const maker =
+    textOf(dataset, "institution") || textOf(dataset, "Originating_or_generating_Center");
+  const credit = [maker, textOf(dataset, "title")].filter(Boolean).join(": ") || "NetCDF";
   return credit.length > LONGEST_CREDIT ? `${credit.slice(0, LONGEST_CREDIT - 1)}…` : credit;
 }
 

@@ -171,3 +171,12 @@ test("each of a high grid's seven days is published, with its own clouds filled"
   const cells = grids.map(({ seaShare }) => Math.round(seaShare / grids[0].seaShare));
   expect(cells).toEqual([1, 1, 1, 1, 2, 2, 2]);
 });
+
+test("a day that comes again as estimated is labelled so, and stays so", () => {
+  const data = emptyFolder();
+  const outcomes = [false, true, false].map(
+    (estimated) => publishDay(data, 10, [28], { estimated }).outcome,
+  );
+  expect(outcomes).toEqual(["published", "published", "unchanged"]);
+  expect(latestGrid(data).info.estimated).toBe(true);
+});
