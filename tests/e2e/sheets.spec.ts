@@ -1,4 +1,4 @@
-import { randomFrom } from "@tests/ocean/grids";
+import fc from "fast-check";
 import { press } from "./support/press";
 import { expect, remember, sheet, test } from "./support/test";
 
@@ -8,7 +8,8 @@ for (const seed of [1, 2]) {
   test(`no closed form returns and no edit is lost in a random walk (seed ${seed})`, async ({
     page,
   }) => {
-    const random = randomFrom(seed * 7919);
+    const draws = fc.sample(fc.noBias(fc.nat(999)), { seed, numRuns: 4 * STEPS });
+    const random = () => draws.pop() / 1000;
     const names = new Set<string>();
     const title = () => sheet(page).getByRole("heading").first();
     const button = (name) => sheet(page).getByRole("button", { name, exact: true });
