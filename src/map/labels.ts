@@ -7,7 +7,7 @@ import { contains, intersect, REGION, type Bounds, type Position } from "@/ocean
 import type { Work } from "@/ocean/work";
 import type { IconName } from "@/ui/Icon";
 import type { RestingView } from "./layout";
-import { boxAround, MARK_RADIUS, pointsPerDegree, project, unproject } from "./projection";
+import { boxAround, MARK_RADIUS, pointsPerDegree, project, unproject, WORLD } from "./projection";
 
 export type Label = {
   kind: "boat" | "point" | "area" | "town" | "ring" | "depth";
@@ -71,6 +71,15 @@ function cornersIn(geometry: Geometry, visible: Bounds): Position[] {
   return anchors;
 }
 
+/** A quick first test, which spares a walk round every corner of every area. */
+function spans(corners: Position[], place: Position): boolean {
+  return (["lat", "lon"] as const).every(
+    (axis) =>
+      corners.some((corner) => corner[axis] < place[axis]) &&
+      corners.some((corner) => corner[axis] > place[axis]),
+  );
+}
+
 /** Where a name may go: nearest the middle first, and last the middle of a view that an area fills. */
 function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
   if (geometry.type === "Point") return cornersIn(geometry, visible);
@@ -82,7 +91,8 @@ function anchorsOf(geometry: Geometry, visible: Bounds): Position[] {
   const offCentre = ({ lat, lon }: Position): number =>
     Math.hypot(lat - middle.lat, lon - middle.lon);
   const corners = cornersIn(geometry, visible).sort((a, b) => offCentre(a) - offCentre(b));
-  return isArea && areaHolds(geometry, middle) ? [...corners, middle] : corners;
+  const holds = isArea && spans(cornersIn(geometry, WORLD), middle) && areaHolds(geometry, middle);
+  return holds ? [...corners, middle] : corners;
 }
 
 /** In view, and not a standing area so small that its name would hide more water than it covers. */

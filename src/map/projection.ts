@@ -6,6 +6,8 @@ import type { Camera } from "./oceanMap";
 
 export type Viewpoint = { camera: Camera; screen: Screen };
 
+export const WORLD: Bounds = { west: -180, south: -80, east: 180, north: 80 };
+
 const WORLD_POINTS_AT_ZOOM_0 = 512;
 
 export function pointsPerDegree(zoom: number): number {

@@ -52,7 +52,7 @@ test("acceptance check 2: a tap at 9.5°N 85°W gives temperature, chlorophyll a
   await page.mouse.click(CENTRE.x, CENTRE.y);
   await expect(sheet(page)).toContainText("9°30.000′N 85°00.000′W");
   await expect(reading(page, "sst")).toContainText(/\d\d\.\d °C/);
-  await expect(reading(page, "chl")).toContainText(/\d mg\/m³(blue|blue-green|green) water/);
+  await expect(reading(page, "chl")).toContainText(/\d mg\/m³(blue water|blue-green|green water)/);
   await expect(reading(page, "bathy")).toContainText("about410 mNot for navigation");
   await expect(sheet(page)).toContainText("Simulated data, not for fishing");
 

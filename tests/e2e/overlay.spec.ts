@@ -269,6 +269,9 @@ for (const [sea, ingested] of Object.entries(SEAS)) {
       await expect.poll(brightness).toBe(plain);
 
       if (sea === "the demo") {
+        // A week of the demo's passes leaves no gap unfilled.
+        await page.goto("/colours");
+        await toggle(page, "Hide older cells");
         await page.goto("/downloads");
         await page.getByRole("button", { name: "Delete Chlorophyll", exact: true }).click();
         await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
@@ -279,7 +282,9 @@ for (const [sea, ingested] of Object.entries(SEAS)) {
       await lookAt(
         page,
         raising(
-          findPatch(chl, (sample) => !sample),
+          findPatch(chl, (sample) =>
+            sea === "the demo" ? sample?.dataDate !== chl.info.dataDate : !sample,
+          ),
           11,
         ),
       );

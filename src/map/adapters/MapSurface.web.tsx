@@ -43,7 +43,10 @@ export function MapSurface({ ref, startAt }: MapSurfaceProps): ReactNode {
   const library = useRef<MapLibre>(null);
   const shown = useRef<StylePart[]>([]);
   const [loaded, setLoaded] = useState<MapLibre>();
+  const touched = useRef(false);
   const moveTo = useCallback(({ lat, lon, zoom }: Camera) => {
+    // A move resets MapLibre's gestures, which would turn a drag that is starting into a tap.
+    if (touched.current) return;
     library.current?.easeTo({ center: [lon, lat], zoom, duration: MOVE_MS });
   }, []);
   const { parts, events } = useMapAdapter(ref, moveTo);
@@ -71,5 +74,13 @@ export function MapSurface({ ref, startAt }: MapSurfaceProps): ReactNode {
 
   useEffect(() => loaded?.getCanvas().setAttribute("aria-label", t("map.name")), [loaded, t]);
 
-  return <div ref={container} style={{ position: "absolute", inset: 0 }} />;
+  return (
+    <div
+      ref={container}
+      onPointerDown={() => (touched.current = true)}
+      onPointerUp={() => (touched.current = false)}
+      onPointerLeave={() => (touched.current = false)}
+      style={{ position: "absolute", inset: 0 }}
+    />
+  );
 }

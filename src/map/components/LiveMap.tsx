@@ -1,4 +1,4 @@
-import { memo, useEffect, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Position } from "@/ocean/region";
 import { useCameraMoves } from "../hooks/useCameraMoves";
@@ -17,8 +17,11 @@ function ShapesOf({ kind, map }: { kind: ShapeKind; map: OceanMap }): null {
 
 type Props = { map: OceanMap; onLongPress: (position: Position) => void };
 
-/** Keeps a map showing what is chosen, and answers its touches. */
-export const LiveMap = memo(function LiveMap({ map, onLongPress }: Props): ReactNode {
+/**
+ * Keeps a map showing what is chosen, and answers its touches. It must not be put in `memo`, where
+ * React 19.2 never renews an effect event.
+ */
+export function LiveMap({ map, onLongPress }: Props): ReactNode {
   useCameraMoves(map);
   useLayerPictures(map);
   usePreparedSteps();
@@ -36,7 +39,7 @@ export const LiveMap = memo(function LiveMap({ map, onLongPress }: Props): React
       <MapLabels />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   glass: {

@@ -2,10 +2,9 @@ import borders from "@assets/borders.json";
 import { LAND } from "@/ocean/land";
 import { REGION, type Bounds } from "@/ocean/region";
 import type { Theme } from "@/preferences/theme";
+import { WORLD } from "../projection";
 import { collectionOf } from "../shapes";
 import type { StylePart } from "./types";
-
-const WORLD: Bounds = { west: -180, south: -80, east: 180, north: 80 };
 
 function ringOf({ west, south, east, north }: Bounds): number[][] {
   return [

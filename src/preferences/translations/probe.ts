@@ -21,7 +21,7 @@ export const probe = defineStrings(
     outsideHint: "The data covers 0 to 19°N and 76.5 to 96°W.",
     toward: "toward {{bearing}}",
     fromHere: "{{course}} from here",
-    water: { blue: "blue water", mixed: "blue-green water", green: "green water" },
+    water: { blue: "blue water", mixed: "blue-green", green: "green water" },
     save: "Save point",
     breakOf: { sst: "Temperature break", chl: "Color break" },
     nearestBreaks: "Nearest breaks",
