@@ -70,8 +70,14 @@ function byGravity(a: Notice, b: Notice): number {
   );
 }
 
+type Status = "reading" | "read" | "failed";
+
 // One copy for every reader, so that a probe finds the outlines already open.
-const store = proxy({ published: ref<Published[]>([]), previewedId: null as string | null });
+const store = proxy({
+  published: ref<Published[]>([]),
+  previewedId: null as string | null,
+  status: "reading" as Status,
+});
 const withLock = createMutex();
 let reloadWaits = false;
 let readers = 0;
@@ -83,7 +89,11 @@ function reload(): void {
   withLock(async () => {
     reloadWaits = false;
     store.published = ref(await readPublished(store.published, store.previewedId));
-  }).catch((error) => log.error("Reading alerts and rules failed", error));
+    store.status = "read";
+  }).catch((error) => {
+    log.error("Reading alerts and rules failed", error);
+    store.status = "failed";
+  });
 }
 
 function addReader(): () => void {
@@ -100,6 +110,10 @@ function addReader(): () => void {
 export function usePublished(): Published[] {
   useEffect(() => addReader(), []);
   return useStore(store).published;
+}
+
+export function useNoticesStatus(): Status {
+  return useStore(store).status;
 }
 
 /** Those in force now that `keep` accepts, gravest first. `keep` must not be new at each render. */

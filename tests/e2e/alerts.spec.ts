@@ -69,6 +69,7 @@ test("acceptance check 10: a red tide is pushed, listed and drawn", async ({
   expect(await outlinePixels(page)).toBeLessThan(100);
   await button(page, "Show on map").click();
   await expect.poll(() => outlinePixels(page)).toBeGreaterThan(1000);
+  await expect(page.getByText("Nicoya bloom")).toBeVisible();
   await expect(button(page, /^Alerts$/)).toBeVisible();
 
   server.setFaults({});

@@ -39,12 +39,13 @@ test("with no signal, a red tide is on the map, the probe and Today until it end
 
   await page.goto("/today");
   await expect(shown(page, "in-force-today").getByRole("button")).toHaveText([/Gulf bloom/]);
-  await press(page, "Close");
-  await expect(page.getByText("Only outlined areas are shown")).toBeVisible();
-  await expect(page.getByText("Gulf bloom")).toBeVisible();
 
   await page.goto("/?at=9.7,-84.8");
   await expect(shown(page, "what-applies")).toContainText(/Gulf bloom.*Red tide/);
+  await press(page, "Close");
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(page.getByText("Only outlined areas are shown")).toBeVisible();
+  await expect(page.getByText("Gulf bloom")).toBeVisible();
   await passUntil(page, "2090-02-01T18:00");
   await expect(page.getByText("Gulf bloom")).toHaveCount(0);
 });

@@ -10,7 +10,7 @@ import { RADIUS } from "@/ui/styles";
 import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/tones";
 import { Touchable } from "@/ui/Touchable";
-import type { Notice } from "../notices";
+import { useNoticesStatus, type Notice } from "../notices";
 import { joinFacts } from "../rules";
 import { useTimeWords } from "../useTimeWords";
 
@@ -46,7 +46,11 @@ export function NoticeList({ notices, shownAtFirst, testID }: Props): ReactNode 
   const { t } = useTranslation();
   const words = useTimeWords(useNow(), { brief: true });
   const [shown, setShown] = useState(shownAtFirst);
-  if (notices.length === 0) return null;
+  const status = useNoticesStatus();
+  if (notices.length === 0) {
+    // Until they have been read, silence would pass for "nothing applies".
+    return status !== "read" && <Text variant="detail">{t(`regulations.${status}`)}</Text>;
+  }
 
   function detailOf({ alert, rule, rough, title, placeName }: Notice): string {
     if (alert) {

@@ -27,6 +27,8 @@ export const regulations = defineStrings(
     notInForce: "{{name}} (not in force today)",
     closedArea: "No fishing inside it",
     more: "{{total}} more",
+    reading: "Checking alerts and rules…",
+    failed: "Alerts and rules could not be read. Close the app and open it again.",
     onlyOutlines: "Only outlined areas are shown",
   },
   {
@@ -55,6 +57,8 @@ export const regulations = defineStrings(
     notInForce: "{{name}} (hoy no rige)",
     closedArea: "Adentro no se puede pescar",
     more: "{{total}} más",
+    reading: "Revisando alertas y normas…",
+    failed: "No se pudieron leer las alertas y normas. Cierre la app y vuelva a abrirla.",
     onlyOutlines: "Solo se ven las zonas trazadas",
   },
 );

@@ -1,0 +1,62 @@
+import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
+import { WhatApplies } from "@/content/components/WhatApplies";
+import { useAreasAt, useAreasCrossed } from "@/content/notices";
+import { regulationsTable } from "@/content/tables";
+import { createMemoryRepository } from "@/platform/repository/memory";
+import { save, setRepository } from "@/platform/repository/tables";
+import { startTranslations } from "@/preferences/language";
+import { DRAFTS, NICOYA_AREA } from "@tests/support/drafts";
+
+jest.mock("expo-router", () => ({}));
+jest.mock("@/ui/Icon", () => ({ Icon: () => null }));
+jest.mock("@/platform/logger", () => ({ log: { error: jest.fn(), warn: jest.fn() } }));
+
+const GULF = { lat: 9.8, lon: -84.8 };
+const areaGeoJson = JSON.stringify(NICOYA_AREA);
+const rule = (id, fields) => ({
+  ...DRAFTS.regulations,
+  id,
+  title: id,
+  effectiveFrom: null,
+  ...fields,
+});
+
+beforeAll(startTranslations);
+beforeEach(() => setRepository(createMemoryRepository()));
+
+it("is not silent when the rules cannot be read", async () => {
+  setRepository({ ...createMemoryRepository(), all: () => Promise.reject(new Error("I/O")) });
+  render(<WhatApplies position={GULF} />);
+  expect(await screen.findByText(/could not be read/)).toBeTruthy();
+});
+
+it("names the gravest first, folds the rest away, and follows an edit", async () => {
+  const park = rule("Park", { areaGeoJson, areaRough: true, effect: "closed" });
+  const closure = rule("Closure", { areaGeoJson, effect: "closed" });
+  await save(
+    regulationsTable.put([rule("Stored by 0.1.0"), park, rule("Hooks", { areaGeoJson }), closure]),
+  );
+  render(<WhatApplies position={GULF} />);
+  fireEvent.press(await screen.findByText("1 more"));
+  const titles = () =>
+    screen.getAllByText(/Closure|Hooks|Park|Stored/).map(({ props }) => props.children);
+  expect(titles()).toEqual(["Closure", "Hooks", "Near Park; boundary not drawn"]);
+
+  const moved = { ...closure, updatedAt: "later", areaGeoJson: areaGeoJson.replaceAll("-8", "-9") };
+  await act(() => save(regulationsTable.put([moved])));
+  await waitFor(() => expect(titles()).not.toContain("Closure"));
+});
+
+it("warns a boat of an area ahead, and then that it is inside", async () => {
+  await save(regulationsTable.put([rule("Closure", { areaGeoJson })]));
+  const beyond = { lat: 10.5, lon: -84.8 };
+  const { result, rerender } = renderHook(
+    (boat) => ({ inside: useAreasAt(boat).length, ahead: useAreasCrossed(boat, beyond).length }),
+    { initialProps: { lat: 9.3, lon: -84.8 } },
+  );
+  await waitFor(() => expect(result.current).toEqual({ inside: 0, ahead: 1 }));
+  rerender(GULF);
+  expect(result.current).toEqual({ inside: 1, ahead: 0 });
+  rerender(null);
+  expect(result.current).toEqual({ inside: 0, ahead: 0 });
+});
