@@ -26,6 +26,7 @@ export function SpeciesSizes({ fish }: { fish: Species }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const limits = limitsOf(fish, useHomePort()?.country ?? null);
+  const usersLimit = limits.find(({ country }) => !country) ?? limits[0];
   const { unit } = format.measure("fishLength", 0);
 
   /** To a tenth, rounded to the safe side: a catch of the size shown is always legal. */
@@ -50,7 +51,7 @@ export function SpeciesSizes({ fish }: { fish: Species }): ReactNode {
       {limits.map(({ country, minCm, maxCm, tail }, index) => (
         <Tile
           key={country}
-          testID={index === 0 ? "minLegalCm" : undefined}
+          testID={country === usersLimit.country ? "minLegalCm" : undefined}
           label={t(maxCm ? "species.legalRange" : "species.minLegalCm")}
           value={
             minCm
