@@ -68,7 +68,9 @@ export function cutGrid(grid: Grid, area: Bounds): Uint8Array {
     left: 0,
     top: 0,
   }));
-  const box = boxInUnits(grid.geometry, area);
+  const { left, top, right, bottom } = boxInUnits(grid.geometry, area);
+  // A unit to spare, or rounding could lose a line that only touches the edge.
+  const box = { left: left - 1, top: top - 1, right: right + 1, bottom: bottom + 1 };
   return encodeCells({ ...grid, geometry }, cells, {
     breaks: linesTouching(grid, BREAKS, box),
     depthLines: linesTouching(grid, DEPTH_LINES, box),
