@@ -146,7 +146,8 @@ test.describe("in Spanish, at a landing that is in no list", () => {
         utcOffsetMinutes: -360,
       });
 
-    await page.goto("/home");
+    await press(page, "Descargas");
+    await choose(page, "La Playita");
     await press(page, "Quitar el puerto de salida");
     await press(page, "Quitar");
     await expect(sheet(page)).toHaveCount(0);
