@@ -64,11 +64,14 @@ function cornersOf(geometry: Geometry): number[][] {
 function cornersIn(geometry: Geometry, visible: Bounds): Position[] {
   const corners = cornersOf(geometry);
   const anchors: Position[] = [];
-  for (let at = 0; at < corners.length; at += Math.ceil(corners.length / TRIED_ALONG_LINE)) {
+  // Zoomed in, a line may have one corner in sight. An area may have thousands, and is only sampled.
+  const step = geometry.type === "LineString" ? 1 : Math.ceil(corners.length / TRIED_ALONG_LINE);
+  for (let at = 0; at < corners.length; at += step) {
     const position = { lat: corners[at][1], lon: corners[at][0] };
     if (contains(visible, position)) anchors.push(position);
   }
-  return anchors;
+  if (anchors.length <= TRIED_ALONG_LINE) return anchors;
+  return anchors.filter((_, at) => at % Math.ceil(anchors.length / TRIED_ALONG_LINE) === 0);
 }
 
 /** A quick first test, which spares a walk round every corner of every area. */
