@@ -288,7 +288,9 @@ test.describe("with real satellite files", () => {
       const error = Math.abs((await probedValue(page, layer)) - Number(right.value));
       expect(error, layer).toBeLessThanOrEqual(Number(right.tolerance) + SHOWN_STEP[layer] / 2);
     }
-    await expect(reading(page, "currents")).toContainText(/toward 28[1-4]°Feb 23, 2019/);
+    await expect(reading(page, "currents")).toContainText(
+      /toward 28[1-4]°estimated for Feb 23, 2019/,
+    );
 
     for (const [place, text] of Object.entries({
       "San José": "9.93, -84.08",
