@@ -12,6 +12,7 @@ export default defineConfig({
   },
   test: {
     include: ["tests/{ocean,water,layers/drawing,server}/**/*.test.ts", "tests/**/*.node.test.ts"],
+    silent: "passed-only",
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

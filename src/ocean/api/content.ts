@@ -105,10 +105,8 @@ export const contentReplySchema = syncReplySchema.extend({
   deleted: z.object({ species: z.array(z.string()), regulations: z.array(z.string()) }),
 });
 
-export type BodyShape = (typeof BODY_SHAPES)[number];
 export type Drawing = (typeof DRAWINGS)[number];
 export type RuleEffect = (typeof RULE_EFFECTS)[number];
-export type LegalSize = z.infer<typeof legalSizeSchema>;
 export type Country = (typeof COUNTRIES)[number];
 export type Species = z.infer<typeof speciesSchema>;
 export type Regulation = z.infer<typeof regulationSchema>;
