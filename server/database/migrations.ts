@@ -1,11 +1,9 @@
 import type { Database } from "better-sqlite3";
 import { VERSION_1 } from "./version1";
-import { VERSION_2_CONTENT } from "./version2Content";
-import { VERSION_2_FEEDS } from "./version2Feeds";
-import { VERSION_2_GRIDS } from "./version2Grids";
+import { VERSION_2 } from "./version2";
 
 /** Entry n takes a database from version n to n + 1. A released entry never changes. */
-const MIGRATIONS = [VERSION_1, VERSION_2_GRIDS + VERSION_2_FEEDS + VERSION_2_CONTENT];
+const MIGRATIONS = [VERSION_1, VERSION_2];
 
 export function migrate(database: Database): void {
   const version = database.pragma("user_version", { simple: true }) as number;

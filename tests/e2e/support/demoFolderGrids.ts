@@ -9,8 +9,7 @@ import { publishDemo } from "@server/demo/publish";
 import { lockFolder } from "@server/folderLock";
 import { checksumOf } from "@server/grids/files";
 
-const SOURCES =
-  /^(demo\/(?!start)|lines\/(?!depth)|grids\/(build|clouds)|database\/version\d+Grids)/;
+const SOURCES = /^(demo\/(?!start)|lines\/(?!depth)|grids\/(build|clouds)|database\/version)/;
 
 async function fillFolder(target: string) {
   const sources = readdirSync("server", { recursive: true, encoding: "utf8" }).filter((path) =>

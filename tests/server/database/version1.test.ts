@@ -2,6 +2,10 @@ import Sqlite from "better-sqlite3";
 import { cpSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
+import { openDataFolder } from "@server/dataFolder";
+import { openStored } from "@server/grids/files";
+import { mendGrids } from "@server/grids/publish";
+import { currentGrids } from "@server/grids/published";
 import { temporaryFolder } from "@tests/support/cli";
 import { openContentServer } from "@tests/support/contentServer";
 import { DRAFTS, NICOYA_AREA } from "@tests/support/drafts";
@@ -68,4 +72,24 @@ test("a folder from a newer release is refused", async () => {
   new Sqlite(join(folder, "ocean.sqlite")).exec("PRAGMA user_version = 999").close();
 
   expect(await failure(["serve", "--port", "0", "--data", folder])).toContain("update the app");
+});
+
+test.each([
+  ["NASA JPL MUR (MEaSUREs)", true],
+  ["Jet Propulsion Laboratory: Daily MUR SST, Final product", true],
+  ["NOAA Geo-Polar Blended (GHRSST)", true],
+  ["NOAA VIIRS DINEOF, gap-filled", true],
+  ["NOAA ACSPO L3S (GHRSST)", undefined],
+  ["Universidad de Murcia", undefined],
+])("a version 1 day credited to %s comes to be labelled estimated: %s", (credit, estimated) => {
+  const folder = releasedFolder();
+  const released = new Sqlite(join(folder, "ocean.sqlite"));
+  for (const table of ["observedDays", "publishedGrids"])
+    released.prepare(`UPDATE ${table} SET source = ?`).run(credit);
+  released.close();
+
+  const data = openDataFolder(folder);
+  mendGrids(data);
+  const labels = currentGrids(data).map((grid) => openStored(data, grid).info.estimated);
+  expect(labels).toEqual([estimated, estimated]);
 });
