@@ -10,6 +10,8 @@ export type Drafts = { [K in Kind]: Draft<Records[K]> };
 
 export const VERSIONS_KEPT = 100;
 
+const DOCUMENT_BY_ID = "SELECT document FROM contentRecords WHERE kind = ? AND id = ?";
+
 type Row = { id: string; document: string | null };
 export type Slice = { offset: number; limit: number };
 type Link = { ruleId: string; effect: RuleEffect | null };
@@ -17,7 +19,12 @@ type AreaTexts = { title: string | null; placeName: string | null };
 type NamedArea = AreaTexts & { kind: Kind; id: string; translation: AreaTexts };
 
 /** `stoppedAt` is the cursor to go on from, when a limit was reached. */
-type Changes<K extends Kind> = { changed: Records[K][]; deleted: string[]; stoppedAt?: string };
+export type Changes = {
+  changed: { [K in Kind]: Records[K][] };
+  deleted: Record<Kind, string[]>;
+  stoppedAt?: string;
+};
+export type PageSize = { changes: number; characters: number };
 
 /** Published records, the order in which they changed, and their earlier versions. */
 export class ContentStore {
@@ -37,13 +44,12 @@ export class ContentStore {
 
   /** Null for a deleted record, undefined for one that never was. */
   find<K extends Kind>(kind: K, id: string): Records[K] | null | undefined {
-    const found = "SELECT document FROM contentRecords WHERE kind = ? AND id = ?";
-    return this.documents<Records[K] | null>(found, kind, id)[0];
+    return this.documents<Records[K] | null>(DOCUMENT_BY_ID, kind, id)[0];
   }
 
   /** Latest change first. Alerts pile up over the years: read those with `sentAlerts`. */
   list<K extends Kind>(kind: K): Records[K][] {
-    return this.changesAfter(kind, 0).changed;
+    return this.changesAfter([kind], 0).changed[kind];
   }
 
   /** Newest first, however long ago they ended. */
@@ -147,31 +153,36 @@ export class ContentStore {
    * The first changes after `revision` that fit `most`, latest first. An alert that ended long ago
    * counts as deleted for a phone that may hold it, and is not mentioned to any other.
    */
-  changesAfter<K extends Kind>(
-    kind: K,
+  changesAfter(
+    kinds: Kind[],
     revision: number,
-    most = { changes: Infinity, characters: Infinity },
-  ): Changes<K> {
-    const rows = this.sql<Row & { cursor: string }>(
-      `SELECT id, cursor, iif(endsAt < :longAgo, NULL, document) AS document
+    most: PageSize = { changes: Infinity, characters: Infinity },
+  ): Changes {
+    // Documents are read afterwards, so that sorting a page does not load those beyond it.
+    const rows = this.sql<{ kind: Kind; id: string; cursor: string; endedLongAgo: number | null }>(
+      `SELECT kind, id, cursor, endsAt < :longAgo AS endedLongAgo
        FROM contentRecords CROSS JOIN contentRevisions USING (revision)
-       WHERE kind = :kind AND revision > :revision
+       WHERE kind IN (${kinds.map(() => "?")}) AND revision > :revision
          AND (endsAt IS NULL OR endsAt >= :longAgo OR firstRevision <= nullif(:revision, 0))
        ORDER BY revision`,
-    ).iterate({ kind, revision, longAgo: Date.now() - ENDED_ALERT_KEPT_MS });
+    ).iterate(...kinds, { revision, longAgo: Date.now() - ENDED_ALERT_KEPT_MS });
 
-    const page: Changes<K> = { changed: [], deleted: [] };
-    let characters = 0;
-    let reached = "";
-    for (const { id, cursor, document } of rows) {
-      const changes = page.changed.length + page.deleted.length;
-      if (changes >= most.changes || characters >= most.characters) {
-        return { ...page, stoppedAt: reached };
+    const page: Changes = {
+      changed: { alerts: [], regulations: [], species: [] },
+      deleted: { alerts: [], regulations: [], species: [] },
+    };
+    const taken = { changes: 0, characters: 0, cursor: "" };
+    for (const { kind, id, cursor, endedLongAgo } of rows) {
+      if (taken.changes >= most.changes || taken.characters >= most.characters) {
+        return { ...page, stoppedAt: taken.cursor };
       }
-      if (document) page.changed.unshift(JSON.parse(document));
-      else if (revision > 0) page.deleted.unshift(id);
-      characters += document?.length ?? 0;
-      reached = cursor;
+      const document = endedLongAgo ? null : this.sql<Row>(DOCUMENT_BY_ID).get(kind, id)?.document;
+      if (document) page.changed[kind].unshift(JSON.parse(document));
+      else if (revision > 0) page.deleted[kind].unshift(id);
+      else continue;
+      taken.changes++;
+      taken.characters += document?.length ?? 0;
+      taken.cursor = cursor;
     }
     return page;
   }

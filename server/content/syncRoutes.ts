@@ -1,23 +1,35 @@
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
-import { alertsQuerySchema, alertsReplySchema } from "@/ocean/api/alerts";
+import type { z } from "zod";
+import { alertsReplySchema } from "@/ocean/api/alerts";
 import { contentReplySchema } from "@/ocean/api/content";
-import { syncQuerySchema } from "@/ocean/api/records";
+import { syncQuerySchema, type SyncReply } from "@/ocean/api/records";
 import { PHONE_CALL_RATE } from "@server/http/routes";
-import type { ContentStore } from "./store";
+import type { Changes, ContentStore, Kind, PageSize } from "./store";
 
-const ALERTS_PAGE = { changes: 1_000, characters: 1_000_000 };
+/** Outlines compress to about 45 KB of this, which a weak signal carries in a few seconds. */
+const PAGE: PageSize = { changes: 1_000, characters: 125_000 };
+
+/** `unpaged` is for a call with no `limit`. Release 0.1.0 takes such a `/content` reply as whole. */
+const STREAMS: Record<"alerts" | "content", { kinds: Kind[]; unpaged?: PageSize }> = {
+  alerts: { kinds: ["alerts"], unpaged: { ...PAGE, characters: 1_000_000 } },
+  content: { kinds: ["species", "regulations"] },
+};
 
 export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async (
   app,
   { store },
 ) => {
-  function replySince<T>(
-    since: string | undefined,
-    collect: (revision: number) => T,
-  ): T & { full: boolean } {
+  function pageOf(
+    stream: keyof typeof STREAMS,
+    { since, limit }: z.infer<typeof syncQuerySchema>,
+  ): Changes & SyncReply {
+    const { kinds, unpaged } = STREAMS[stream];
+    const size = limit ? { ...PAGE, changes: Math.min(limit, PAGE.changes) } : unpaged;
     return store.reading(() => {
       const revision = store.revisionAt(since);
-      return { ...collect(revision), full: revision === 0 };
+      const { stoppedAt, ...changes } = store.changesAfter(kinds, revision, size);
+      const cursor = stoppedAt ?? store.latestCursors()[stream];
+      return { ...changes, cursor, full: revision === 0, more: stoppedAt !== undefined };
     });
   }
 
@@ -35,17 +47,10 @@ export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async 
         response: { 200: contentReplySchema },
       },
     },
-    async ({ query }) =>
-      replySince(query.since, (revision) => {
-        const species = store.changesAfter("species", revision);
-        const regulations = store.changesAfter("regulations", revision);
-        return {
-          species: species.changed,
-          regulations: regulations.changed,
-          deleted: { species: species.deleted, regulations: regulations.deleted },
-          cursor: store.latestCursors().content,
-        };
-      }),
+    async ({ query }) => {
+      const { changed, ...page } = pageOf("content", query);
+      return { ...page, species: changed.species, regulations: changed.regulations };
+    },
   );
 
   app.get(
@@ -54,24 +59,14 @@ export const syncRoutes: FastifyPluginAsyncZod<{ store: ContentStore }> = async 
       config: { rateLimit: PHONE_CALL_RATE },
       schema: {
         summary: "Alerts sent, edited or withdrawn since a cursor",
-        querystring: alertsQuerySchema,
+        querystring: syncQuerySchema,
         response: { 200: alertsReplySchema },
       },
     },
-    async ({ query }) =>
-      replySince(query.since, (revision) => {
-        const changes = Math.min(query.limit ?? Infinity, ALERTS_PAGE.changes);
-        const { changed, deleted, stoppedAt } = store.changesAfter("alerts", revision, {
-          ...ALERTS_PAGE,
-          changes,
-        });
-        return {
-          alerts: changed,
-          deleted,
-          cursor: stoppedAt ?? store.latestCursors().alerts,
-          more: stoppedAt !== undefined,
-          serverTime: new Date().toISOString(),
-        };
-      }),
+    async ({ query }) => {
+      const { changed, deleted, ...page } = pageOf("alerts", query);
+      const serverTime = new Date().toISOString();
+      return { ...page, alerts: changed.alerts, deleted: deleted.alerts, serverTime };
+    },
   );
 };

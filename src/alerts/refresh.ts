@@ -1,4 +1,4 @@
-import { tryGetJson } from "@/api/client";
+import { getPages, mergeChanges } from "@/api/pages";
 import { alertsReply } from "@/api/replies";
 import type { Alert, AlertsReply } from "@/ocean/api/alerts";
 import { createMutex } from "@/platform/mutex";
@@ -6,26 +6,14 @@ import { announce } from "./announce";
 import { confirmCursor, storePushed, storeReply } from "./inbox";
 import { readInboxState } from "./tables";
 
-// About 50 KB, which a weak signal carries well inside one request's time limit.
-const PAGE_SIZE = 100;
-
 /** Every change after `cursor` as one reply, or null if any page of it fails. */
-async function fetchChanges(cursor = ""): Promise<AlertsReply | null> {
-  const alerts = new Map<string, Alert>();
-  const deleted: string[] = [];
-  let full: boolean | undefined;
-  for (;;) {
-    const path = `/alerts?since=${encodeURIComponent(cursor)}&limit=${PAGE_SIZE}`;
-    const page = await tryGetJson(path, alertsReply);
-    // A later page starts over only if the server's database was swapped in between.
-    if (!page || (page.full && full !== undefined)) return null;
-    full ??= page.full;
-    page.alerts.forEach((alert) => alerts.set(alert.id, alert));
-    page.deleted.forEach((id) => alerts.delete(id));
-    deleted.push(...page.deleted);
-    if (!page.more) return { ...page, full, alerts: [...alerts.values()], deleted };
-    cursor = page.cursor;
-  }
+async function fetchChanges(cursor?: string): Promise<AlertsReply | null> {
+  const pages = await getPages("/alerts", alertsReply, cursor);
+  if (!pages) return null;
+  const { changed, deleted } = mergeChanges(
+    pages.map((page) => ({ changed: page.alerts, deleted: page.deleted })),
+  );
+  return { ...pages[pages.length - 1], full: pages[0].full, alerts: changed, deleted };
 }
 
 /**

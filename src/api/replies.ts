@@ -56,6 +56,8 @@ const regulation = regulationSchema.extend({
 export const contentReply = contentReplySchema.extend({
   species: knownEntries(species),
   regulations: knownEntries(regulation),
+  // A server of release 0.1.0 sends everything at once, and does not say so.
+  more: z.boolean().default(false),
 });
 
 export const stationsReply = knownEntries(tideStationsSchema.element);

@@ -1,4 +1,4 @@
-import { tryGetJson } from "@/api/client";
+import { getPages, mergeChanges } from "@/api/pages";
 import { contentReply } from "@/api/replies";
 import { log } from "@/platform/logger";
 import { createMutex } from "@/platform/mutex";
@@ -12,17 +12,18 @@ const syncState = defineTable<{ id: "content"; cursor: string }>("sync_state");
 const withLock = createMutex();
 
 async function fetchChanges(since: string): Promise<boolean> {
-  const reply = await tryGetJson(`/content?since=${encodeURIComponent(since)}`, contentReply);
-  if (!reply) return false;
-  const { full, cursor, species, regulations, deleted } = reply;
+  const pages = await getPages("/content", contentReply, since);
+  if (!pages) return false;
+  const [{ full }] = pages;
+  const species = pages.map((page) => ({ changed: page.species, deleted: page.deleted.species }));
+  const rules = pages.map((page) => ({
+    changed: page.regulations,
+    deleted: page.deleted.regulations,
+  }));
   await save(
-    ...mirrorChanges(speciesTable, { full, changed: species, deleted: deleted.species }),
-    ...mirrorChanges(regulationsTable, {
-      full,
-      changed: regulations,
-      deleted: deleted.regulations,
-    }),
-    syncState.put([{ id: "content", cursor }]),
+    ...mirrorChanges(speciesTable, { full, ...mergeChanges(species) }),
+    ...mirrorChanges(regulationsTable, { full, ...mergeChanges(rules) }),
+    syncState.put([{ id: "content", cursor: pages[pages.length - 1].cursor }]),
   );
   return true;
 }

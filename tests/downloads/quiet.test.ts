@@ -21,7 +21,7 @@ it("a check with nothing new is one call, and otherwise fetches only what change
   const changes = { grids: "1", alerts: "a", content: "c" };
   const none = { species: [], regulations: [] };
   reply("/changes", changes);
-  reply("/content?since=", { ...none, deleted: none, cursor: "c", full: true });
+  reply("/content?since=&limit=100", { ...none, deleted: none, cursor: "c", full: true });
   reply("/alerts?since=&limit=100", {
     alerts: [],
     deleted: [],

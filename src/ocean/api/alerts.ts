@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { DAY_MS } from "../calendar";
 import { areaSchema } from "./area";
-import { contentLanguageSchema, recordSchema, syncQuerySchema, syncReplySchema } from "./records";
+import { contentLanguageSchema, recordSchema, syncReplySchema } from "./records";
 
 export const ALERT_TYPES = ["weather", "red_tide", "ban", "tournament", "other"] as const;
 
@@ -25,14 +25,9 @@ export const alertSchema = recordSchema.extend({
   translation: alertTextSchema.extend({ language: contentLanguageSchema }).nullable(),
 });
 
-export const alertsQuerySchema = syncQuerySchema.extend({
-  limit: z.coerce.number().int().positive().optional().describe("The most changes to return"),
-});
-
 export const alertsReplySchema = syncReplySchema.extend({
   alerts: z.array(alertSchema),
   deleted: z.array(z.string()),
-  more: z.boolean().describe("The reply was cut short: call again with this cursor"),
   serverTime: z.iso.datetime(),
 });
 

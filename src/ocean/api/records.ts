@@ -12,12 +12,15 @@ export type Draft<T> = Omit<T, keyof PublishedRecord | "sentAt">;
 
 export const syncQuerySchema = z.object({
   since: z.string().max(200).optional().describe("The `cursor` of the last reply"),
+  limit: z.coerce.number().int().positive().optional().describe("The most changes to return"),
 });
 
 export const syncReplySchema = z.object({
   cursor: z.string().describe("The next call's `since`"),
   full: z.boolean().describe("A whole snapshot, which replaces what the caller holds"),
+  more: z.boolean().describe("The reply was cut short: call again with this cursor"),
 });
+export type SyncReply = z.infer<typeof syncReplySchema>;
 
 type Translated = { translation: Record<string, string | string[] | null> | null };
 

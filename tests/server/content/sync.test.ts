@@ -53,17 +53,37 @@ it("leaves out alerts that ended long ago, and tells only a phone that may hold 
   });
 });
 
-it("cuts a reply of large alerts at about a megabyte, whatever limit is asked", async () => {
+it("cuts a reply of large alerts at about a megabyte, and sooner for a caller that pages", async () => {
   const { app, get, post } = await openContentServer();
   const long = "x".repeat(10_000);
   const large = { ...DRAFTS.alerts, body: long, translation: { language: "es", body: long } };
   for (let sent = 0; sent < 60; sent++) await post("alerts", large);
-  const reply = await app.inject("/alerts?limit=100000");
+  const reply = await app.inject("/alerts");
   const first = reply.json();
   const second = await get(`/alerts?since=${first.cursor}`);
   expect(reply.body.length).toBeLessThan(1_050_000);
   expect([first.more, second.more]).toEqual([true, false]);
   expect(new Set([...first.alerts, ...second.alerts].map(({ id }) => id)).size).toBe(60);
+  expect((await app.inject("/alerts?limit=100000")).body.length).toBeLessThan(150_000);
+});
+
+it("pages content by size for a caller that gives a limit, and sends it whole to any other", async () => {
+  const { get, post } = await openContentServer();
+  const large = { ...DRAFTS.regulations, body: "x".repeat(10_000) };
+  for (let sent = 0; sent < 110; sent++) await post("regulations", large);
+  await post("species", DRAFTS.species);
+
+  const pages = [await get("/content?limit=100")];
+  while (pages.at(-1).more)
+    pages.push(await get(`/content?limit=100&since=${pages.at(-1).cursor}`));
+  const whole = await get("/content");
+
+  expect(Math.max(...pages.map((page) => JSON.stringify(page).length))).toBeLessThan(140_000);
+  expect(pages.map(({ full }) => full)).toEqual(pages.map((_, index) => index === 0));
+  expect(whole).toMatchObject({ full: true, more: false, cursor: pages.at(-1).cursor });
+  expect(whole.regulations).toHaveLength(readSeeds("regulations").length + 110);
+  for (const kind of ["species", "regulations"])
+    expect(pages.toReversed().flatMap((page) => page[kind])).toEqual(whole[kind]);
 });
 
 it("gives a full snapshot for a since that it did not issue", async () => {
