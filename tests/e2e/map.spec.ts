@@ -194,10 +194,13 @@ test.describe("with an ingested file", () => {
       sst: { dimensions: ["lat", "lon"], values, attributes: { units: "degC" } },
     },
   });
-  test.use({ ingested: { [file]: ["--layer", "sst", "--date", "2026-01-15"] } });
+  test.use({
+    ingested: { [file]: ["--layer", "sst", "--variant", "standard", "--date", "2026-01-15"] },
+  });
 
   test("picture and probe agree to one cell at 3°N, 11°N and 17°N", async ({ page }) => {
     const range = { min: 26, max: 30 };
+    await remember(page, "home-port", { dismissed: true });
     await remember(page, "layer-choices", {
       lockedRanges: { sst: range },
       breaks: null,
