@@ -57,7 +57,11 @@ const PHONE = {
           opacity: props.style.rasterOpacity,
         })),
     ),
-  tap: (position) => touch(project({ camera: currentCamera(), screen: SCREEN }, position)),
+  tap(position) {
+    touch(project({ camera: currentCamera(), screen: SCREEN }, position));
+    jest.advanceTimersByTime(300);
+    mapView().onPress({ geometry: pointAt(position) });
+  },
   hold(position) {
     mapView().onLongPress({ geometry: pointAt(position) });
     touch({ x: 100, y: 100 }, { timestamp: 600 });
@@ -162,6 +166,26 @@ describe("on a phone", () => {
   it("never hands the coast to a shape source, which iOS decodes on its main thread", async () => {
     await mount(MapboxSurface);
     expect(all("ShapeSource").map(({ props }) => props.id)).not.toContain("land");
+  });
+
+  it("answers a tap before Android's Mapbox reports it", async () => {
+    const tapped = jest.fn();
+    (await mount(MapboxSurface)).onTap(tapped);
+    touch({ x: 100, y: 100 });
+    expect(tapped).toHaveBeenCalledTimes(1);
+  });
+
+  it("answers each tap once on iOS, where Mapbox cancels the touch or reports before its end", async () => {
+    const tapped = jest.fn();
+    (await mount(MapboxSurface)).onTap(tapped);
+    const view = screen.getByTestId("mapbox").props;
+    const event = { nativeEvent: { pageX: 100, pageY: 100, timestamp: 0, touches: [{}] } };
+    for (const ending of ["onTouchCancel", "onTouchEnd"]) {
+      view.onTouchStart(event);
+      mapView().onPress({ geometry: pointAt({ lat: 9, lon: -86 }) });
+      view[ending]?.(event);
+    }
+    expect(tapped.mock.calls).toEqual([[{ lat: 9, lon: -86 }], [{ lat: 9, lon: -86 }]]);
   });
 
   it("takes no drag, pinch or press on Mapbox's credits for a tap", async () => {

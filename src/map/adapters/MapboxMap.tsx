@@ -1,4 +1,5 @@
 import { Camera as MapboxCamera, MapView } from "@rnmapbox/maps";
+import type { Feature, Point } from "geojson";
 import { useRef, useState, type ReactNode } from "react";
 import {
   Platform,
@@ -10,7 +11,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOffline } from "@/api/offline";
 import { overlap, type Box, type XY } from "@/ocean/grid/geometry";
-import { REGION } from "@/ocean/region";
+import { REGION, type Position } from "@/ocean/region";
 import { useStore } from "@/platform/stores";
 import { useSheetLayout } from "@/ui/sheet/layout";
 import { currentCamera, MAX_ZOOM, MIN_ZOOM } from "../camera";
@@ -56,26 +57,41 @@ const TAP_SLOP_POINTS = 8;
 /** Android's long press comes after 400 ms. */
 const LONGEST_TAP_MS = 350;
 
+type Taps = { touches: ViewProps; onPress(feature: Feature<Point>): void };
+
 /**
- * Mapbox reports a tap only after waiting 300 ms for a second one. Plain touch events come at once
- * and, unlike a gesture handler, take nothing from the map beneath.
+ * Android's Mapbox reports a tap only after waiting 300 ms for a second one, while plain touch events
+ * come at once. On iOS it reports at once, but may cancel those events (rnmapbox/maps#2753). So a
+ * tap is taken from whichever tells of it first.
  */
-function useTaps(onTap: (point: XY) => void): ViewProps {
+function useTaps(onTap: (position: Position) => void, credits: Box): Taps {
   const down = useRef<(XY & { time: number }) | null>(null);
+  const answered = useRef(false);
   function dropIfMoved({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     const from = down.current;
     if (from && Math.hypot(pageX - from.x, pageY - from.y) > TAP_SLOP_POINTS) down.current = null;
   }
   return {
-    onTouchStart({ nativeEvent: { touches, pageX, pageY, timestamp } }) {
-      down.current = touches.length === 1 ? { x: pageX, y: pageY, time: timestamp } : null;
+    touches: {
+      onTouchStart({ nativeEvent: { touches, pageX, pageY, timestamp } }) {
+        answered.current = false;
+        down.current = touches.length === 1 ? { x: pageX, y: pageY, time: timestamp } : null;
+      },
+      onTouchMove: dropIfMoved,
+      onTouchEnd(event) {
+        dropIfMoved(event);
+        const from = down.current;
+        down.current = null;
+        if (!from || event.nativeEvent.timestamp - from.time >= LONGEST_TAP_MS) return;
+        if (overlap(credits, boxAround(from, 1))) return;
+        answered.current = true;
+        onTap(unproject({ camera: currentCamera(), screen: mapLayout.screen }, from));
+      },
     },
-    onTouchMove: dropIfMoved,
-    onTouchEnd(event) {
-      dropIfMoved(event);
-      const from = down.current;
+    onPress({ geometry }) {
+      if (!answered.current) onTap(positionOf(geometry));
+      answered.current = false;
       down.current = null;
-      if (from && event.nativeEvent.timestamp - from.time < LONGEST_TAP_MS) onTap(from);
     },
   };
 }
@@ -86,13 +102,10 @@ export function MapboxMap({ ref, startAt }: MapSurfaceProps): ReactNode {
   const { parts, events } = useMapAdapter(ref, moveTo, withStreets);
   const [style] = useState(() => JSON.stringify(firstStyle(parts)));
   const { left, bottom, box } = useCredits();
-  const taps = useTaps((point) => {
-    if (overlap(box, boxAround(point, 1))) return;
-    events.tap.tell(unproject({ camera: currentCamera(), screen: mapLayout.screen }, point));
-  });
+  const { touches, onPress } = useTaps(events.tap.tell, box);
 
   return (
-    <View testID="mapbox" collapsable={false} style={StyleSheet.absoluteFill} {...taps}>
+    <View testID="mapbox" collapsable={false} style={StyleSheet.absoluteFill} {...touches}>
       <MapView
         ref={viewRef}
         style={StyleSheet.absoluteFill}
@@ -106,6 +119,7 @@ export function MapboxMap({ ref, startAt }: MapSurfaceProps): ReactNode {
         logoPosition={{ bottom, left: left + CREDITS.logoLeft }}
         attributionEnabled
         attributionPosition={{ bottom, left: left + CREDITS.buttonLeft }}
+        onPress={onPress}
         onLongPress={({ geometry }) => events.longPress.tell(positionOf(geometry))}
         onCameraChanged={(state) => report(state, events)}
         onMapLoadingError={giveUpStreets}
