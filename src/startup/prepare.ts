@@ -10,7 +10,6 @@ import { migrate } from "./migrations";
 let prepared: Promise<void> | undefined;
 
 async function openStorage(): Promise<void> {
-  await storesRestored();
   startTranslations();
   const database = await openDatabaseAsync("ocean-fishing.db");
   await migrate(database);
@@ -20,6 +19,8 @@ async function openStorage(): Promise<void> {
 }
 
 /** Opens what the phone has stored, with no network. The screen and the background task share it. */
-export function prepare(): Promise<void> {
-  return (prepared ??= openStorage());
+export async function prepare(): Promise<void> {
+  // Each time: a screen that opens after the background task brings stores of its own.
+  await storesRestored();
+  await (prepared ??= openStorage());
 }
