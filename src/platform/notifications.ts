@@ -13,6 +13,16 @@ const CHANNEL_ID = "alerts";
 /** iOS keeps no more. */
 const MOST_SCHEDULED = 64;
 
+// Without a handler nothing shows while the app is in front, not even what an earlier run scheduled.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 // Android reports "denied" before it has ever asked, so the status alone cannot tell them apart.
 export async function getNotificationPermission(): Promise<NotificationPermission> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -38,15 +48,6 @@ async function request(
   { id, title, body, channelName }: LocalNotification,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
-  // Without a handler nothing shows while the app is in front.
-  Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-  });
   await createChannel(channelName);
   await Notifications.scheduleNotificationAsync({
     identifier: id,

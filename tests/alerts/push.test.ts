@@ -96,6 +96,16 @@ describe("listening", () => {
     expect(sockets()).toHaveLength(1);
   });
 
+  it("lets a start that an earlier run scheduled show while the app is in front", async () => {
+    notifications.setNotificationHandler.mockClear();
+    jest.isolateModules(() => {
+      jest.doMock("expo-notifications", () => notifications);
+      stop = jest.requireActual("@/platform/notifications").onNotificationTap(() => {});
+    });
+    const [handler] = notifications.setNotificationHandler.mock.lastCall;
+    expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+  });
+
   it("gives up on a socket that stays silent, and opens another", async () => {
     stop = listenForAlerts();
     await pass(16);
