@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { proxy, ref } from "valtio/vanilla";
 import { useStore } from "@/platform/stores";
@@ -21,6 +21,8 @@ const toast = proxy<{ message: Message | null }>({ message: null });
 
 /** Says what was just done, in place of any earlier message. */
 export function showToast(message: Message): void {
+  // The keyboard would cover an Undo until its time had run out.
+  if (message.action) Keyboard.dismiss();
   toast.message = ref(message);
   AccessibilityInfo.announceForAccessibility(message.text);
 }

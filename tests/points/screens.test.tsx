@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { router } from "expo-router";
 import { shareAsync } from "expo-sharing";
-import { Share } from "react-native";
+import { Keyboard, Share } from "react-native";
 import SearchRoute from "@/app/go-to";
 import MapRoute from "@/app/index";
 import PlaceRoute from "@/app/place/[kind]/[id]";
@@ -15,6 +15,7 @@ import { createMemoryRepository } from "@/platform/repository/memory";
 import { save, setRepository } from "@/platform/repository/tables";
 import { pointTable, recordNewReadings, recordReadings, savePoint } from "@/points/points";
 import { readingTable } from "@/points/readings";
+import { deleteWithUndo } from "@/points/undo";
 import { startTranslations } from "@/preferences/language";
 import { openSheet } from "@/ui/sheet/navigation";
 import { waterOf } from "@/water/water";
@@ -29,7 +30,7 @@ jest.mock("expo-location", () => ({
   ...jest.requireActual("expo-location"),
   getForegroundPermissionsAsync: async () => ({ granted: false }),
 }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const ROUTES = {
   index: MapRoute,
@@ -165,6 +166,15 @@ test("Back asks before it drops typed text, and never returns to a saved form", 
   expect(await pointTable.all()).toMatchObject([BANK, { name: "La 26", symbol: "buoy" }]);
 });
 
+test("the keyboard makes way for an Undo", async () => {
+  const dismiss = jest.spyOn(Keyboard, "dismiss").mockClear();
+  await open("/points");
+  await act(async () => deleteWithUndo(await pointTable.all()));
+  expect(screen.getByRole("button", { name: "Undo" })).toBeVisible();
+  expect(dismiss).toHaveBeenCalled();
+  await press("Undo");
+});
+
 test("a point is shared with its name and a link, and without its note", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   await savePoint({ ...BANK, note: "Secret" });
@@ -213,6 +223,15 @@ describe("GPX files on a phone", () => {
     expect(disk.files.has(COPY)).toBe(false);
     await press("Undo import");
     expect(screen.getByText("Long-press the map to save a point.")).toBeVisible();
+  });
+
+  test("a second tap while the system's sheet opens is no failure", async () => {
+    jest.mocked(getDocumentAsync).mockRejectedValueOnce({ code: "ERR_PICKING_IN_PROGRESS" });
+    jest.mocked(shareAsync).mockRejectedValueOnce({ code: "ERR_SHARING_IN_PROGRESS" });
+    await open("/points");
+    await press("Import GPX");
+    await press("Export GPX");
+    expect(screen.queryByText(/Nothing was imported|could not be shared/)).not.toBeOnTheScreen();
   });
 
   test("a file past the limit is refused", async () => {
