@@ -1,6 +1,7 @@
 import { computeDestinationPoint } from "geolib";
 import { scriptFor } from "./support/editor";
 import { drag, legend, legendRange, onScreen } from "./support/map";
+import { receiverOf } from "./support/receiver";
 import { expect, goOffline, remember, sheet, test } from "./support/test";
 
 const QUEPOS = { name: "Quepos", lat: 9.4306, lon: -84.1623 };
@@ -11,17 +12,6 @@ const strip = (page) => page.getByTestId("under-way");
 const stored = (page, key) => page.evaluate((name) => JSON.parse(localStorage[name]), key);
 const button = (page, name) =>
   page.getByRole("button", { name, exact: true }).filter({ visible: true });
-
-/** Playwright's own `setGeolocation` has no speed or heading. */
-async function receiverOf(page) {
-  const session = await page.context().newCDPSession(page);
-  const send = (position) => session.send("Emulation.setGeolocationOverride", position);
-  return {
-    report: ({ lat, lon }, motion = {}) =>
-      send({ latitude: lat, longitude: lon, accuracy: 5, ...motion }),
-    lose: () => send({}),
-  };
-}
 
 function ahead(from, metres, heading) {
   const { latitude, longitude } = computeDestinationPoint(from, metres, heading);
