@@ -19,7 +19,7 @@ const ADDITIONS = [
 ];
 
 /** These restate a rule's text, so they would contradict a text that an editor rewrote. */
-const READ_FROM_TEXT = ["season", "effect", "effectiveTo"];
+const READ_FROM_TEXT = ["season", "effect", "effectiveTo", "coast"];
 
 export function readSeeds(kind: SeededKind): { id: string }[] {
   return JSON.parse(readFileSync(packagePath(`assets/content/${kind}.json`), "utf8"));

@@ -1,10 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { coastOf } from "@/almanac/homeTides";
+import { stationTable } from "@/almanac/storage";
 import { useHomePort } from "@/boat/homePort";
 import { InForceToday } from "@/content/components/InForceToday";
 import { KM_PER_NAUTICAL_MILE } from "@/ocean/measures";
 import { useNow } from "@/platform/clock";
+import { useRows } from "@/platform/repository/hooks";
 import { NextTides, SunAndMoon } from "@/today/components/PortAlmanac";
 import { PortWeather } from "@/today/components/PortWeather";
 import { Button } from "@/ui/Button";
@@ -15,6 +18,7 @@ export default function TodayRoute(): ReactNode {
   const { t } = useTranslation();
   const port = useHomePort();
   const now = useNow();
+  const { data: stations = [] } = useRows(stationTable);
   return (
     <Sheet title={t("today.title")} subtitle={port?.name}>
       {port ? (
@@ -22,6 +26,7 @@ export default function TodayRoute(): ReactNode {
           <InForceToday
             position={port}
             country={port.country}
+            coast={coastOf(stations, port)}
             reachKm={port.reachNmi && port.reachNmi * KM_PER_NAUTICAL_MILE}
           />
           <PortWeather port={port} />

@@ -41,6 +41,7 @@ export const ALERT_LOOKS: Record<AlertType, Look> = {
 
 export const RULE_LOOKS: Record<RuleEffect | "other", Look> = {
   closed: ALERT_LOOKS.ban,
+  noCommercial: { icon: "ban", tone: "warning" },
   release: { icon: "return-down-back", tone: "warning" },
   other: { icon: "document-text", tone: "warning" },
 };

@@ -64,7 +64,7 @@ export const LAYOUTS: Record<Kind, Section[]> = {
   regulations: [
     section(
       "rule",
-      one("country", "choice"),
+      [...one("country", "choice"), ...one("coast", "choice")],
       pair("topic", "text"),
       pair("title", "text"),
       pair("body", "prose"),

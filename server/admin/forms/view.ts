@@ -113,6 +113,8 @@ export class FormView {
         return [["", words.choose], ...Object.entries(words.alertTypes)];
       case "country":
         return [...Object.entries(words.countries), ["", words.notRecorded]];
+      case "coast":
+        return [["", words.bothCoasts], ...Object.entries(words.coasts)];
       case "effect":
         return [["", words.noEffect], ...Object.entries(words.effects)];
       case "drawing":

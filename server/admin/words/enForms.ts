@@ -12,10 +12,13 @@ export const ENGLISH_FORMS = {
   month: "Month",
   pasteOutline: "Paste GeoJSON",
   noEffect: "Only what its text says",
-  effects: { closed: "Closed: no fishing", release: "Must be released" } satisfies Record<
-    RuleEffect,
-    string
-  >,
+  bothCoasts: "Both",
+  coasts: { pacific: "Pacific only", caribbean: "Caribbean only" },
+  effects: {
+    closed: "Closed: no fishing",
+    noCommercial: "No commercial fishing",
+    release: "Must be released",
+  } satisfies Record<RuleEffect, string>,
   languages: { es: "Spanish", en: "English" },
   months: "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" "),
   drawings: {
@@ -78,6 +81,7 @@ export const ENGLISH_FORMS = {
     areaRough: { label: "This shows roughly where, and is not the boundary" },
     topic: { label: "Topic", hint: "Rules with the same topic are listed together." },
     country: { label: "Country" },
+    coast: { label: "Coast" },
     effectiveFrom: { label: "Effective date" },
     effectiveTo: { label: "Last day" },
     seasonFrom: { label: "Every year from" },

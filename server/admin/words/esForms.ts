@@ -10,7 +10,13 @@ export const SPANISH_FORMS: typeof ENGLISH_FORMS = {
   month: "Mes",
   pasteOutline: "Pegar un GeoJSON",
   noEffect: "Solo lo que dice su texto",
-  effects: { closed: "Veda: no se puede pescar", release: "Se debe liberar" },
+  bothCoasts: "Ambas",
+  coasts: { pacific: "Solo el Pacífico", caribbean: "Solo el Caribe" },
+  effects: {
+    closed: "Veda: no se puede pescar",
+    noCommercial: "Pesca comercial prohibida",
+    release: "Se debe liberar",
+  },
   languages: { es: "español", en: "inglés" },
   months: "Ene Feb Mar Abr May Jun Jul Ago Sep Oct Nov Dic".split(" "),
   drawings: {
@@ -73,6 +79,7 @@ export const SPANISH_FORMS: typeof ENGLISH_FORMS = {
     areaRough: { label: "Indica el lugar aproximado, y no es el límite" },
     topic: { label: "Tema", hint: "Las normas con el mismo tema aparecen juntas." },
     country: { label: "País" },
+    coast: { label: "Costa" },
     effectiveFrom: { label: "Vigente desde" },
     effectiveTo: { label: "Último día" },
     seasonFrom: { label: "Cada año desde" },

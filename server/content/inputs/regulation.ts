@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { COUNTRIES, RULE_EFFECTS, type Regulation } from "@/ocean/api/content";
 import { contentLanguageSchema, type Draft } from "@/ocean/api/records";
+import { COASTS } from "@/ocean/api/tides";
 import { areaInput, withCircleOutline } from "./area";
 import { optionalText, optionalWebAddress, requiredText, TEXT_LIMITS, whenValid } from "./fields";
 import { PROBLEMS } from "./problems";
@@ -19,6 +20,7 @@ export function regulationInput(isSpecies: (id: string) => boolean): z.ZodType<D
       title: requiredText(TEXT_LIMITS.title),
       body: requiredText(TEXT_LIMITS.body),
       country: z.enum(COUNTRIES).nullable().default(null),
+      coast: z.enum(COASTS).nullable().default(null),
       effectiveFrom: date.nullable().default(null),
       effectiveTo: date.nullable().default(null),
       season: z.object({ from: dayOfYear, to: dayOfYear }).nullable().default(null),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { areaSchema } from "./area";
 import { contentLanguageSchema, recordSchema, syncReplySchema } from "./records";
+import { COASTS } from "./tides";
 
 export const BODY_SHAPES = [
   "snapper",
@@ -34,8 +35,8 @@ export const DRAWINGS = [
   "plain",
 ] as const;
 
-/** What a rule in force means for its species: no fishing, or catch and release. */
-export const RULE_EFFECTS = ["closed", "release"] as const;
+/** What a rule in force means for its species: no fishing, none for sale, or catch and release. */
+export const RULE_EFFECTS = ["closed", "noCommercial", "release"] as const;
 
 export const COUNTRIES = ["CR", "regional", "BZ", "GT", "HN", "SV", "NI", "PA"] as const;
 
@@ -84,6 +85,7 @@ const regulationTextSchema = z.object({
 export const regulationSchema = recordSchema.extend({
   ...regulationTextSchema.shape,
   country: z.enum(COUNTRIES).nullable(),
+  coast: z.enum(COASTS).nullish().describe("Null for a rule of both coasts"),
   effectiveFrom: z.iso.date().nullable(),
   effectiveTo: z.iso.date().nullish().describe("Its last day"),
   season: z

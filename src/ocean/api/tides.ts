@@ -3,6 +3,9 @@ import { z } from "zod";
 const MAX_TIDE_DAYS = 366;
 const DAYS_RULE = `must be a whole number from 1 to ${MAX_TIDE_DAYS}`;
 
+export const COASTS = ["pacific", "caribbean"] as const;
+export type Coast = (typeof COASTS)[number];
+
 const tideStationSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -10,7 +13,7 @@ const tideStationSchema = z.object({
   country: z.string(),
   lat: z.number(),
   lon: z.number(),
-  coast: z.enum(["pacific", "caribbean"]),
+  coast: z.enum(COASTS),
   timeZone: z.string(),
   /** Phones tell the station's time by this, since their own zone rules may be years old. */
   utcOffsetMinutes: z.int(),
