@@ -1,13 +1,18 @@
 import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
+import { coastOf } from "@/almanac/homeTides";
+import { InForceToday } from "@/content/components/InForceToday";
 import { WhatApplies } from "@/content/components/WhatApplies";
 import { useAreasAt, useAreasCrossed } from "@/content/notices";
+import { syncContent } from "@/content/sync";
 import { regulationsTable } from "@/content/tables";
+import { useContentSync } from "@/content/useContentSync";
 import { createMemoryRepository } from "@/platform/repository/memory";
 import { save, setRepository } from "@/platform/repository/tables";
 import { startTranslations } from "@/preferences/language";
 import { DRAFTS, NICOYA_AREA } from "@tests/support/drafts";
 
 jest.mock("expo-router", () => ({}));
+jest.mock("@/content/sync", () => ({ syncContent: jest.fn(async () => {}) }));
 jest.mock("@/ui/Icon", () => ({ Icon: () => null }));
 jest.mock("@/platform/logger", () => ({ log: { error: jest.fn(), warn: jest.fn() } }));
 
@@ -59,4 +64,39 @@ it("warns a boat of an area ahead, and then that it is inside", async () => {
   expect(result.current).toEqual({ inside: 1, ahead: 0 });
   rerender(null);
   expect(result.current).toEqual({ inside: 0, ahead: 0 });
+});
+
+it.each([
+  ["on the Pacific", GULF, ["Everywhere"]],
+  ["on the Caribbean", { lat: 9.7, lon: -82.8 }, ["Everywhere", "Lobster"]],
+  ["far from any station", { lat: 10.9, lon: -84 }, ["Everywhere", "Lobster"]],
+])("tells a port %s the seasons of its coast", async (_, port, expected) => {
+  const season = { from: "01-01", to: "12-31" };
+  const stations: any[] = [
+    { lat: 9.97, lon: -84.83, coast: "pacific" },
+    { lat: 10, lon: -83.03, coast: "caribbean" },
+  ];
+  await save(
+    regulationsTable.put([
+      rule("Everywhere", { season }),
+      rule("Lobster", { season, coast: "caribbean" }),
+    ]),
+  );
+  render(
+    <InForceToday position={port} country="CR" coast={coastOf(stations, port)} reachKm={111} />,
+  );
+  const shown = await screen.findAllByText(/Everywhere|Lobster/);
+  expect(shown.map(({ props }) => props.children)).toEqual(expected);
+});
+
+it("asks less and less often while a list stays open", () => {
+  jest.useFakeTimers();
+  const { unmount } = renderHook(useContentSync);
+  jest.advanceTimersByTime(15_000);
+  expect(syncContent).toHaveBeenCalledTimes(2);
+  jest.advanceTimersByTime(3_600_000);
+  unmount();
+  jest.advanceTimersByTime(3_600_000);
+  expect(syncContent).toHaveBeenCalledTimes(9);
+  jest.useRealTimers();
 });
