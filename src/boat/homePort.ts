@@ -58,7 +58,7 @@ export function dismissHomePortCard(): void {
 type Reach = Pick<HomePort, "lat" | "lon" | "reachNmi">;
 
 /** The box around the port's circle, within the region. */
-export function reachOf({ lat, lon, reachNmi }: Reach): Bounds {
+function reachOf({ lat, lon, reachNmi }: Reach): Bounds {
   if (reachNmi === null) return REGION;
   const [southWest, northEast] = getBoundsOfDistance({ lat, lon }, reachNmi * METRES_PER_NMI);
   const box = {

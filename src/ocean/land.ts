@@ -2,7 +2,7 @@ import land from "@assets/land.json";
 import type { FeatureCollection, Polygon, Position as Vertex } from "geojson";
 import type { Geometry } from "./grid/types";
 import { clamp, KM_PER_DEGREE } from "./measures";
-import type { Position } from "./region";
+import type { Bounds, Position } from "./region";
 
 export const LAND = land as FeatureCollection<Polygon>;
 
@@ -147,4 +147,34 @@ export function* seaCellsOutward(land: Uint8Array): Generator<number[]> {
       }
     }
   }
+}
+
+const FRAME_CELLS = 20;
+
+/** Roughly the box around a port and the sea within `km` of it, on its own side of the land. */
+export function seaAround({ lat, lon }: Position, km: number): Bounds {
+  const side = 2 * FRAME_CELLS + 1;
+  const cell = km / KM_PER_DEGREE / FRAME_CELLS;
+  const [west, north] = [lon - (side * cell) / 2, lat + (side * cell) / 2];
+  const land = landMask({
+    west,
+    north,
+    cellWidth: cell,
+    cellHeight: cell,
+    width: side,
+    height: side,
+  });
+  const byCost = [...seaCellsOutward(land)];
+  const shore = byCost.findIndex((cells) => cells.length > 0);
+  const sea = shore < 0 ? [] : byCost.slice(shore, shore + FRAME_CELLS).flat();
+  const lons = sea.map((at) => lon + ((at % side) - FRAME_CELLS) * cell);
+  const lats = sea.map((at) => lat - (Math.floor(at / side) - FRAME_CELLS) * cell);
+  // So that a port on a lagoon, or inland, still has a view.
+  const least = (FRAME_CELLS * cell) / 4;
+  return {
+    west: Math.min(lon - least, ...lons),
+    south: Math.min(lat - least, ...lats),
+    east: Math.max(lon + least, ...lons),
+    north: Math.max(lat + least, ...lats),
+  };
 }

@@ -1,6 +1,6 @@
 import inPolygon from "point-in-polygon-hao";
 import { expect, test } from "vitest";
-import { crossesLand, isLand, LAND, landMask } from "@/ocean/land";
+import { crossesLand, isLand, LAND, landMask, seaAround } from "@/ocean/land";
 import { cellsOver, planeOf, randomFrom } from "./grids";
 
 test("agrees with a point-in-polygon library close to the coast", () => {
@@ -65,4 +65,15 @@ test("among islands, a line crosses land just when a close walk along it meets s
   });
   expect(new Set(walked).size).toBe(2);
   expect(others.map((to, at) => crossesLand(others[at - 1] ?? first, to))).toEqual(walked);
+});
+
+test("frames a port's own sea, and not the one across the isthmus", () => {
+  const balboa = seaAround({ lat: 8.95, lon: -79.57 }, 111);
+  expect(balboa.south).toBeLessThan(8.2);
+  expect(balboa.north).toBeLessThan(9.3);
+  const colon = seaAround({ lat: 9.36, lon: -79.9 }, 111);
+  expect(colon.south).toBeGreaterThan(9);
+  expect(colon.north).toBeGreaterThan(10.1);
+  const inland = seaAround({ lat: 14.1, lon: -87.2 }, 46);
+  expect(inland.north - inland.south).toBeCloseTo(0.2, 1);
 });

@@ -15,7 +15,9 @@ import { showMoment } from "@/layers/moment";
 import { PRESENT } from "@/layers/timeline";
 import { revealBounds } from "@/map/reveal";
 import { collectionOf, lineThrough, NO_SHAPES, pointAt, showShapes } from "@/map/shapes";
+import { seaAround } from "@/ocean/land";
 import { LAYERS } from "@/ocean/layers";
+import { KM_PER_NAUTICAL_MILE } from "@/ocean/measures";
 import type { Position } from "@/ocean/region";
 import { useWork } from "@/platform/useWork";
 import { Badge } from "@/ui/Badge";
@@ -115,6 +117,11 @@ export function EdgesSheet(): ReactNode {
   const [chosen, setChosen] = useState<Choice | null>(null);
   const reachNmi = pickedNmi ?? port?.reachNmi ?? USUAL_REACH_NMI;
   const reach = `${reachNmi} ${t("common.nauticalMiles")}`;
+
+  // On a coast that faces south, the sheet would cover all of the sea that it speaks of.
+  useEffect(() => {
+    if (origin?.kind === "home") revealBounds(seaAround(origin, reachNmi * KM_PER_NAUTICAL_MILE));
+  }, [origin, reachNmi]);
 
   useEffect(() => {
     if (!chosen) return;

@@ -3,13 +3,15 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { nearestStation } from "@/almanac/homeTides";
 import { openStation, stationTable } from "@/almanac/storage";
-import { areaOf, reachOf, setHomePort, useHomePort, type HomePort } from "@/boat/homePort";
+import { areaOf, setHomePort, useHomePort, type HomePort } from "@/boat/homePort";
 import { nearestPort } from "@/boat/ports";
 import { downloader, useDownloadSnapshot } from "@/downloads/appDownloader";
 import { HOME_KEYS } from "@/downloads/keys";
 import { formatSize } from "@/downloads/sizes";
 import { turnHighOn } from "@/layers/choices";
 import { revealBounds } from "@/map/reveal";
+import { seaAround } from "@/ocean/land";
+import { KM_PER_NAUTICAL_MILE } from "@/ocean/measures";
 import type { Position } from "@/ocean/region";
 import { log } from "@/platform/logger";
 import { refreshTides } from "@/almanac/refresh";
@@ -35,7 +37,7 @@ function settleAt(port: HomePort): void {
   setHomePort(port);
   turnHighOn();
   closeSheets();
-  revealBounds(reachOf({ ...port, reachNmi: port.reachNmi ?? USUAL_REACH }));
+  revealBounds(seaAround(port, (port.reachNmi ?? USUAL_REACH) * KM_PER_NAUTICAL_MILE));
   void downloader.request(HOME_KEYS);
   showTidesOf(port).catch(log.warn);
 }

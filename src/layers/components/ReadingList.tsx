@@ -100,22 +100,19 @@ function useTileOf(position: Position): (answer: Answer) => TileProps {
   };
 }
 
-type Props = {
-  position: Position;
-  /** Drawn under the first three values. */
-  children?: ReactNode;
-};
+/** The three values of a low sheet, at a position in the region. */
+export function FirstReadings({ position }: { position: Position }): ReactNode {
+  return <TileRow tiles={useAnswers(position).slice(0, FIRST.length).map(useTileOf(position))} />;
+}
 
-/** A tile for each variable that the phone holds, at a position in the region. */
-export function ReadingList({ position, children }: Props): ReactNode {
+/** What is simulated or stale, and a tile for each other variable that the phone holds. */
+export function OtherReadings({ position }: { position: Position }): ReactNode {
   const words = useGridWords();
   const answers = useAnswers(position);
-  const tiles = answers.map(useTileOf(position));
+  const tiles = answers.slice(FIRST.length).map(useTileOf(position));
   const stale = answers.flatMap(({ reading }) => reading?.grid ?? []).filter(words.staleness);
   return (
     <View style={{ gap: 8 }}>
-      <TileRow tiles={tiles.slice(0, FIRST.length)} />
-      {children}
       <SimulatedBadge />
       {stale.length > 0 && (
         <Badge
@@ -123,9 +120,9 @@ export function ReadingList({ position, children }: Props): ReactNode {
           label={`${stale.map(words.name).join(", ")}: ${words.staleness(stale[0])}`}
         />
       )}
-      {tiles.length > FIRST.length && (
+      {tiles.length > 0 && (
         <Tiles>
-          {tiles.slice(FIRST.length).map((tile) => (
+          {tiles.map((tile) => (
             <Tile key={tile.testID} {...tile} />
           ))}
         </Tiles>

@@ -84,7 +84,12 @@ function Corners({ map, slots }: { map: OceanMap | null; slots: Slots }): ReactN
       </View>
       {room > ROOM_FOR.locate && (
         <View style={[styles.row, styles.lower]}>
-          <Control>{(uncovered || room > ROOM_FOR.layers) && <QuickLayers />}</Control>
+          {/* Without these, Mark takes the corner and leaves the middle to the boat. */}
+          {(uncovered || room > ROOM_FOR.layers) && (
+            <Control>
+              <QuickLayers />
+            </Control>
+          )}
           <Control>{slots.mark}</Control>
           <Control style={styles.column}>
             {map && uncovered && room > ROOM_FOR.zoom && <ZoomCapsule map={map} />}

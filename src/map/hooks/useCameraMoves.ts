@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { liveFix, watchFixes } from "@/boat/position";
+import { liveFix, useWhereabouts, watchFixes } from "@/boat/position";
 import { setFollowing, useSteering } from "@/boat/steering";
 import { contains, REGION, type Position } from "@/ocean/region";
 import { useStore } from "@/platform/stores";
@@ -36,7 +36,8 @@ function useReveal(map: OceanMap): void {
 }
 
 function useFollow(map: OceanMap): void {
-  const { following } = useSteering();
+  const { following, target } = useSteering();
+  const located = useWhereabouts() !== null;
   const { screen } = useStore(mapLayout);
   const uncovered = useUncoveredRect();
   const { zoom } = useRestingCamera();
@@ -57,6 +58,13 @@ function useFollow(map: OceanMap): void {
     keepInView(liveFix());
     return watchFixes(keepInView);
   }, [map, following, centre, screen, uncovered, zoom]);
+
+  // Until there is a boat to follow, the target is kept from under the strip, which has just grown.
+  useEffect(() => {
+    if (located || !following || !centre || !target || !uncovered) return;
+    const camera = cameraFor({ position: target }, { camera: currentCamera(), screen }, uncovered);
+    if (camera) map.moveTo(camera);
+  }, [map, located, following, centre, target, screen, uncovered]);
 }
 
 /** Tracks the camera, and moves it to what is revealed and after the boat. */

@@ -18,14 +18,14 @@ import { saveMark } from "../marks";
 import { removePoints } from "../points";
 import { offerUndo, showWriteFailure } from "../undo";
 
-/** Shown while there is a live fix at sea, and larger under way. */
+/** Shown while there is a live fix at sea, and larger under way with no sheet open. */
 export function MarkButton(): ReactNode {
   const { t } = useTranslation();
   const styles = useThemedStyles();
   const whereabouts = useWhereabouts();
   const underWay = useUnderWay();
   const choices = useChoices();
-  const { size } = useSheetLayout();
+  const { size, covers } = useSheetLayout();
   // Beside an open probe it would seem to save the probed place.
   if (size !== "closed" && !underWay) return null;
   // A boat in an estuary or close inshore can lie inside the coastline.
@@ -44,13 +44,14 @@ export function MarkButton(): ReactNode {
     offerUndo(t("points.marked", { name: saved.name }), () => removePoints([saved]));
   }
 
+  const large = underWay && covers.bottom === 0;
   return (
     <Touchable
       onPress={() => mark().catch(showWriteFailure)}
-      style={[styles.pill, underWay && styles.large]}
+      style={[styles.pill, large && styles.large]}
     >
-      <Icon name="fish" size={underWay ? 28 : 20} colour="onAccent" />
-      <Text variant={underWay ? "value" : "heading"} colour="onAccent">
+      <Icon name="fish" size={large ? 28 : 20} colour="onAccent" />
+      <Text variant={large ? "value" : "heading"} colour="onAccent">
         {t("points.mark")}
       </Text>
     </Touchable>

@@ -7,7 +7,7 @@ import { useCourse } from "@/boat/course";
 import { useCourseFromOrigin, useOrigin } from "@/boat/origin";
 import { WhatApplies } from "@/content/components/WhatApplies";
 import { gridKey } from "@/downloads/keys";
-import { ReadingDetails, ReadingList } from "@/layers/components/ReadingList";
+import { FirstReadings, OtherReadings, ReadingDetails } from "@/layers/components/ReadingList";
 import { useSelectionMark } from "@/map/hooks/useSelectionMark";
 import { SEA_LAYER_IDS } from "@/ocean/api/layers";
 import { BREAK_LAYERS } from "@/ocean/layers";
@@ -53,7 +53,7 @@ function PointSheet({ point }: { point: SavedPoint }): ReactNode {
   const { t } = useTranslation();
   const { id, name, note } = point;
   const [origin, course, courseTo] = [useOrigin(), useCourse(), useCourseFromOrigin()];
-  // "From you" goes unsaid: beside Back it would wrap, and push Steer off the low sheet.
+  // "From you" goes unsaid: beside Back it would wrap.
   const way = origin?.kind === "boat" ? course(origin, point) : courseTo(point);
   const { attemptDelete, failure } = useWriteAttempt();
   useSelectionMark(point);
@@ -64,29 +64,34 @@ function PointSheet({ point }: { point: SavedPoint }): ReactNode {
     const question = t("points.deleteTitle", { name });
     if (await attemptDelete(question, () => deleteWithUndo([point]))) router.back();
   }
+  const lead = (
+    <>
+      <WhatApplies position={point} />
+      <FirstReadings position={point} />
+      <ButtonRow>
+        <SteerButton target={{ lat: point.lat, lon: point.lon, name }} />
+        <Button
+          kind="secondary"
+          icon="create-outline"
+          label={t("points.editWord")}
+          aria-label={t("points.edit")}
+          onPress={edit}
+        />
+        <ShareButton position={point} name={name} />
+      </ButtonRow>
+    </>
+  );
   return (
     <Sheet
       size="low"
       title={name}
       subtitle={way ?? writeMinutes(point, t)}
       action={<ExpandButton />}
+      lead={lead}
     >
       <View style={{ gap: 8 }}>
-        <WhatApplies position={point} />
-        <ReadingList position={point}>
-          <ButtonRow>
-            <SteerButton target={{ lat: point.lat, lon: point.lon, name }} />
-            <Button
-              kind="secondary"
-              icon="create-outline"
-              label={t("points.editWord")}
-              aria-label={t("points.edit")}
-              onPress={edit}
-            />
-            <ShareButton position={point} name={name} />
-          </ButtonRow>
-          {note !== "" && <Text selectable>{note}</Text>}
-        </ReadingList>
+        {note !== "" && <Text selectable>{note}</Text>}
+        <OtherReadings position={point} />
         {SEA_LAYER_IDS.map((layerId) => (
           <PointReading key={layerId} point={point} layerId={layerId}>
             {({ earlier }) => earlier && <RecordedReading {...earlier} />}

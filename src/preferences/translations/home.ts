@@ -21,7 +21,7 @@ export const home = defineStrings(
     wholeRegion: "The whole region",
     cost: "{{first}} now · {{monthly}} a month",
     costOnWifi: "{{first}} now · {{monthly}} a month\nHD updates wait for Wi-Fi",
-    costUnknown: "Size unknown until you have signal",
+    costUnknown: "Size not known yet",
     explanation:
       "Sizes are estimates. You get a week of HD temperature and chlorophyll, fine depths, wind, waves and tides. The server learns the area and its tide station, never your position.",
     save: "Save and download",
@@ -51,7 +51,7 @@ export const home = defineStrings(
     wholeRegion: "Toda la región",
     cost: "{{first}} ahora · {{monthly}} al mes",
     costOnWifi: "{{first}} ahora · {{monthly}} al mes\nEl HD se actualiza con Wi-Fi",
-    costUnknown: "Sin señal no se sabe cuánto pesa",
+    costUnknown: "Aún no se sabe cuánto pesa",
     explanation:
       "Los tamaños son aproximados. Recibe una semana de temperatura y clorofila HD, profundidad detallada, viento, olas y mareas. El servidor conoce la zona y su estación de mareas, nunca su posición.",
     save: "Guardar y descargar",

@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useCourseWords } from "@/boat/course";
 import { useCourseFromOrigin, useOrigin } from "@/boat/origin";
 import { WhatApplies } from "@/content/components/WhatApplies";
-import { ReadingDetails, ReadingList } from "@/layers/components/ReadingList";
+import { FirstReadings, OtherReadings, ReadingDetails } from "@/layers/components/ReadingList";
 import { useSelectionMark } from "@/map/hooks/useSelectionMark";
 import type { Selection } from "@/map/selection";
 import { placeOf } from "@/ocean/probe";
@@ -49,15 +48,17 @@ export function ProbeSheet({ position, kind, actions }: Props): ReactNode {
       </Sheet>
     );
   }
+  const lead = (
+    <>
+      <WhatApplies position={position} />
+      {selected && <SelectedBreak found={selected} />}
+      <FirstReadings position={position} />
+      <ButtonRow>{actions}</ButtonRow>
+    </>
+  );
   return (
-    <Sheet {...header} action={<ExpandButton />}>
-      <View style={{ gap: 8 }}>
-        <WhatApplies position={position} />
-        {selected && <SelectedBreak found={selected} />}
-        <ReadingList position={position}>
-          <ButtonRow>{actions}</ButtonRow>
-        </ReadingList>
-      </View>
+    <Sheet {...header} action={<ExpandButton />} lead={lead}>
+      <OtherReadings position={position} />
       <NearestBreaks
         from={position}
         breaks={breaks.filter(({ variable }) => variable !== selected?.variable)}

@@ -4,14 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 
+/** Those with no button on the map. */
 const SCREENS = [
   { name: "species", icon: "fish" },
   { name: "regulations", icon: "document-text" },
   { name: "licenses", icon: "card" },
-  { name: "points", icon: "location" },
-  { name: "tide", icon: "moon" },
-  { name: "inbox", icon: "notifications" },
-  { name: "downloads", icon: "cloud-download" },
   { name: "guide", icon: "help-circle" },
   { name: "about", icon: "information-circle" },
 ] as const;

@@ -1,10 +1,10 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, type ReactNode } from "react";
+import { useCallback, useState, type ReactNode } from "react";
 import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Divider } from "../Section";
 import { GUTTER } from "../styles";
-import { resizeSheet, type SheetSize } from "./layout";
+import { fitLowSheet, resizeSheet, type SheetSize } from "./layout";
 import { TitleBar, type TitleBarProps } from "./TitleBar";
 
 type Props = TitleBarProps & {
@@ -12,6 +12,8 @@ type Props = TitleBarProps & {
   size?: Exclude<SheetSize, "closed">;
   /** Off for content that scrolls itself, such as a SheetList. */
   scroll?: boolean;
+  /** The first of the scrolling content, which a low sheet grows to show whole. */
+  lead?: ReactNode;
   /** Buttons pinned below the content, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -20,17 +22,35 @@ type Props = TitleBarProps & {
 export function Sheet({
   size = "full",
   scroll = true,
+  lead,
   footer,
   children,
   ...header
 }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   useFocusEffect(useCallback(() => resizeSheet(size), [size]));
+  const [titleHeight, setTitleHeight] = useState(0);
+  const [leadHeight, setLeadHeight] = useState(lead ? null : 0);
+  useFocusEffect(
+    useCallback(() => {
+      if (titleHeight && leadHeight !== null) fitLowSheet(titleHeight + leadHeight + LEAD_MARGINS);
+    }, [titleHeight, leadHeight]),
+  );
   return (
     <View testID="sheet" style={[styles.fill, { paddingBottom: bottom }]}>
-      <TitleBar {...header} />
+      <View onLayout={({ nativeEvent }) => setTitleHeight(nativeEvent.layout.height)}>
+        <TitleBar {...header} />
+      </View>
       {scroll ? (
         <ScrollView {...SCROLLING} contentContainerStyle={[styles.content, styles.spaced]}>
+          {lead && (
+            <View
+              style={styles.lead}
+              onLayout={({ nativeEvent }) => setLeadHeight(nativeEvent.layout.height)}
+            >
+              {lead}
+            </View>
+          )}
           {children}
         </ScrollView>
       ) : (
@@ -54,11 +74,13 @@ export function SheetList<T>(props: FlatListProps<T>): ReactNode {
   );
 }
 
+const LEAD_MARGINS = 6;
 const SCROLLING = { tabIndex: 0, keyboardShouldPersistTaps: "handled" } as const;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: GUTTER },
+  lead: { gap: 8 },
   spaced: { gap: GUTTER },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
 });

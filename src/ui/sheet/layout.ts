@@ -5,10 +5,15 @@ import { useStore } from "@/platform/stores";
 
 export type SheetSize = "closed" | "low" | "half" | "full";
 
-const sheet = proxy<{ size: SheetSize }>({ size: "closed" });
+const sheet = proxy({ size: "closed" as SheetSize, lowNeeds: 0 });
 
 export function resizeSheet(size: SheetSize): void {
   sheet.size = size;
+}
+
+/** The low sheet grows to this height, up to half of the screen. */
+export function fitLowSheet(points: number): void {
+  sheet.lowNeeds = Math.round(points);
 }
 
 /** Makes room above the keyboard. Its event can come after the sheet that called it up has closed. */
@@ -33,7 +38,7 @@ export type SheetLayout = {
 };
 
 export function useSheetLayout(): SheetLayout {
-  const { size } = useStore(sheet);
+  const { size, lowNeeds } = useStore(sheet);
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   if (width >= SIDE_PANEL_FROM) {
@@ -45,10 +50,13 @@ export function useSheetLayout(): SheetLayout {
       covers,
     };
   }
+  const half = Math.round(height / 2);
   const heights = {
     closed: 0,
-    low: Math.max(LEAST_LOW, Math.round(height * LOW_SHARE)) + bottom,
-    half: Math.round(height / 2),
+    low:
+      Math.max(LEAST_LOW, Math.round(height * LOW_SHARE), Math.min(lowNeeds, half - bottom)) +
+      bottom,
+    half,
     full: height - top - GAP_ABOVE,
   };
   return { size, beside: false, heights, covers: { left: 0, bottom: heights[size] } };
