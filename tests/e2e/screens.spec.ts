@@ -138,6 +138,16 @@ for (const { device, viewport, locale, theme, units } of USERS) {
       await page.touchscreen.tap(viewport.width / 2 - 30, viewport.height / 2 + 100);
       await expect(sheet(page)).toContainText(/\d{3}°/);
       await inspect("probe");
+      await closeSheet(page);
+
+      await open(words.search.title);
+      await type("9,30,85,00");
+      await expect(sheet(page)).toContainText(words.search.problems.ambiguous);
+      await inspect("search");
+      // The demo sea changes daily, but its colour always breaks near the shore.
+      await type(`${OFF_QUEPOS.lat}, ${OFF_QUEPOS.lon}`);
+      await expect(sheet(page)).not.toContainText(words.search.problems.ambiguous);
+      await tap(words.search.readAs.degrees);
       await tap(words.probe.breakOf.chl);
       await expect(sheet(page).getByTestId("break")).toContainText(words.probe.breakOf.chl);
       await inspect("break");
@@ -160,12 +170,6 @@ for (const { device, viewport, locale, theme, units } of USERS) {
       await tap(words.points.select);
       await tap("El Corte", "checkbox");
       await inspect("selection");
-      await closeSheet(page);
-
-      await open(words.search.title);
-      await type("9,30,85,00");
-      await expect(sheet(page)).toContainText(words.search.problems.ambiguous);
-      await inspect("search");
       await closeSheet(page);
 
       await open(words.settings.more);
