@@ -9,7 +9,7 @@ import { finish } from "@/ocean/work";
 import { summarize } from "@/water/summary";
 import { cellsOver, gridOf, OPEN_SEA, PHONE, SEEDED } from "@tests/ocean/grids";
 import { waterFrom } from "@tests/support/madeGrid";
-import { viewAround } from "../../../bench/grids/places";
+import { viewAround } from "../../../bench/support/places";
 
 function flatGrid(bounds: Bounds, cellWidth: number, cellHeight = cellWidth) {
   const geometry = cellsOver(bounds, cellWidth, cellHeight);

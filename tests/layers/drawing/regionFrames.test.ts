@@ -8,7 +8,7 @@ import { REGION, type Bounds } from "@/ocean/region";
 import { sampleGrid } from "@/ocean/sample";
 import { finish } from "@/ocean/work";
 import { cellsOver, centreOf, fieldOf, gridOf, PHONE, SEEDED } from "@tests/ocean/grids";
-import { viewAround } from "../../../bench/grids/places";
+import { viewAround } from "../../../bench/support/places";
 
 const [sharpest, sharp, standard] = [0.0075, 0.01, 0.05].map((size) =>
   gridOf(
