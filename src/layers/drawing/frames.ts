@@ -60,7 +60,7 @@ function planOn(
   screen: Screen,
 ): Frames {
   const whole = snapOutward(onLattice(geometry, extent), coarse);
-  const backdrop = frameOf(geometry, whole, coarse);
+  const backdrop = { ...frameOf(geometry, whole, coarse), rough: true };
 
   const visible = onLattice(geometry, view);
   const wanted = clip(withMargin(visible), whole);

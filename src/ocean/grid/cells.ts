@@ -77,6 +77,25 @@ export function cutStrips<Plane extends Uint8Array | Uint16Array>(
   );
 }
 
+/** A gap's end is looked for at steps of this many cells. */
+const GAP_STEP = 8;
+
+/**
+ * Visits stretches that hold all of a row's zeros, and a few cells more. The engine's own search
+ * passes over the rest, many times faster than a loop does without a JIT.
+ */
+export function eachGap(
+  row: Uint8Array | Uint16Array,
+  visit: (start: number, end: number) => void,
+): void {
+  for (let next = row.indexOf(MISSING); next >= 0;) {
+    const start = next;
+    let end = start;
+    while (next === end) next = row.indexOf(MISSING, (end += GAP_STEP));
+    visit(start, Math.min(end, row.length));
+  }
+}
+
 /** Of a layer's bands, those that make its value: a vector's two parts, or else the first alone. */
 export function valueBands<Band>(layerId: LayerId, bands: Band[]): Band[] {
   return bands.slice(0, LAYERS[layerId].bands[0] === "u" ? 2 : 1);

@@ -10,6 +10,8 @@ export type Frame = {
   height: number;
   /** Its pixels are so small on screen that one interpolated value can serve two by two. */
   dense?: boolean;
+  /** It shows only while the map moves, so each grid's coarsest overview will do. */
+  rough?: boolean;
 };
 
 /**

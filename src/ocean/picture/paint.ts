@@ -1,5 +1,5 @@
 import type { LayerId } from "../api/layers";
-import { CODE_COUNT, MISSING, toCode } from "../grid/cells";
+import { CODE_COUNT, eachGap, MISSING, toCode } from "../grid/cells";
 import type { Bounds } from "../region";
 import type { Work } from "../work";
 import { pixelsWithin } from "./lattice";
@@ -48,7 +48,8 @@ export function* paint(
       hatchRow(pixels.subarray(hatched.left, hatched.right), row, CLEAR, HATCH_INKS);
     }
     for (const { codes, colourOfCode } of beneath) {
-      colourGaps(codes.subarray(start), colourOfCode, pixels);
+      const ofRow = codes.subarray(start);
+      eachGap(pixels, (from, to) => colourGap(ofRow, colourOfCode, pixels, from, to));
     }
   });
 }
@@ -71,11 +72,16 @@ function colourLookup({ layerId, coding }: Raster, range: ColourRange): Uint8Arr
   return lookup;
 }
 
-function colourGaps(codes: Uint16Array, colourOfCode: Uint8Array, pixels: Uint8Array): void {
-  const first = pixels.indexOf(CLEAR);
-  if (first < 0) return;
-  for (let at = first, last = pixels.lastIndexOf(CLEAR); at <= last; at++) {
-    if (!pixels[at]) pixels[at] = colourOfCode[codes[at]];
+function colourGap(
+  codes: Uint16Array,
+  colourOfCode: Uint8Array,
+  pixels: Uint8Array,
+  start: number,
+  end: number,
+): void {
+  for (let at = start; at < end; at++) {
+    const code = codes[at];
+    if (code && !pixels[at]) pixels[at] = colourOfCode[code];
   }
 }
 

@@ -1,7 +1,9 @@
 import type { LayerId } from "../api/layers";
 import {
   codingOf,
+  eachGap,
   hideOlder,
+  MISSING,
   turnToSpeed,
   valueBands,
   type Cells,
@@ -52,7 +54,7 @@ export function* rasterize(
   const level = levelFor(grid, frame);
   const magnified = level.factor === 1 && Math.min(cellsAcross, cellsDown) < MAGNIFY_BELOW;
   if (magnified && frame.dense && !(covered && hasFewGaps(covered))) {
-    return yield* rasterizeDoubled(grid, frame, latestOnly);
+    return yield* rasterizeDoubled(grid, frame, { latestOnly, covered });
   }
 
   const firstColumn = columnAt(geometry, frame.bounds.west);
@@ -90,19 +92,40 @@ function hasFewGaps(codes: Uint16Array): boolean {
   return gaps * GAP_SAMPLE_STEP < codes.length / 4;
 }
 
-function* rasterizeDoubled(grid: Grid, frame: Frame, latestOnly: boolean): Work<Raster> {
+function* rasterizeDoubled(
+  grid: Grid,
+  frame: Frame,
+  { latestOnly, covered }: RasterOptions,
+): Work<Raster> {
   const half = { width: Math.ceil(frame.width / 2), height: Math.ceil(frame.height / 2) };
-  const raster = yield* rasterize(grid, { bounds: frame.bounds, ...half }, { latestOnly });
+  const raster = yield* rasterize(
+    grid,
+    { bounds: frame.bounds, ...half },
+    { latestOnly, covered: covered && halveCover(covered, frame) },
+  );
   const pixels = { left: 0, top: 0, ...half, bands: [raster.codes], ages: null };
   const halves = (count: number): Float64Array => new Float64Array(count).map((_, at) => at / 2);
   const centres = { x: halves(frame.width), y: halves(frame.height) };
   return { ...raster, frame, codes: yield* pickNearest(pixels, centres, raster.coding) };
 }
 
+/** For each two by two pixels, `MISSING` if any of them may be. */
+function halveCover(codes: Uint16Array, { width, height }: Frame): Uint16Array {
+  const halfWidth = Math.ceil(width / 2);
+  const cover = new Uint16Array(halfWidth * Math.ceil(height / 2)).fill(1);
+  for (let row = 0; row < height; row++) {
+    const first = (row >> 1) * halfWidth;
+    eachGap(codes.subarray(row * width, (row + 1) * width), (start, end) =>
+      cover.fill(MISSING, first + (start >> 1), first + ((end + 1) >> 1)),
+    );
+  }
+  return cover;
+}
+
 /** The level that a frame's pixels are read from. */
 export function levelFor(grid: Grid, frame: Frame): Level {
   const { x, y } = cellsPerPixel(grid, frame);
-  const reach = Math.sqrt(x * y) * OVERVIEW_STRETCH;
+  const reach = frame.rough ? Infinity : Math.sqrt(x * y) * OVERVIEW_STRETCH;
   return grid.levels.findLast(({ factor }) => factor <= reach) ?? grid.levels[0];
 }
 
@@ -144,6 +167,8 @@ function* pickNearest(cells: Cells, { x, y }: Centres, coding: Coding): Work<Uin
     if (sourceRow < 0 || sourceRow >= cells.height) return;
     const start = row * width + firstPixel;
     if (pixelPerCell) codes.set(rowOf(sourceRow), start);
+    else if (Math.floor(y[row - 1]) === Math.floor(y[row]))
+      codes.copyWithin(start, start - width, start - width + columns.length);
     else pickColumns(rowOf(sourceRow), columns, codes.subarray(start));
   });
   return codes;

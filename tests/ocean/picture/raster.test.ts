@@ -110,3 +110,23 @@ test.each([0.004, 0.01, 1])("older cells of %s° can be hidden, and leave no tra
   expect(latest.filter((pixel) => pixel.value !== (isOld(pixel) ? null : 28))).toEqual([]);
   expect(finish(rasterize(grid, frame)).codes.every(Boolean)).toBe(true);
 });
+
+test.each([false, true])("under a sharper raster every gap is filled, dense: %s", (dense) => {
+  const random = randomFrom(9);
+  const grid = gridOf(
+    "chl",
+    fieldOf(cellsOver(OPEN_SEA, 0.25), () => (random() < 0.2 ? NaN : 0.05 + 3 * random())),
+  );
+  const frame = { bounds: OPEN_SEA, width: 151, height: 97, dense };
+  const covered = new Uint16Array(frame.width * frame.height).fill(1);
+  // From single pixels to whole rows.
+  for (let at = 0; at < covered.length; at += Math.ceil(90 * random())) {
+    covered.fill(0, at, (at += Math.ceil(200 * random() ** 4)));
+  }
+  const [whole, under] = [{}, { covered }].map(
+    (options) => finish(rasterize(grid, frame, options)).codes,
+  );
+  const inGaps = (codes) => codes.filter((_, at) => !covered[at]);
+  expect(inGaps(under)).toEqual(inGaps(whole));
+  expect(under.filter(Boolean).length).toBeLessThan(whole.filter(Boolean).length);
+});
