@@ -9,7 +9,7 @@ const CREDITS = [
   ["relief", "NOAA ETOPO1 (Amante & Eakins 2009)"],
   ["coast", "GSHHG 2.3.7 (Wessel & Smith), LGPL-3+"],
   ["borders", "Natural Earth"],
-  ["towns", "GeoNames, CC BY 4.0"],
+  ["towns", "GeoNames, CC BY 4.0; © OpenStreetMap contributors, ODbL"],
   ["tides", "NOAA CO-OPS; TICON-4 (Hart-Davis, Dettmering & Seitz 2025), CC BY 4.0; Neaps"],
   ["species", "FishBase (Froese & Pauly) and SeaLifeBase, CC BY-NC 3.0; FAO"],
   ["parks", "SINAC (2021)"],
