@@ -2,7 +2,7 @@ import { LRUCache } from "lru-cache";
 import { existsSync, readdirSync, rmSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { DAY_MS } from "@/ocean/calendar";
-import type { DataFolder } from "@server/dataFolder";
+import { folderFault, type DataFolder } from "@server/dataFolder";
 import { isSound } from "@server/grids/files";
 import { Refusal } from "@server/http/errors";
 import { runJob } from "@server/jobs/run";
@@ -48,6 +48,9 @@ export function createCutter(data: DataFolder, signal: AbortSignal, limits = LIM
     const found = sources.map((source) => held(source, area));
     const missing = sources.filter((_, at) => !found[at]);
     if (missing.length === 0) return found as Cut[];
+    const fault = folderFault(data);
+    // Not 503, which tells a phone that the whole server is out of reach.
+    if (fault) throw new Refusal(507, fault.message);
     cuts.purgeStale();
     const made = await runJob(data, CUT_JOB, { sources: missing, area }, signal);
     made.forEach(keep);

@@ -1,5 +1,6 @@
 import { ApiError } from "@/api/client";
 import type { Catalog } from "@/ocean/api/layers";
+import { comesCut } from "@/ocean/cuts";
 import { LAYERS } from "@/ocean/layers";
 import type { Connection } from "@/platform/connection";
 import { log } from "@/platform/logger";
@@ -48,6 +49,21 @@ export type Downloader = Pick<Queue, "idle"> & {
 
 const NOT_FOUND = 404;
 
+type Lists = CheckedCatalog & { checkFailure?: Failure };
+
+/** The whole region's list, but with the cuts that were listed `before`, less any since withdrawn. */
+function withEarlierCuts(layers: Catalog, before: Catalog | null): Catalog {
+  return layers.map((layer) => {
+    const { id, grids, withdrawn = [] } = layer;
+    const cuts = (before?.find((other) => other.id === id)?.grids ?? []).filter(
+      ({ variant, dataDate }) =>
+        comesCut(id, variant) &&
+        !withdrawn.some((day) => day.variant === variant && day.dataDate === dataDate),
+    );
+    return { ...layer, grids: [...grids.filter(({ variant }) => !comesCut(id, variant)), ...cuts] };
+  });
+}
+
 export function createDownloader(dependencies: DownloaderDependencies): Downloader {
   const { folder, catalogCache } = dependencies;
   const listeners = new Set<() => void>();
@@ -84,16 +100,21 @@ export function createDownloader(dependencies: DownloaderDependencies): Download
 
   const restore = (): Promise<void> => (restored ??= openStored());
 
-  /** A server that gives no forecasts must not hold up the rest. */
-  async function fetchLists(tag: string | null): Promise<CheckedCatalog> {
+  /** A server that gives no forecasts, or cannot cut the area, must not hold up the rest. */
+  async function fetchLists(tag: string | null): Promise<Lists> {
     const { area, catalog, catalogArea, catalogTag } = snapshot;
     if (tag && tag === catalogTag && area === catalogArea)
       return { catalog, catalogArea, catalogTag, forecastFailure: null, checkedAt: Date.now() };
 
     const query = area ? `?area=${area}` : "";
     let forecastFailure: Failure | null = null;
+    let checkFailure: Failure | undefined;
     const lists = await Promise.all([
-      dependencies.fetchCatalog(`/layers${query}`),
+      dependencies.fetchCatalog(`/layers${query}`).catch(async (error: ApiError) => {
+        if (!area || error.failure !== "refused") throw error;
+        checkFailure = error.failure;
+        return withEarlierCuts(await dependencies.fetchCatalog("/layers"), catalog);
+      }),
       dependencies.fetchCatalog(`/forecasts${query}`).catch(({ status, failure }: ApiError) => {
         if (status !== NOT_FOUND) forecastFailure = failure;
         return catalog?.filter(({ id }) => LAYERS[id].forecast && area === catalogArea) ?? [];
@@ -101,8 +122,9 @@ export function createDownloader(dependencies: DownloaderDependencies): Download
     ]);
     return {
       catalog: lists.flat(),
-      catalogArea: area,
-      catalogTag: forecastFailure ? null : tag,
+      catalogArea: checkFailure ? catalogArea : area,
+      catalogTag: forecastFailure || checkFailure ? null : tag,
+      checkFailure,
       forecastFailure,
       checkedAt: Date.now(),
     };
@@ -115,12 +137,12 @@ export function createDownloader(dependencies: DownloaderDependencies): Download
       // Until the records are known, every file on disk would be taken for a stray.
       await restore();
       update({ connection: await dependencies.getConnection() });
-      const checked = await fetchLists(tag);
+      const { checkFailure = null, ...checked } = await fetchLists(tag);
       // A slow reply must not undo a later one.
       if (check < lastAnswered) return true;
       lastAnswered = check;
       const isNewHome = checked.catalogArea && checked.catalogArea !== snapshot.catalogArea;
-      update({ ...checked, checkFailure: null });
+      update({ ...checked, checkFailure });
       if (isNewHome)
         await Promise.all(HOME_KEYS.map((key) => saveChoice(key, () => ({ wanted: true }))));
       await catalogCache.put(checked).catch((error) => log.warn("Caching the catalog", error));

@@ -1,7 +1,7 @@
 import { launch } from "./support/app";
 import { renderHook } from "@testing-library/react-native";
 import { setHomePort } from "@/boat/homePort";
-import { nearestPort } from "@/boat/ports";
+import { nearestPort, PORTS } from "@/boat/ports";
 import { GRID_KEYS } from "@/downloads/keys";
 import { totalBytes } from "@/downloads/records";
 import { judgeReadiness } from "@/downloads/status";
@@ -100,6 +100,20 @@ it.each([
   },
 );
 
+it("while the server cannot cut, standard days still come, and the cuts stay and then catch up", async () => {
+  await app.refresh();
+  await app.downloader.discard("waves");
+  const [day, cut] = [makeGrid("sst", { age: -1 }), ...cutsOf(SOUTH_AREA, [-1])];
+  publishFor(null, day, ...standard, makeGrid("sst-high", { age: -1 }));
+  publishFor(SOUTH_AREA, day, ...standard, cut, ...south);
+  network.fault = ({ path }) => path.includes("?area=") && { status: 507 };
+  expect(await fetchedBy(app.refresh)).toEqual([day.url]);
+  expect(["sst-high", "wind"].map(app.held)).toEqual([south[0].source, south[3].source]);
+
+  breakGrids(false);
+  expect(await fetchedBy(app.refresh)).toEqual([cut.url]);
+});
+
 it("moving the port keeps the old area until the new one has come, then frees it", async () => {
   await app.refresh();
   const north = cutsOf(NORTH_AREA, [1, 3]);
@@ -184,4 +198,11 @@ it("a place belongs to the country whose coast it is on, though another's port i
     utcOffsetMinutes: -360,
   });
   expect(nearestPort({ lat: 11, lon: -83.78 }).country).toBe("NI");
+});
+
+it("small boats' landings are ports, each listed once", () => {
+  for (const name of ["Tárcoles", "Playas del Coco", "Cuajiniquil", "Puerto Jiménez"])
+    expect(PORTS.filter((port) => port.name === name)).toMatchObject([
+      { country: "CR", utcOffsetMinutes: -360 },
+    ]);
 });
