@@ -73,9 +73,14 @@ function describe(dataset: Dataset, options: IngestOptions): Omit<GridInfo, "dat
 }
 
 function readRun(dataset: Dataset, layerId: ForecastId, options: IngestOptions): Contents {
-  const { forecast, fields } = readForecast(dataset, layerId, options.variables);
-  const dataDate = utcDate(forecast.runAt);
-  return [toArrival({ ...describe(dataset, options), dataDate, forecast }, fields)];
+  const { runAt, readSteps } = readForecast(dataset, layerId, options.variables);
+  const info = { ...describe(dataset, options), dataDate: utcDate(runAt) };
+  return unlessBlank(options, { ...info, forecast: { runAt, steps: [] } }, () => {
+    const steps = readSteps();
+    const forecast = { runAt, steps: steps.map(({ time }) => time) };
+    const fields = steps.map(({ field }) => field);
+    return [toArrival({ ...info, forecast }, fields)];
+  });
 }
 
 function readDays(dataset: Dataset, layerId: SeaLayerId, options: IngestOptions): Contents {
@@ -90,11 +95,20 @@ function readDays(dataset: Dataset, layerId: SeaLayerId, options: IngestOptions)
   });
 
   const days = layer.days(options.date);
+  return unlessBlank(options, infoOf(days[0]), () =>
+    skipEmpty(days, (day) => toArrival(infoOf(day), layer.readStep(day.step))),
+  );
+}
+
+function unlessBlank(
+  { fromFeed }: IngestOptions,
+  blank: GridInfo,
+  read: () => Arrival[],
+): Contents {
   try {
-    return skipEmpty(days, (day) => toArrival(infoOf(day), layer.readStep(day.step)));
+    return read();
   } catch (error) {
-    if (options.fromFeed && error instanceof EmptyStep && error.isBlank)
-      return { blank: infoOf(days[0]) };
+    if (fromFeed && error instanceof EmptyStep && error.isBlank) return { blank };
     throw error;
   }
 }

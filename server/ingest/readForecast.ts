@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { ForecastId } from "@/ocean/api/layers";
 import { DAY_MS, HOUR_MS } from "@/ocean/calendar";
 import { waveBands, windBands } from "@/ocean/forecast";
-import type { Field, ForecastRun } from "@/ocean/grid/types";
+import type { Field } from "@/ocean/grid/types";
 import { findAxes, type Axes } from "./cf/axes";
 import { readAxis } from "./cf/packing";
 import { conversionFrom, type Quantity } from "./cf/units";
@@ -56,7 +56,7 @@ export function readForecast(
   dataset: Dataset,
   layerId: ForecastId,
   asked?: string[],
-): { forecast: ForecastRun; fields: Field[] } {
+): { runAt: number; readSteps(): { time: number; field: Field }[] } {
   const { parts: quantities, toBands } = KINDS[layerId];
   const variables = findVariables(dataset, layerId, asked);
   const parts = variables.map(
@@ -79,15 +79,15 @@ export function readForecast(
       `the forecast is too large: ${chosen.length} steps of ${width} × ${height} cells, and the limit is ${MAX_CELLS_IN_RUN / 1e6} million in all`,
     );
   }
-  const steps = skipEmpty(chosen, (time) => {
-    const bands = toBands(parts.map((part) => part?.planeAt(time)) as Planes);
-    const field = { geometry: cut.geometry, bands };
-    keepPossible(field, layerId, names);
-    return { time, field };
-  });
   return {
-    forecast: { runAt, steps: steps.map(({ time }) => time) },
-    fields: steps.map(({ field }) => field),
+    runAt,
+    readSteps: () =>
+      skipEmpty(chosen, (time) => {
+        const bands = toBands(parts.map((part) => part?.planeAt(time)) as Planes);
+        const field = { geometry: cut.geometry, bands };
+        keepPossible(field, layerId, names);
+        return { time, field };
+      }),
   };
 }
 

@@ -252,3 +252,12 @@ describe("runs", () => {
     expect(staleness).toEqual([false, false, true, true]);
   });
 });
+
+test("a wholly blank run is skipped from a feed, and refused by hand", async () => {
+  const { data, run } = await ingest(ranAt(wind(5, 0), -6));
+  expect(await ingest(wind(NaN, NaN), { fromFeed: true }, data)).toMatchObject({
+    outcome: "blank",
+    run,
+  });
+  await expect(ingest(wind(NaN, NaN), {}, data)).rejects.toThrow("no valid data");
+});
