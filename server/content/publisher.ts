@@ -11,6 +11,21 @@ import { regulationInput, withoutSpecies } from "./inputs/regulation";
 import { speciesInput } from "./inputs/species";
 import type { ContentStore, Drafts, Kind, Records } from "./store";
 
+/** Fields added since release 0.1.0. Blank ones stay out of an id, so that its requests still repeat. */
+const LATER_FIELDS: Record<Kind, string[]> = {
+  alerts: ["placeName"],
+  regulations: [
+    "areaGeoJson",
+    "areaCircle",
+    "areaRough",
+    "placeName",
+    "effectiveTo",
+    "season",
+    "effect",
+  ],
+  species: ["legalSizes", "drawing"],
+};
+
 export class EditConflict extends Refusal {
   constructor() {
     super(409, "Someone else changed this record. Fetch it again and redo your change.");
@@ -52,7 +67,9 @@ export class Publisher {
 
   /** The same draft under the same `requestKey` is a repeat, and is stored and pushed once. */
   create<K extends Kind>(kind: K, draft: Drafts[K], requestKey?: string): Records[K] {
-    const request = JSON.stringify([requestKey || randomUUID(), draft]);
+    const request = JSON.stringify([requestKey || randomUUID(), draft], (field, value) =>
+      !value && LATER_FIELDS[kind].includes(field) ? undefined : value,
+    );
     const id = createHash("sha256").update(request).digest("hex").slice(0, 20);
     const updatedAt = new Date().toISOString();
     const stamps = { id, updatedAt, ...(kind === "alerts" && { sentAt: updatedAt }) };

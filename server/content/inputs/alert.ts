@@ -30,4 +30,5 @@ export const alertInput: z.ZodType<Draft<Alert>> = areaInput
     error: PROBLEMS.endBeforeStart,
     when: whenValid("validFrom", "validTo"),
   })
-  .transform(withCircleOutline);
+  // An id is a digest of the fields in this order, which is that of release 0.1.0.
+  .transform(({ type, title, body, ...rest }) => withCircleOutline({ type, title, body, ...rest }));

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { DRAWINGS } from "@/ocean/api/content";
 import { openContentServer } from "@tests/support/contentServer";
-import { DRAFTS } from "@tests/support/drafts";
+import { DRAFTS, NICOYA_AREA } from "@tests/support/drafts";
 import { alertsReplySchema, contentReplySchema } from "./releasedSchemas";
 
 it("gives replies that release 0.1.0 accepts, with every new field in use", async () => {
@@ -31,3 +31,16 @@ it("gives replies that release 0.1.0 accepts, with every new field in use", asyn
   expect(contentReplySchema.safeParse(await get("/content")).error).toBeUndefined();
   expect(alertsReplySchema.parse(await get("/alerts")).alerts).toHaveLength(1);
 });
+
+it.each([
+  ["alerts", "06c366318c581b75f753", { areaGeoJson: JSON.stringify(NICOYA_AREA) }],
+  ["regulations", "193d3cb2d75bc79f2725", {}],
+  ["species", "0c4e4d8d78743d054f91", {}],
+])(
+  "gives %s the id that release 0.1.0 did, so a script's repeat is sent once",
+  async (kind, id, more) => {
+    const { post } = await openContentServer();
+    const reply = await post(kind, { ...DRAFTS[kind], ...more }, { "idempotency-key": "nightly" });
+    expect(reply.json().id).toBe(id);
+  },
+);
