@@ -1,7 +1,7 @@
 import type { FastifyInstance } from "fastify";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createApp } from "@server/app/createApp";
-import { openDataFolder } from "@server/dataFolder";
+import { folderFault, openDataFolder } from "@server/dataFolder";
 import { startDemo } from "@server/demo/start";
 import { readFeedList } from "@server/feeds/list";
 import { createMender, MEND_CHECK_MS } from "@server/feeds/mender";
@@ -17,6 +17,9 @@ type ServeFlags = { port: number; host: string; data: string; feeds?: string };
 export async function serve(flags: ServeFlags): Promise<void> {
   const list = flags.feeds === undefined ? undefined : readFeedList(flags.feeds);
   const data = openDataFolder(flags.data);
+  if (folderFault(data)?.kind === "readOnly") {
+    throw new Error(`${data.path} cannot be written to: check its disk and its owner`);
+  }
   const closing = new AbortController();
   const fetcher =
     list && new (await import("@server/feeds/fetcher")).Fetcher(data, list, closing.signal);

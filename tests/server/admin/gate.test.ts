@@ -81,11 +81,12 @@ it("ends a session when the secret changes or it lies idle", async () => {
   expect(sessions.renew(session)).toBe(false);
 });
 
-it("keeps a session open while the database cannot be written", async () => {
+it("keeps a session open, and starts another, while the database cannot be written", async () => {
   const server = await openContentServer();
   const editor = await server.signIn();
   server.data.database.pragma("query_only = ON");
   expect((await editor.open("/admin/species")).statusCode).toBe(200);
+  expect((await (await server.signIn()).open("/admin/status")).statusCode).toBe(200);
 });
 
 it("refuses a short secret", () => {
