@@ -114,7 +114,7 @@ function checkLayers(data: DataFolder): LayerHealth[] {
     if (grid && isStale(grid, Date.now())) add("stale", `is stale: it dates from ${grid.dataDate}`);
     if (feed?.servedBy === "none") add("sourcesFailing", `has no sound source: ${feed.lastError}`);
     if (feed?.servedBy === "fallback") add("onFallback", `is on its fallback: ${feed.lastError}`);
-    if (feed?.servedBy === "first" && feed.lastError) {
+    if (feed?.servedBy === "first" && feed.lastError && findings.length === 0) {
       add("partlyFailing", `is fresh, but had an error: ${feed.lastError}`);
     }
     return { ...series, grid, feed, findings };

@@ -89,6 +89,8 @@ export const statusRoutes: Routes = async (app, server) => {
       if (!grid) return reply.redirect(`${PAGE}?done=gone`, 303);
       await runJob(data, WITHDRAW_JOB, { ...series, dataDate: grid.dataDate });
       log("edit", `an editor withdrew ${dayName(grid)}`);
+      // An earlier day or the fallback may take its place, which should not wait for the next round.
+      if (realGrids(series).length === 0) fetcher?.fetchNow(series);
       return reply.redirect(`${PAGE}?done=withdrawn`, 303);
     },
   );
