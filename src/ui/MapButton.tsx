@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Floating } from "./Floating";
 import { Icon } from "./Icon";
 import type { IconButtonProps } from "./IconButton";
@@ -8,6 +8,10 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const MAX_COUNT = 99;
+
+// A set line height never shrinks, so when rounding leaves it a hair too tall, iOS takes the letters
+// down to 4 points in trying to fit it (react/react-native#52642).
+const SHRINKABLE = Platform.select({ ios: { lineHeight: undefined } });
 
 type Props = IconButtonProps & {
   /** What is written, where that is shorter than what is spoken. */
@@ -52,6 +56,7 @@ export function WordButton({
         colour={chosen ? "onAccent" : "text"}
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={SHRINKABLE}
         maxFontSizeMultiplier={1.15}
       >
         {word}

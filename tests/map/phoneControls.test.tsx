@@ -1,6 +1,9 @@
 import { act, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { DeviceEventEmitter, StyleSheet } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import { RangeFields } from "@/layers/components/RangeFields";
+import { startTranslations } from "@/preferences/language";
+import { WordButton } from "@/ui/MapButton";
 import { resizeSheet, useSheetLayout } from "@/ui/sheet/layout";
 import { SheetFrame } from "@/ui/sheet/SheetFrame";
 import { Slider } from "@/ui/Slider";
@@ -16,6 +19,7 @@ jest.mock("react-native-reanimated", () => {
   return { ...actual, __esModule: true, useSharedValue, withTiming: (to) => to };
 });
 
+beforeAll(startTranslations);
 beforeEach(() => jest.useFakeTimers());
 
 function renderRange() {
@@ -50,4 +54,21 @@ it.each([
   const { result } = renderHook(useSheetLayout, { wrapper: SheetFrame });
   await act(async () => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: {} }));
   expect(result.current.size).toBe(after);
+});
+
+it.each([
+  ["Back hides the keyboard", () => DeviceEventEmitter.emit("keyboardDidHide", {})],
+  ["its sheet is closed", () => screen.unmount()],
+])("takes a typed range when %s, though the field never lost its focus", async (_, leave) => {
+  const onChange = jest.fn();
+  render(<RangeFields layerId="sst" range={{ min: 26, max: 30 }} onChange={onChange} />);
+  fireEvent.changeText(screen.getByDisplayValue("26"), "27,5");
+  await act(async () => leave());
+  expect(onChange.mock.calls).toEqual([[{ min: 27.5, max: 30 }]]);
+});
+
+it("sets no line height on a word that iOS shrinks to fit", async () => {
+  render(<WordButton icon="menu" label="More" onPress={() => {}} />);
+  const { adjustsFontSizeToFit, style } = (await screen.findByText("More")).props;
+  expect([adjustsFontSizeToFit, StyleSheet.flatten(style).lineHeight]).toEqual([true, undefined]);
 });

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import type { LayerId } from "@/ocean/api/layers";
 import { LAYERS } from "@/ocean/layers";
 import type { ColourRange } from "@/ocean/picture/scale";
@@ -37,6 +37,16 @@ export function RangeFields({ layerId, range, onChange }: Props): ReactNode {
     setTyped({});
     onChange({ min, max });
   }
+
+  // On a phone, neither Android's Back nor a tap on Close takes the focus from a field.
+  const leave = useEffectEvent(submit);
+  useEffect(() => {
+    const hidden = Keyboard.addListener("keyboardDidHide", () => leave());
+    return () => {
+      hidden.remove();
+      leave();
+    };
+  }, []);
 
   return (
     <View style={{ gap: 6 }}>
