@@ -53,8 +53,8 @@ export function comingMoons(zone: Zone, date: CalendarDate): ComingMoon[] {
   return [next("new", 0), next("full", 180)].sort((a, b) => (a.date < b.date ? -1 : 1));
 }
 
-/** The sea answers the moon this much later. */
-const TIDE_AGE_MS = 1.5 * DAY_MS;
+/** The Pacific coast's tides answer the moon this much later. */
+const TIDE_AGE_MS = 2.5 * DAY_MS;
 const TIDE_RANGES = ["springs", "shrinking", "neaps", "growing"] as const;
 
 /** Springs follow the new and the full moon, and neaps the quarters. Each lasts about four days. */

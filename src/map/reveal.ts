@@ -23,10 +23,6 @@ export function revealPosition({ lat, lon }: Position): void {
   revealing.target = { position: { lat, lon } };
 }
 
-export function centreOn({ lat, lon }: Position): void {
-  revealing.target = { position: { lat, lon }, centre: true };
-}
-
 export function revealBounds(fit: Bounds): void {
   const position = { lat: (fit.south + fit.north) / 2, lon: (fit.west + fit.east) / 2 };
   revealing.target = { position, centre: true, fit };

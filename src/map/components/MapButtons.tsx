@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useEveryDownload } from "@/downloads/appDownloader";
-import { judgeReadiness } from "@/downloads/status";
+import { useReadiness } from "@/downloads/appDownloader";
 import { Floating } from "@/ui/Floating";
 import { IconButton } from "@/ui/IconButton";
 import { MapButton, WordButton } from "@/ui/MapButton";
@@ -32,7 +31,7 @@ export function SearchButton(): ReactNode {
 
 function DownloadsButton(): ReactNode {
   const { t } = useTranslation();
-  const { verdict } = judgeReadiness(useEveryDownload());
+  const { verdict } = useReadiness();
   const unready = verdict === "downloading" ? "accent" : "warning";
   return (
     <WordButton

@@ -50,6 +50,7 @@ export const today = defineStrings(
     tides: "Tides at {{station}}",
     tide: { high: "High tide", low: "Low tide" },
     tideRange: {
+      small: "Small tides on this coast, springs or neaps",
       springs: "Spring tides: big",
       neaps: "Neap tides: small",
       growing: "Growing toward spring tides",
@@ -109,6 +110,7 @@ export const today = defineStrings(
     tides: "Mareas en {{station}}",
     tide: { high: "Marea alta", low: "Marea baja" },
     tideRange: {
+      small: "En esta costa la marea es pequeña, viva o muerta",
       springs: "Mareas vivas: grandes",
       neaps: "Mareas muertas: pequeñas",
       growing: "Creciendo hacia mareas vivas",

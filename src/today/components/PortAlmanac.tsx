@@ -23,6 +23,8 @@ export function NextTides({ now }: { now: number }): ReactNode {
 
   const { station } = home;
   const today = dateIn(station, now);
+  // The Caribbean's small tides follow the moon's declination more than its phase.
+  const range = station.coast === "pacific" ? tideRangeOn(station, today) : "small";
   return (
     <Section title={t("today.tides", { station: station.name })}>
       <Tiles>
@@ -38,7 +40,7 @@ export function NextTides({ now }: { now: number }): ReactNode {
           />
         ))}
       </Tiles>
-      <Text variant="label">{t(`today.tideRange.${tideRangeOn(station, today)}`)}</Text>
+      <Text variant="label">{t(`today.tideRange.${range}`)}</Text>
       {station.approximateTimes && <Text variant="detail">{t("tides.approximateWhy")}</Text>}
     </Section>
   );
