@@ -6,7 +6,7 @@ import type { Bounds, Position } from "./region";
 
 export const LAND = land as FeatureCollection<Polygon>;
 
-const STRIPS_PER_DEGREE = 32;
+const STRIPS_PER_DEGREE = 128;
 
 /** For each strip of latitude, the ends of the coast's edges that reach into it, pair by pair. */
 let coastStrips: (Vertex[] | undefined)[] | undefined;
@@ -31,22 +31,22 @@ function indexCoast(): Vertex[][] {
   return strips;
 }
 
-/** The longitudes, west to east, where a parallel goes onto land and off it, in turn. */
-function coastCrossings(lat: number): Float64Array {
+/** The longitudes, in no order, where a parallel goes onto land or off it. */
+function coastCrossings(lat: number): number[] {
   const ends = (coastStrips ??= indexCoast())[stripOf(lat)] ?? [];
   const crossings: number[] = [];
-  for (let edge = 0; edge < ends.length; edge += 2) {
+  for (let edge = 0, end = ends.length; edge < end; edge += 2) {
     const a = ends[edge];
     const b = ends[edge + 1];
     if (a[1] > lat !== b[1] > lat) {
       crossings.push(a[0] + ((lat - a[1]) / (b[1] - a[1])) * (b[0] - a[0]));
     }
   }
-  return new Float64Array(crossings).sort();
+  return crossings;
 }
 
 export function isLand({ lat, lon }: Position): boolean {
-  return coastCrossings(lat).findIndex((crossing) => crossing > lon) % 2 === 1;
+  return coastCrossings(lat).filter((crossing) => crossing > lon).length % 2 === 1;
 }
 
 /** Where a straight line meets the coast, as shares of its length, in order. */
@@ -100,7 +100,7 @@ export function waterRuns(
   { west, cellWidth, width }: Columns,
   lat: number,
 ): { start: number; end: number }[] {
-  const crossings = coastCrossings(lat);
+  const crossings = new Float64Array(coastCrossings(lat)).sort();
   const runs = [];
   for (let next = 0, start = 0; next <= crossings.length && start < width; next += 2) {
     const shore = crossings[next] ?? Infinity;
