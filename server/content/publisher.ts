@@ -19,6 +19,7 @@ const LATER_FIELDS: Record<Kind, string[]> = {
     "areaCircle",
     "areaRough",
     "placeName",
+    "coast",
     "effectiveTo",
     "season",
     "effect",

@@ -50,6 +50,7 @@ const species = speciesSchema
   );
 const regulation = regulationSchema.extend({
   country: regulationSchema.shape.country.catch(null),
+  coast: regulationSchema.shape.coast.catch(null),
   effect: regulationSchema.shape.effect.catch(null),
   translation: regulationSchema.shape.translation.catch(null),
 });

@@ -86,7 +86,7 @@ test("moving the home port keeps the old area until the new one has arrived, the
   await choose(page, "Home port");
   await press(page, "Change port");
   await page.getByLabel("Port or town").fill("limon, costa rica");
-  await choose(page, "Limón");
+  await choose(page, /(?<!de )Limón/);
   await press(page, "Save and download");
   await press(page, "Downloads");
   await expect(page.getByTestId("download-sst-high")).toContainText(/failed.*still works/);
