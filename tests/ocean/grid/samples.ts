@@ -1,5 +1,6 @@
+import { waveBands, windBands } from "@/ocean/forecast";
 import type { Field, GridLines } from "@/ocean/grid/types";
-import { fieldOf, withAges } from "../grids";
+import { fieldOf, planeOf, withAges } from "../grids";
 
 const corner = { west: -92, north: 5, cellWidth: 0.01, cellHeight: 0.02 };
 const wide = { ...corner, width: 260, height: 6 };
@@ -67,3 +68,45 @@ export const SAMPLES: Record<
     },
   },
 };
+
+// What the files in tests/fixtures/v2 hold.
+
+export const RUN = {
+  runAt: Date.parse("2026-01-15T06:00Z"),
+  steps: ["09", "12", "18"].map((hour) => Date.parse(`2026-01-15T${hour}:00Z`)),
+};
+
+const plane = (valueAt) => planeOf(small, (cell) => (cell.column === 4 ? NaN : valueAt(cell)));
+const stepsOf = (bandsAt): Field[] =>
+  RUN.steps.map((_, step) => {
+    const bands = bandsAt(step);
+    const blanked = (band) => band.map((value, cell) => (isNaN(bands[0][cell]) ? NaN : value));
+    return { geometry: small, bands: bands.map(blanked) };
+  });
+
+export const FORECAST_SAMPLES = {
+  wind: stepsOf((step) =>
+    windBands({
+      u: plane(() => 3 * (step + 1)),
+      v: plane(({ row }) => row / 10),
+      gust: step < 2 ? plane(() => 12) : undefined,
+    }),
+  ),
+  waves: stepsOf((step) =>
+    waveBands({
+      height: plane(({ row }) => 1 + step + row * 0.04),
+      period: plane(() => 14),
+      fromDeg: step < 2 ? plane(() => 180) : undefined,
+    }),
+  ),
+};
+
+/** Large enough to carry tile totals: 16 × 10 tiles, each a quarter cloud and a quarter a day old. */
+export const TOTALLED_SAMPLE = withAges(
+  fieldOf(
+    { ...corner, cellWidth: 0.002, cellHeight: 0.002, width: 1024, height: 640 },
+    ({ column, row }) =>
+      row % 64 < 16 ? NaN : 20 + (column >> 6) / 2 + (row % 64 >= 40 ? 0.1 : 0),
+  ),
+  ({ row }) => (row % 64 >= 48 ? 1 : 0),
+);
