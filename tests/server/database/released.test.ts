@@ -1,9 +1,14 @@
 import Sqlite from "better-sqlite3";
 import { cpSync } from "node:fs";
 import { join } from "node:path";
+import sharp from "sharp";
 import { expect, test } from "vitest";
+import { ContentStore } from "@server/content/store";
 import { openDataFolder } from "@server/dataFolder";
+import { readReceipt } from "@server/feeds/receipts";
+import { readFeedStatuses } from "@server/feeds/status";
 import { openStored } from "@server/grids/files";
+import { damagedGrids } from "@server/grids/mend";
 import { mendGrids } from "@server/grids/publish";
 import { currentGrids } from "@server/grids/published";
 import { temporaryFolder } from "@tests/support/cli";
@@ -14,14 +19,17 @@ import { CASES, failure, ingested, probed } from "../cli/commands";
 const CURSOR_THAT_PHONES_HOLD = "50f3839128879dccbfaa0a59";
 
 // Operators hold folders like this one. Never write it again: a new format gets a new fixture.
-function releasedFolder() {
+// Version 2 is version 1 after an upgrade and some more use.
+function releasedFolder(version = 1) {
   const folder = temporaryFolder();
-  cpSync("tests/fixtures/v1/server", folder, { recursive: true });
+  cpSync(`tests/fixtures/v${version}/server`, folder, { recursive: true });
   return folder;
 }
 
-test("a version 1 folder keeps the editors' work, and phones go on from their cursor", async () => {
-  const { get, post } = await openContentServer(releasedFolder());
+const eachVersion = test.each([1, 2]);
+
+eachVersion("a version %i folder keeps the editors' work, and phones' cursors", async (version) => {
+  const { get, post } = await openContentServer(releasedFolder(version));
   const { species, regulations } = await get("/content");
 
   const seeded = await (await openContentServer()).get("/content");
@@ -49,8 +57,8 @@ test("a version 1 folder keeps the editors' work, and phones go on from their cu
   });
 });
 
-test("a version 1 folder keeps its grids, their history and its feeds' state", async () => {
-  const folder = releasedFolder();
+eachVersion("a version %i folder keeps its grids, history and feeds' state", async (version) => {
+  const folder = releasedFolder(version);
   const { app, get } = await openContentServer(folder);
   const [sst] = await get("/layers");
 
@@ -65,6 +73,47 @@ test("a version 1 folder keeps its grids, their history and its feeds' state", a
 
   await ingested(folder, [`${CASES}/sst-plain.nc`, "--layer", "sst"]);
   expect((await get("/layers"))[0]).toEqual(sst);
+});
+
+test("a version 2 folder keeps its forecast, labels, withdrawals and feeds' outcomes", async () => {
+  const { data, get } = await openContentServer(releasedFolder(2));
+  const [wind] = await get("/forecasts");
+  const [, chl] = await get("/layers");
+
+  expect(wind.grids).toMatchObject([{ runAt: "2026-01-15T06:00:00.000Z" }]);
+  expect(chl.withdrawn).toEqual([{ variant: "standard", dataDate: "2026-03-02" }]);
+  expect(currentGrids(data, { layerId: "chl" })).toMatchObject([
+    { dataDate: "2026-03-01", estimated: true },
+  ]);
+  expect(readFeedStatuses(data)).toMatchObject([{ servedBy: "none", errorKind: "stale" }]);
+  expect(readReceipt(data, { url: "https://data.example/wind.nc", credit: "A" })).toMatchObject({
+    skipped: "blank",
+    updateHours: 12,
+    runAt: Date.parse("2026-01-15T12:00Z"),
+  });
+  expect(damagedGrids(data)).toEqual([]);
+});
+
+test("a version 2 folder keeps a rule's place and season, and can undo a deletion", async () => {
+  const { app, data, get, post } = await openContentServer(releasedFolder(2));
+  const [deleted] = new ContentStore(data.database).deleted("species", { offset: 0, limit: 1 });
+  const fish = (await post(`species/${deleted.id}/restore`)).json();
+
+  expect(fish).toMatchObject({
+    commonName: "Made-up fish",
+    legalSizes: [{ country: "BZ", minCm: 50.8 }],
+  });
+  expect((await sharp((await app.inject(fish.imageUrl)).rawPayload).metadata()).format).toBe(
+    "webp",
+  );
+  const { regulations } = await get("/content");
+  expect(regulations.find(({ title }) => title === DRAFTS.regulations.title)).toMatchObject({
+    speciesIds: [fish.id],
+    coast: "pacific",
+    effect: "closed",
+    season: { from: "12-01", to: "01-31" },
+    areaGeoJson: JSON.stringify(NICOYA_AREA),
+  });
 });
 
 test("a folder from a newer release is refused", async () => {
