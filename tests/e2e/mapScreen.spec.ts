@@ -69,7 +69,7 @@ test("with two layers in Spanish the sea keeps its room, and no control cuts a l
   await expect(sheet(page).getByRole("button", { name: "Guardar punto" })).toBeInViewport({
     ratio: 1,
   });
-  expect(await openShare(page, sheet(page))).toBeGreaterThanOrEqual(0.5);
+  await expect.poll(() => openShare(page, sheet(page))).toBeGreaterThanOrEqual(0.5);
   await expectClearLabels();
 });
 

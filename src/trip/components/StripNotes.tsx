@@ -131,9 +131,10 @@ export function RunNotes({ target }: { target: Position }): ReactNode {
   }
   if (!port || whereabouts === "sea") return null;
   const fromPort = t("trip.courseFrom.home", { name: port.name, course: course(port, target) });
+  const unbrokenTime = runTime(port, target).replaceAll(" ", "\u00a0");
   return (
     <>
-      <Text variant="label">{`${fromPort} · ${runTime(port, target)}`}</Text>
+      <Text variant="label">{`${fromPort} · ${unbrokenTime}`}</Text>
       <LineNotes from={port} to={target} cruiseMps={cruiseMps} />
     </>
   );
