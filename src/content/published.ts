@@ -16,6 +16,8 @@ export function phaseOf({ alert, rule }: AlertOrRule, now: number): Phase {
 
 // Past this, one read of the whole table is quicker than a read for each.
 const MOST_SINGLE_READS = 20;
+// While the map is being drawn, each pause waits a whole turn, so small outlines go together.
+const CHARACTERS_PER_STEP = 16_000;
 
 async function readAreas(
   ids: string[],
@@ -52,9 +54,14 @@ export async function readPublished(
   );
 
   function* openEach(): Work<void> {
+    let characters = 0;
     for (const one of unopened) {
       const area = one.rule?.areaGeoJson ?? alertAreas.get(one.id);
-      if (area) one.outline = openOutline(area);
+      if (!area) continue;
+      one.outline = openOutline(area);
+      characters += area.length;
+      if (characters < CHARACTERS_PER_STEP) continue;
+      characters = 0;
       yield;
     }
   }

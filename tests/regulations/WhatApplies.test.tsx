@@ -3,6 +3,7 @@ import { coastOf } from "@/almanac/homeTides";
 import { InForceToday } from "@/content/components/InForceToday";
 import { WhatApplies } from "@/content/components/WhatApplies";
 import { useAreasAt, useAreasCrossed } from "@/content/notices";
+import { readPublished } from "@/content/published";
 import { syncContent } from "@/content/sync";
 import { regulationsTable } from "@/content/tables";
 import { useContentSync } from "@/content/useContentSync";
@@ -87,6 +88,19 @@ it.each([
   );
   const shown = await screen.findAllByText(/Everywhere|Lobster/);
   expect(shown.map(({ props }) => props.children)).toEqual(expected);
+});
+
+it("does not wait a turn for each rule while drawing uses up the slices", async () => {
+  const rules = Array.from({ length: 40 }, (_, at) => rule(`Rule ${at}`, { areaGeoJson }));
+  await save(regulationsTable.put(rules));
+  let now = performance.now();
+  const clock = jest.spyOn(performance, "now").mockImplementation(() => (now += 100));
+  const timers = jest.spyOn(globalThis, "setTimeout");
+  const read = await readPublished([], null);
+  const turns = timers.mock.calls.length;
+  [clock, timers].forEach((spy) => spy.mockRestore());
+  expect(read.filter(({ outline }) => outline)).toHaveLength(40);
+  expect(turns).toBeLessThan(3);
 });
 
 it("asks less and less often while a list stays open", () => {
