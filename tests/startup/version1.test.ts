@@ -1,7 +1,5 @@
-import { newDevice } from "../downloads/support/device";
+import { installStoredPhone } from "./storedPhone";
 import { renderHook } from "@testing-library/react-native";
-import { openDatabaseAsync } from "expo-sqlite";
-import { readdirSync, readFileSync } from "node:fs";
 import { alertPreferences } from "@/alerts/mutedTypes";
 import { readInboxState } from "@/alerts/tables";
 import { forecastTable, openedStations, stationTable } from "@/almanac/storage";
@@ -16,30 +14,14 @@ import { regulationSchema, speciesSchema } from "@/ocean/api/content";
 import { catalogSchema } from "@/ocean/api/layers";
 import { tideStationsSchema } from "@/ocean/api/tides";
 import { sampleGrid } from "@/ocean/sample";
-import { writeFile } from "@/platform/files/folder";
 import { pointTable } from "@/points/points";
 import { readingId, readingTable } from "@/points/readings";
 import { preferences } from "@/preferences/preferences";
 import { prepare } from "@/startup/prepare";
 import { DRAFTS, NICOYA_AREA } from "@tests/support/drafts";
-import { openTestDatabase } from "@tests/support/sqlite";
-
-// Phones hold files like these. Never write them again: a new format gets new fixtures.
-const STORED = "tests/fixtures/v1/phone";
-
-jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
-jest.mock("@react-native-async-storage/async-storage", () => ({
-  getItem: async (key) => jest.requireActual("../fixtures/v1/phone/async-storage.json")[key],
-}));
 
 beforeAll(async () => {
-  await newDevice();
-  for (const name of readdirSync(`${STORED}/grids`)) {
-    await writeFile(name, new Uint8Array(readFileSync(`${STORED}/grids/${name}`)));
-  }
-  openDatabaseAsync.mockImplementation((name) =>
-    openTestDatabase(readFileSync(`${STORED}/${name}`)),
-  );
+  await installStoredPhone(1);
   await prepare();
 });
 
