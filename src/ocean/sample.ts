@@ -37,12 +37,13 @@ function cornersAround(grid: Grid, { lat, lon }: Position, latestOnly = false): 
   for (const place of tilesUnder(grid.levels[0], block)) {
     const tile = readTile(grid, place, block);
     const { left, top, width, height } = sharedCells(place, block);
-    for (let row = top; row < top + height; row++) {
+    const codes: Uint16Array | undefined = tile.bands[0];
+    for (let row = top; codes && row < top + height; row++) {
+      const down = Math.abs(row - y);
       for (let column = left; column < left + width; column++) {
         const cell = (row - tile.top) * tile.width + column - tile.left;
-        if (!tile.bands[0]?.[cell] || (latestOnly && tile.ages?.[cell])) continue;
+        if (!codes[cell] || (latestOnly && tile.ages?.[cell])) continue;
         const across = Math.abs(column - x);
-        const down = Math.abs(row - y);
         const corner = {
           tile,
           cell,
