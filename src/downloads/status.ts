@@ -79,7 +79,9 @@ export function describeDownload(snapshot: DownloadSnapshot, key: GridKey, now: 
 
   function lastFailure(): Failure | null {
     if (snapshot.unsaved.includes(key)) return "storage";
-    return (record.requested && checkFailure) || (newer ? failureOf(newer) : null);
+    const isAwaited =
+      record.requested || (record.wanted && !info && checkFailure !== "unreachable");
+    return (isAwaited && checkFailure) || (newer ? failureOf(newer) : null);
   }
 
   function lacksArea(): boolean {

@@ -23,6 +23,12 @@ describe("a first start", () => {
     expect(network.requests).toEqual([]);
   });
 
+  it("says why temperature has not come from a server that refuses", async () => {
+    network.fault = () => ({ status: 500 });
+    await app.refresh();
+    expect([app.row("sst").failure, app.row("currents").failure]).toEqual(["refused", null]);
+  });
+
   it("fetches standard temperature and chlorophyll alone", async () => {
     expect(await fetchedBy(app.refresh)).toEqual([sst.url, chl.url]);
     expect(app.row("sst-high")).toMatchObject({ state: "none", missingBytes: sharp.bytes });
