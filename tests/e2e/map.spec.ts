@@ -33,6 +33,14 @@ async function inkedPixels(page) {
   })).filter((point) => apart(pixel(point), [16, 22, 29]) < 50);
 }
 
+// At night the sea is dimmed, and its colours no longer match the legend's.
+test.beforeEach(({ page, locale }) =>
+  remember(page, "preferences", {
+    theme: "light",
+    units: locale === "es-CR" ? "imperial" : "metric",
+  }),
+);
+
 test("acceptance check 1: a fresh install shows sea temperature with a legend and date", async ({
   page,
 }) => {
@@ -102,7 +110,6 @@ test("area values bracket the probe, and currents add arrows that follow the map
   page,
 }) => {
   await remember(page, "map-camera", { lat: 7, lon: -93, zoom: 7 });
-  await remember(page, "preferences", { theme: "light" });
   await remember(page, "layer-choices", { breaks: null, depthLines: false });
   await page.goto("/place/water/7.5,-93");
   const probed = await probedValue(page, "sst");
@@ -136,7 +143,6 @@ test.describe("with location allowed, in Spanish and imperial units", () => {
   });
 
   test("the boat shows, and the probe gives miles and a true bearing from it", async ({ page }) => {
-    await remember(page, "preferences", { units: "imperial" });
     await page.goto("/place/water/9.5,-85");
     await expect(sheet(page)).toContainText(/Desde usted: (29,9|30,[01]) mn al 000° V/);
     await expect(reading(page, "bathy")).toContainText("aprox.220 bz");
@@ -155,7 +161,6 @@ test("a first start with no server draws the coast and depths, and says what is 
   server,
 }) => {
   server.setFaults({ only: /^\/(layers|alerts|content|tides|push)/, drop: true });
-  await remember(page, "preferences", { theme: "light" });
   await remember(page, "home-port", { dismissed: true });
   await remember(page, "map-camera", { lat: 9.7, lon: -84.2, zoom: 8 });
   await page.goto("/");

@@ -80,6 +80,7 @@ test("offline, the week steps and plays in HD under one scale, and the wind unti
   await remember(page, "home-port", { port: QUEPOS, dismissed: true });
   await remember(page, "map-camera", { lat: 8.7, lon: -84.6, zoom: 8 });
   await remember(page, "layer-choices", { overlay: "sst-high" });
+  await remember(page, "preferences", { theme: "light" });
   await page.goto("/downloads");
   for (const name of ["Descargar Temperatura HD", "Descargar Clorofila HD"])
     await sheet(page).getByRole("button", { name }).click();
