@@ -21,7 +21,11 @@ jest.mock("expo-router", () => ({
   usePathname: () => "/",
 }));
 
-jest.mock("@/boat/position", () => ({ liveFix: () => null, watchFixes: jest.fn(() => () => {}) }));
+jest.mock("@/boat/position", () => ({
+  liveFix: () => null,
+  useWhereabouts: () => null,
+  watchFixes: jest.fn(() => () => {}),
+}));
 
 const PATIENT = { timeout: 20_000 };
 let recorder, onLongPress;
