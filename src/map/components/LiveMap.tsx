@@ -15,6 +15,14 @@ function ShapesOf({ kind, map }: { kind: ShapeKind; map: OceanMap }): null {
   return null;
 }
 
+/** These wait for the first picture, which would otherwise share the thread with them. */
+function LinesAndLabels(): ReactNode {
+  useBreakLines();
+  useDepthLines();
+  useArrows();
+  return <MapLabels />;
+}
+
 type Props = { map: OceanMap; onLongPress: (position: Position) => void };
 
 /**
@@ -23,12 +31,9 @@ type Props = { map: OceanMap; onLongPress: (position: Position) => void };
  */
 export function LiveMap({ map, onLongPress }: Props): ReactNode {
   useCameraMoves(map);
-  useLayerPictures(map);
+  const hasDrawn = useLayerPictures(map);
   usePreparedSteps();
   useMyWaterMask(map);
-  useBreakLines();
-  useDepthLines();
-  useArrows();
   usePresses(map, onLongPress);
 
   return (
@@ -36,7 +41,7 @@ export function LiveMap({ map, onLongPress }: Props): ReactNode {
       {SHAPE_KINDS.map((kind) => (
         <ShapesOf key={kind} kind={kind} map={map} />
       ))}
-      <MapLabels />
+      {hasDrawn && <LinesAndLabels />}
     </View>
   );
 }

@@ -22,7 +22,8 @@ const NOTHING_DRAWN = { base: null, overlay: null };
 /** While the map follows the boat, colours that were fitted anew at each move would flicker. */
 const heldRanges = (): Ranges => (isFollowing() ? drawnRanges() : {});
 
-export function useLayerPictures(map: OceanMap): void {
+/** Returns whether the first drawing is over, however it ended. */
+export function useLayerPictures(map: OceanMap): boolean {
   const view = useRestingView();
   const { base, overlay, latest } = useShown();
   const { lockedRanges, opacity } = useChoices();
@@ -30,17 +31,18 @@ export function useLayerPictures(map: OceanMap): void {
     base: new PictureFiles(pictureFolder),
     overlay: new PictureFiles(pictureFolder),
   }));
-  const draw = useCallback(() => {
-    return drawLayers({
-      base,
-      overlay,
-      latest,
-      files,
-      view,
-      lockedRanges,
-      heldRanges: heldRanges(),
-    });
-  }, [base, overlay, latest, files, view, lockedRanges]);
+  const [hasDrawn, setHasDrawn] = useState(false);
+  const draw = useCallback(
+    function* () {
+      try {
+        const ranges = { lockedRanges, heldRanges: heldRanges() };
+        return yield* drawLayers({ base, overlay, latest, files, view, ...ranges });
+      } finally {
+        setHasDrawn(true);
+      }
+    },
+    [base, overlay, latest, files, view, lockedRanges],
+  );
   const drawn = useWork(draw) ?? NOTHING_DRAWN;
   const basePictures = drawn.base?.pictures ?? null;
   const overlayPictures = drawn.overlay?.pictures ?? null;
@@ -50,6 +52,7 @@ export function useLayerPictures(map: OceanMap): void {
   useEffect(() => files.base.keepOnly(basePictures), [files, basePictures]);
   useEffect(() => files.overlay.keepOnly(overlayPictures), [files, overlayPictures]);
   useEffect(() => setDrawnLayers(drawn), [drawn]);
+  return hasDrawn;
 }
 
 /** At the present, most looks at the map end in a pan and not in a step. */
