@@ -23,7 +23,10 @@ export default function HomePortOnMapRoute(): ReactNode {
   );
   return (
     <Sheet title={t("home.question")} size="low">
-      <Notice tone={outside ? "warning" : "accent"} text={t(outside ? "home.outside" : "home.tapTheMap")} />
+      <Notice
+        tone={outside ? "warning" : "accent"}
+        text={t(outside ? "home.outside" : "home.tapTheMap")}
+      />
     </Sheet>
   );
 }
