@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useState, type ReactNode } from "react";
+import { useCallback, useDeferredValue, useState, type ReactNode } from "react";
 import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Divider } from "../Section";
@@ -36,6 +36,8 @@ export function Sheet({
       if (titleHeight && leadHeight !== null) fitLowSheet(titleHeight + leadHeight + LEAD_MARGINS);
     }, [titleHeight, leadHeight]),
   );
+  // What follows a lead starts out of sight, so the first frame need not wait for it.
+  const showsRest = useDeferredValue(true, !lead);
   return (
     <View testID="sheet" style={[styles.fill, { paddingBottom: bottom }]}>
       <View onLayout={({ nativeEvent }) => setTitleHeight(nativeEvent.layout.height)}>
@@ -51,7 +53,7 @@ export function Sheet({
               {lead}
             </View>
           )}
-          {children}
+          {showsRest && children}
         </ScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
