@@ -39,6 +39,7 @@ test("a wrong alert keeps what was typed, and a right one is sent once", async (
   await press(page, "Review and send");
   await press(page, "Keep editing");
   await press(page, "Review and send");
+  await expect(page.getByRole("heading", { name: "Send this alert?" })).toBeVisible();
   await expect(page.getByText("12.5 km around 9.7500°N, 84.8000°W")).toBeVisible();
   expect(await scriptFor(server).list("alerts")).toEqual([]);
 

@@ -247,7 +247,6 @@ describe("Search", () => {
   const enter = () => act(async () => fireEvent(screen.getByLabelText(FIELD), "submitEditing"));
 
   test.each([
-    ["a bank", /Bank AYour point/],
     [" QUEPOS ", /QueposPort, Costa Rica/],
     ["coatzacoalcos", /Coatzacoalcos/],
     ["09°30'045 085°15'050", /9°30\.045′N 85°15\.050′WRead as degrees and minutes/],
@@ -257,6 +256,14 @@ describe("Search", () => {
     await open("/go-to");
     await type(FIELD, text);
     expect(screen.getByTestId("result")).toHaveTextContent(shown);
+  });
+
+  test("takes words in any order, and lists a saved point before a port", async () => {
+    await open("/go-to");
+    await type(FIELD, "a bank");
+    expect(results()).toHaveLength(2);
+    expect(results()[0]).toHaveTextContent(/Bank AYour point/);
+    expect(results()[1]).toHaveTextContent(/Copper BankPort, Belize/);
   });
 
   test("asks which of two readings is meant, and keeps the text for another try", async () => {
