@@ -16,8 +16,7 @@ const SAME_PLACE_DEGREES = 0.1;
 
 const toEntry = (place: Found): Entry => ({ folded: foldName(place.name), place });
 
-/** In the order of results that match equally well: the user's points, then ports and towns by size. */
-export function indexPlaces(points: (NamedPlace & { id: string })[]): Entry[] {
+function indexPortsAndTowns(): Entry[] {
   const ports = PORTS.map((port) => toEntry({ kind: "port", ...port }));
   const isPort = (town: Entry): boolean =>
     ports.some(
@@ -27,12 +26,20 @@ export function indexPlaces(points: (NamedPlace & { id: string })[]): Entry[] {
         folded.includes(town.folded),
     );
   return [
-    ...sortByName(points).map(({ id, name, lat, lon }) =>
-      toEntry({ kind: "point", id, name, lat, lon }),
-    ),
     ...ports,
     ...towns.map((town) => toEntry({ kind: "town", ...town })).filter((town) => !isPort(town)),
   ];
+}
+
+let portsAndTowns: Entry[] | undefined;
+
+/** In the order of results that match equally well: the user's points, then ports and towns by size. */
+export function indexPlaces(points: (NamedPlace & { id: string })[]): Entry[] {
+  portsAndTowns ??= indexPortsAndTowns();
+  const saved = sortByName(points).map(({ id, name, lat, lon }) =>
+    toEntry({ kind: "point", id, name, lat, lon }),
+  );
+  return [...saved, ...portsAndTowns];
 }
 
 /** Whole names first, then names that start with the text, then those that have all its words. */
