@@ -12,8 +12,3 @@ export function byCountry(userCountry: string | null): (a: OfCountry, b: OfCount
   const order = [...(userCountry ? [userCountry, "regional"] : []), ...COUNTRIES, null];
   return (a, b) => order.indexOf(a.country) - order.indexOf(b.country);
 }
-
-/** One line of the facts that are known, each said once. */
-export function joinFacts(facts: (string | false | null | undefined)[]): string {
-  return [...new Set(facts)].filter(Boolean).join(" · ");
-}

@@ -1,15 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { Regulation } from "@/ocean/api/content";
-import { useFormat } from "@/preferences/format";
+import { useFormat, WITH_YEAR } from "@/preferences/format";
 import { alertPhase, rulePeriod, type AlertTimes } from "./periods";
-
-const WITH_YEAR = {
-  day: "numeric",
-  month: "short",
-  year: "numeric",
-  hour: "numeric",
-  minute: "2-digit",
-} as const;
 
 type TimeWords = {
   /** Bans recur on the same dates, so a time in any year but this one says which. */

@@ -24,3 +24,8 @@ export function isStale({ dataDate, updateHours, forecast }: Dated, now: number)
     dataDate !== null && now - (forecast?.runAt ?? Date.parse(dataDate)) > 2 * updateHours * HOUR_MS
   );
 }
+
+/** As an age is told: in whole hours, and never none. */
+export function hoursSince(time: number, now: number): number {
+  return Math.max(1, Math.round((now - time) / HOUR_MS));
+}

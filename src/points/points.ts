@@ -27,15 +27,6 @@ export type PointDraft = Position & Details & { id: string; water?: MarkedValue[
 
 export type SavedPoint = PointDraft & { createdAt: string; updatedAt: string };
 
-/** How `createdAt` is shown. Points are kept for years, so it has one. */
-export const SAVED_AT: Intl.DateTimeFormatOptions = {
-  day: "numeric",
-  month: "short",
-  year: "numeric",
-  hour: "numeric",
-  minute: "2-digit",
-};
-
 export const pointTable = defineTable<SavedPoint>("points");
 
 /** An imported note is kept whole, so `note` may stay as long as it was. */

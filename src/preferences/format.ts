@@ -89,3 +89,17 @@ export function readNumber(text: string): number {
   const isNumber = /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain);
   return isNumber && !/^[+-]?[1-9]\d{0,2}\.\d{3}$/.test(plain) ? Number(plain) : NaN;
 }
+
+/** For `instant`, where the year cannot go unsaid. */
+export const WITH_YEAR: Intl.DateTimeFormatOptions = {
+  day: "numeric",
+  month: "short",
+  year: "numeric",
+  hour: "numeric",
+  minute: "2-digit",
+};
+
+/** One line of the facts that are known, each said once. */
+export function joinFacts(facts: (string | false | null | undefined)[]): string {
+  return [...new Set(facts)].filter(Boolean).join(" · ");
+}

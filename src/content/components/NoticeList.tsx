@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "@/platform/clock";
+import { joinFacts } from "@/preferences/format";
 import { foldName } from "@/preferences/names";
 import { useColours } from "@/preferences/theme";
 import { Icon } from "@/ui/Icon";
@@ -11,7 +12,6 @@ import { Text } from "@/ui/Text";
 import { TONES } from "@/ui/tones";
 import { Touchable } from "@/ui/Touchable";
 import { useNoticesStatus, type Notice } from "../notices";
-import { joinFacts } from "../rules";
 import { useTimeWords } from "../useTimeWords";
 
 type RowProps = Pick<Notice, "title" | "icon" | "tone" | "href"> & { detail: string };

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Regulation } from "@/ocean/api/content";
+import { joinFacts } from "@/preferences/format";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { rulePeriod } from "../periods";
-import { joinFacts } from "../rules";
 import { useTimeWords } from "../useTimeWords";
 
 export function RegulationRow({ rule, now }: { rule: Regulation; now: number }): ReactNode {

@@ -7,7 +7,7 @@ import type { Target } from "@/boat/steering";
 import { useGridWords } from "@/layers/hooks/useGridWords";
 import type { LonLat } from "@/ocean/grid/types";
 import type { BreakLayer } from "@/ocean/layers";
-import { useFormat } from "@/preferences/format";
+import { joinFacts, useFormat } from "@/preferences/format";
 import { Badge } from "@/ui/Badge";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
@@ -22,11 +22,9 @@ export type Choice = { target: Target; variable: BreakLayer; paths: LonLat[][] }
 
 export type Choosing = { from: Origin; chosen: Choice | null; onChoose(choice: Choice): void };
 
-const joined = (...parts: (string | null | false)[]): string => parts.filter(Boolean).join(" · ");
-
 function useDateWords({ grid, dataDate }: WaterReading): string {
   const words = useGridWords();
-  return joined(words.day(grid, dataDate), words.staleness(grid));
+  return joinFacts([words.day(grid, dataDate), words.staleness(grid)]);
 }
 
 type PlaceProps = Choosing & { title: string; choice: Choice; way?: string; children: ReactNode };
@@ -43,7 +41,9 @@ function PlaceRow({ title, choice, way, from, chosen, onChoose, children }: Plac
       title={title}
       subtitle={
         <>
-          <Text variant="label">{way ?? joined(course(from, target), runTime(from, target))}</Text>
+          <Text variant="label">
+            {way ?? joinFacts([course(from, target), runTime(from, target)])}
+          </Text>
           {children}
         </>
       }
@@ -62,7 +62,7 @@ function useHistoryWords({ days, startKnown, drift }: Edge): string {
   const { t } = useTranslation();
   const format = useFormat();
   if (days === 1) return t(startKnown ? "edges.isNew" : "edges.noEarlierDay");
-  return joined(
+  return joinFacts([
     t(startKnown ? "edges.held" : "edges.heldOrMore", { days }),
     drift
       ? t("edges.drifts", {
@@ -70,7 +70,7 @@ function useHistoryWords({ days, startKnown, drift }: Edge): string {
           distance: format.measure("seaDistance", drift.kmPerDay).text,
         })
       : t("edges.stays"),
-  );
+  ]);
 }
 
 export function EdgeRow({
@@ -85,7 +85,7 @@ export function EdgeRow({
   const choice = { target: { ...position, name }, variable, paths };
   return (
     <PlaceRow title={`${rank}. ${name}`} choice={choice} {...choosing}>
-      <Text variant="detail">{joined(size, useDateWords(reading))}</Text>
+      <Text variant="detail">{joinFacts([size, useDateWords(reading)])}</Text>
       <Text variant="detail">{useHistoryWords(edge)}</Text>
       {(shared || dropOff) && (
         <View style={styles.badges}>
@@ -110,7 +110,7 @@ export function BlueWaterRow({ blue, ...choosing }: Choosing & { blue: BlueWater
       {...choosing}
     >
       <Text variant="detail">
-        {joined(format.measure("chl", reading.value).text, useDateWords(reading))}
+        {joinFacts([format.measure("chl", reading.value).text, useDateWords(reading)])}
       </Text>
     </PlaceRow>
   );

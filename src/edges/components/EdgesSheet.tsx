@@ -13,8 +13,8 @@ import { useOpenGrids } from "@/downloads/openGrids";
 import { showAlone } from "@/layers/choices";
 import { showMoment } from "@/layers/moment";
 import { PRESENT } from "@/layers/timeline";
+import { showSelection } from "@/map/hooks/useSelectionMark";
 import { revealBounds } from "@/map/reveal";
-import { collectionOf, lineThrough, NO_SHAPES, pointAt, showShapes } from "@/map/shapes";
 import { seaAround } from "@/ocean/land";
 import { LAYERS } from "@/ocean/layers";
 import { KM_PER_NAUTICAL_MILE } from "@/ocean/measures";
@@ -124,10 +124,7 @@ export function EdgesSheet(): ReactNode {
   }, [origin, reachNmi]);
 
   useEffect(() => {
-    if (!chosen) return;
-    const marks = [pointAt(chosen.target), ...chosen.paths.map(lineThrough)];
-    showShapes("selection", collectionOf(...marks.map((geometry) => ({ geometry }))));
-    return () => showShapes("selection", NO_SHAPES);
+    if (chosen) return showSelection(chosen.target, chosen.paths);
   }, [chosen]);
 
   const guide = { label: t("edges.guide.title"), onPress: () => router.push("/guide") };

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOpenGrids } from "@/downloads/openGrids";
-import { HOUR_MS } from "@/ocean/calendar";
+import { hoursSince } from "@/ocean/calendar";
 import type { Grid } from "@/ocean/grid/reader";
 import { BREAK_LAYERS, LAYERS } from "@/ocean/layers";
 import { THERMOCLINE_ISOTHERM_C } from "@/ocean/measures";
 import { useNow } from "@/platform/clock";
-import { useFormat } from "@/preferences/format";
+import { joinFacts, useFormat } from "@/preferences/format";
 import { openSheet } from "@/ui/sheet/navigation";
 import { themedStyles } from "@/ui/styles";
 import { Text } from "@/ui/Text";
@@ -35,8 +35,7 @@ function Title({ water, days = [], withCell = false }: TitleProps): ReactNode {
 
   function when(named: Grid): string {
     if (time !== undefined) return words.hour(time);
-    const facts = [words.days(days) ?? words.day(named), withCell && words.cell(named)];
-    return facts.filter(Boolean).join(" · ");
+    return joinFacts([words.days(days) ?? words.day(named), withCell && words.cell(named)]);
   }
 
   const nothing = t(LAYERS[layerId].forecast ? "tides.noForecast" : "common.noData");
@@ -115,9 +114,7 @@ function Notes(): ReactNode {
       {runs.map(({ layerId, source, simulated, forecast }) => (
         <Text key={layerId} tight variant="detail" numberOfLines={2} style={styles.note}>
           {t("layers.run", {
-            age: t("today.hours", {
-              hours: Math.max(1, Math.round((now - forecast!.runAt) / HOUR_MS)),
-            }),
+            age: t("today.hours", { hours: hoursSince(forecast!.runAt, now) }),
             source: simulated ? t("today.simulation") : source,
           })}
         </Text>

@@ -8,7 +8,7 @@ import type { BreakLine } from "@/ocean/grid/types";
 import { LAYERS } from "@/ocean/layers";
 import type { ColourRange } from "@/ocean/picture/scale";
 import { useNow } from "@/platform/clock";
-import { useFormat } from "@/preferences/format";
+import { joinFacts, useFormat } from "@/preferences/format";
 import { clockTimeIn, COSTA_RICA, dateIn, zoneName } from "@/preferences/zones";
 import type { DayShare } from "@/water/summary";
 import { cellKm } from "@/water/water";
@@ -53,7 +53,7 @@ export function useGridWords(): GridWords {
         .join(" ");
     },
     name: (grid) => t(`grids.${keyOfGrid(grid)}`),
-    origin: (grid, seen) => [day(grid, seen), cell(grid)].filter(Boolean).join(" · "),
+    origin: (grid, seen) => joinFacts([day(grid, seen), cell(grid)]),
     days(days) {
       const noticeable = days.filter(({ share }) => share >= NOTICEABLE_SHARE);
       const dates = noticeable.flatMap(({ date }) => date ?? []).sort();

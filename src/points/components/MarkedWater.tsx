@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { useCourseWords } from "@/boat/course";
 import { hueOf, LAYERS } from "@/ocean/layers";
 import { currentDirection } from "@/ocean/sample";
-import { useFormat } from "@/preferences/format";
+import { useFormat, WITH_YEAR } from "@/preferences/format";
 import { Badge } from "@/ui/Badge";
 import { Section } from "@/ui/Section";
 import { Tile, Tiles } from "@/ui/Tile";
 import { compassWord } from "@/weather/words";
-import { SAVED_AT, type MarkedValue, type SavedPoint } from "../points";
+import type { MarkedValue, SavedPoint } from "../points";
 
 /** When a mark was made, and what the water read then. Nothing for any other point. */
 export function MarkedWater({ point }: { point: SavedPoint }): ReactNode {
@@ -35,7 +35,7 @@ export function MarkedWater({ point }: { point: SavedPoint }): ReactNode {
   }
 
   return (
-    <Section title={t("points.markedAt", { time: format.instant(createdAt, SAVED_AT) })}>
+    <Section title={t("points.markedAt", { time: format.instant(createdAt, WITH_YEAR) })}>
       {water.some(({ simulated }) => simulated) && (
         <Badge tone="warning" label={t("common.simulated")} />
       )}

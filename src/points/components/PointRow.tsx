@@ -6,12 +6,12 @@ import { useCourse } from "@/boat/course";
 import { hrefOf } from "@/map/selection";
 import type { Position } from "@/ocean/region";
 import { writeMinutes } from "@/preferences/coordinates";
-import { useFormat } from "@/preferences/format";
+import { useFormat, WITH_YEAR } from "@/preferences/format";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import type { Order } from "../list";
-import { SAVED_AT, type SavedPoint } from "../points";
+import type { SavedPoint } from "../points";
 import type { KnownReading } from "../readings";
 import { symbolOf } from "../symbols";
 import { PointReading } from "./PointReading";
@@ -59,7 +59,7 @@ export const PointRow = memo(function PointRow(props: Props): ReactNode {
     testID: "point",
     leading: <SymbolDisc symbol={symbolOf(point)} />,
     title: point.name,
-    subtitle: order === "date" ? format.instant(point.createdAt, SAVED_AT) : place,
+    subtitle: order === "date" ? format.instant(point.createdAt, WITH_YEAR) : place,
   };
   if (ticked === undefined) {
     const open = (): void => router.navigate(hrefOf({ kind: "point", id: point.id }));

@@ -6,11 +6,11 @@ import { NoticeRow } from "@/content/components/NoticeList";
 import { RegulationRow } from "@/content/components/RegulationRow";
 import { RULE_LOOKS, usePublished } from "@/content/notices";
 import { rulePeriod } from "@/content/periods";
-import { bindsIn, byCountry, joinFacts } from "@/content/rules";
+import { bindsIn, byCountry } from "@/content/rules";
 import { useTimeWords } from "@/content/useTimeWords";
 import { RULE_EFFECTS, type Regulation } from "@/ocean/api/content";
 import { inLanguage } from "@/ocean/api/records";
-import { useFormat } from "@/preferences/format";
+import { joinFacts, useFormat } from "@/preferences/format";
 import { Section } from "@/ui/Section";
 
 /** Without a home port, every rule is taken to be one of home. */

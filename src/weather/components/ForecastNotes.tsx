@@ -2,11 +2,10 @@ import { getDistance, getRhumbLineBearing } from "geolib";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { downloader, useEveryDownload } from "@/downloads/appDownloader";
-import { layerOf } from "@/downloads/keys";
+import { isForecast } from "@/downloads/keys";
 import { formatSize } from "@/downloads/sizes";
 import { FORECAST_IDS } from "@/ocean/api/layers";
-import { HOUR_MS, isStale } from "@/ocean/calendar";
-import { LAYERS } from "@/ocean/layers";
+import { hoursSince, isStale } from "@/ocean/calendar";
 import type { Position } from "@/ocean/region";
 import { useNow } from "@/platform/clock";
 import { useFormat } from "@/preferences/format";
@@ -49,7 +48,7 @@ export function ForecastNotes({
   });
   const runs = FORECAST_IDS.flatMap((id) => forecasts[id]?.info ?? []);
   const sources = runs.map((info) => {
-    const hours = Math.max(1, Math.round((now - info.forecast!.runAt) / HOUR_MS));
+    const hours = hoursSince(info.forecast!.runAt, now);
     return t("today.source", {
       name: t(`grids.${info.layerId}`),
       source: info.simulated ? t("today.simulation") : info.source,
@@ -95,7 +94,7 @@ export function ForecastWarnings(): ReactNode {
 /** Says that there is none, and offers the server's with its size. */
 export function NoForecast(): ReactNode {
   const { t } = useTranslation();
-  const downloads = useEveryDownload().filter(({ key }) => LAYERS[layerOf(key)].forecast);
+  const downloads = useEveryDownload().filter(({ key }) => isForecast(key));
   const bytes = downloads.reduce((sum, { missingBytes }) => sum + missingBytes, 0);
   const failure = downloads.find((download) => download.failure)?.failure;
   const offline = downloads.some((download) => download.offline);
